@@ -1,0 +1,1 @@
+"""Drafts a scope of work from a transcript. Plain Python with no database access."""

@@ -1,0 +1,1 @@
+"""Speech recognition. Plain Python with no database access."""
