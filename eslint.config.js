@@ -1,0 +1,66 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** A layer may import only from the layers after it. */
+const LAYERS = ['screens', 'components', 'hooks', 'store', 'lib', 'utils'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'jest/**'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./${layer}`,
+  from: LAYERS.slice(0, index + 1).map((upperLayer) => `./${upperLayer}`),
+  message: `Imports point one way: ${LAYERS.join(' → ')}.`,
+}));
+
+const devZone = {
+  target: '.',
+  from: './dev',
+  message: 'The release must build without dev/.',
+};
+
+module.exports = defineConfig([
+  globalIgnores([
+    'server',
+    'dist',
+    '.expo',
+    'lib/api/generated',
+    'test-results',
+    'playwright-report',
+  ]),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, devZone] }],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@hugeicons/core-free-icons|@expo-google-fonts/[^/]+)$',
+              message: 'Import each icon or font weight by its own path: the barrel bundles all.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      // tsc already checks these, and they parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['dev/**', 'e2e/**', 'benchmarks/**', ...TEST_FILES],
+    rules: { 'import/no-restricted-paths': 'off' },
+  },
+  {
+    files: ['*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);
