@@ -1,0 +1,1 @@
+"""Renders a proposal to PDF and page images. No database access."""

@@ -1,0 +1,248 @@
+// Lays out a ProposalDocument (see document.py). Values are strings, so they are never markup.
+#let proposal = json(bytes(sys.inputs.document))
+#let (business, customer, pricing) = proposal
+#let logo-bytes = json(bytes(sys.inputs.logo))
+#let price-display = if pricing != none { pricing.display }
+
+#let accent = rgb(sys.inputs.accent-color)
+#let tint = accent.lighten(94%)
+#let ink = rgb("#1c1f24")
+#let muted = rgb("#5d636d")
+#let hairline = 0.5pt + rgb("#d9dce1")
+
+#let fallback-fonts = ("DejaVu Sans", "Noto Emoji")
+#let serif = text.with(font: ("Source Serif 4", "Inter", ..fallback-fonts))
+#let semibold = text.with(weight: 600)
+#let caption(body, fill: muted) = semibold(size: 6.8pt, tracking: 0.06em, fill: fill, upper(body))
+
+// Lets a word of `max-word-length` characters or more break anywhere, so it stays in its column.
+#let wrap(value, max-word-length) = {
+  if value.split().any(word => word.len() >= max-word-length) {
+    show regex("\\S{" + str(max-word-length) + ",}"): word => word.text.clusters().join(box())
+    value
+  } else {
+    value
+  }
+}
+
+#let join-lines(..values) = values.pos().filter(value => value != "").join("\n", default: "")
+
+// A short row moves to the next page whole. A tall one has to split, as it may exceed a page.
+#let description-cell(description, note: none) = table.cell(
+  breakable: description.len() > 500 or description.split("\n").len() > 8,
+  if note == none { wrap(description, 30) } else [#wrap(description, 30) \ #note],
+)
+
+#set document(title: "Proposal " + proposal.number, author: business.name)
+// Inter's contextual alternates would redraw typed text, such as "2x4" as "2×4".
+#set text(font: ("Inter", ..fallback-fonts), size: 9.2pt, fill: ink, lang: "en", features: (calt: 0))
+#set par(leading: 0.62em, linebreaks: "simple")
+#set page(
+  paper: "us-letter",
+  margin: (x: 0.8in, top: 0.75in, bottom: 0.95in),
+  footer: context {
+    set text(size: 7.5pt, fill: muted)
+    grid(
+      columns: (1fr, auto),
+      column-gutter: 24pt,
+      wrap(business.name, 50),
+      [
+        Proposal #proposal.number #h(3pt)·#h(3pt) Revision #proposal.revision #h(3pt)·#h(3pt)
+        Page #counter(page).display("1 of 1", both: true)
+      ],
+    )
+  },
+)
+#show heading: title => block(above: 28pt, below: 13pt, sticky: true, serif(
+  size: 17pt,
+  weight: 400,
+  title.body,
+))
+
+#let letterhead = {
+  let license = if business.license_no == "" { "" } else { "License " + business.license_no }
+  let details = text(size: 8.2pt, fill: muted, wrap(
+    join-lines(business.address, business.phone, business.email, license),
+    45,
+  ))
+  let columns = if logo-bytes == none {
+    (serif(size: 20pt, fill: accent, wrap(business.name, 22)), details)
+  } else {
+    (
+      layout(_ => {
+        let logo = image.with(bytes(logo-bytes), alt: business.name)
+        let (width, height) = measure(logo(width: 2.4in))
+        logo(width: width * calc.min(1, 0.9in / height))
+      }),
+      [#semibold(size: 10.5pt, wrap(business.name, 34)) \ #details],
+    )
+  }
+  grid(columns: (1fr, if logo-bytes == none { 2.6in } else { 3.4in }), column-gutter: 18pt, align: (left + horizon, right + horizon), ..columns)
+  v(6pt)
+  line(length: 100%, stroke: 1.5pt + accent)
+}
+
+#let labelled(label, body) = stack(spacing: 7pt, caption(label), body)
+
+#let title-block = block(above: 28pt, grid(
+  columns: (1fr, auto, auto, auto, auto),
+  column-gutter: 22pt,
+  align: bottom,
+  serif(size: 32pt)[Proposal],
+  labelled[Number][#proposal.number],
+  labelled[Revision][#proposal.revision],
+  labelled[Date][#proposal.issue_date],
+  labelled[Valid until][#proposal.expiry_date],
+))
+
+#let customer-block = {
+  let cells = (
+    if customer.name != "" { labelled([Prepared for], serif(size: 13pt, wrap(customer.name, 24))) },
+    if customer.site_address != "" {
+      labelled([Project site], serif(size: 13pt, wrap(customer.site_address, 24)))
+    },
+  ).filter(cell => cell != none)
+  if cells.len() > 0 {
+    block(above: 22pt, width: 100%, fill: tint, inset: (x: 16pt, y: 15pt), grid(
+      columns: (1fr,) * cells.len(),
+      column-gutter: 20pt,
+      ..cells,
+    ))
+  }
+}
+
+#let label-column-width = 78pt
+#let label-inset = (x: 0pt, y: 6.5pt)
+#let cell-inset = (..label-inset, left: 8pt)
+#let all-lines = proposal.areas.map(area => area.trades.map(trade => trade.lines)).flatten()
+
+// One width for all areas, so that their columns align, and wide enough for the longest amount.
+#let get-money-column-width(field, min-width) = calc.max(
+  min-width,
+  ..all-lines.map(line => line.at(field).len() * 5.6pt + cell-inset.left),
+)
+#let (numeric-widths, numeric-labels) = if price-display == "itemized" {
+  (
+    (70pt, get-money-column-width("unit_price", 62pt), get-money-column-width("amount", 80pt)),
+    ([Quantity], [Unit price], [Amount]),
+  )
+} else {
+  ((96pt,), ([Quantity],))
+}
+#let column-count = 2 + numeric-widths.len()
+
+#let priced-separately = text(size: 8.2pt, fill: muted)[Priced separately]
+
+#let line-cells(line) = {
+  let (description, quantity, unit_price, amount, is_priced_separately) = line
+  if price-display == "itemized" {
+    let amount-cell = if is_priced_separately { priced-separately } else { amount }
+    (description-cell(description), wrap(quantity, 12), unit_price, amount-cell)
+  } else {
+    let note = if is_priced_separately { priced-separately }
+    (description-cell(description, note: note), wrap(quantity, 12))
+  }
+}
+
+#let area-table(area) = {
+  let rows = for trade in area.trades {
+    for (line-index, line) in trade.lines.enumerate() {
+      let is-first = line-index == 0
+      (
+        table.hline(start: if is-first { 0 } else { 1 }, stroke: hairline),
+        if is-first { semibold(size: 8.2pt, fill: muted, wrap(trade.name, 16)) },
+        ..line-cells(line),
+      )
+    }
+  }
+  let total-row = if area.total != "" {
+    let total = [#text(fill: muted, wrap(area.name, 24) + [ total]) #h(14pt) #semibold(area.total)]
+    (table.footer(repeat: false, table.cell(colspan: column-count, align: right, total)),)
+  }
+  show table.cell.where(x: 3).or(table.cell.where(x: 4)): set text(number-width: "tabular")
+  // The header repeats on each page, and is never left without a row beneath it.
+  block(above: 14pt, below: 14pt, table(
+    columns: (label-column-width, 1fr, ..numeric-widths),
+    align: (left, left, right, right, right),
+    inset: (label-inset, ..(cell-inset,) * (column-count - 1)),
+    stroke: none,
+    table.header(
+      table.cell(colspan: 2, serif(size: 13pt, fill: accent, wrap(area.name, 24))),
+      ..numeric-labels.map(label => table.cell(align: right + bottom, caption(label))),
+      table.hline(stroke: 0.75pt + accent),
+    ),
+    ..rows.slice(1),
+    table.hline(stroke: hairline),
+    ..total-row,
+  ))
+}
+
+#let totals-block(pricing) = block(above: 18pt, breakable: false, grid(
+  columns: (1fr, 3.3in),
+  column-gutter: 28pt,
+  align: bottom,
+  text(size: 8.2pt, fill: muted, pricing.note),
+  grid(
+    columns: (auto, 1fr),
+    align: (left + horizon, right + horizon),
+    inset: (x: 12pt, y: 6pt),
+    ..for row in pricing.summary_rows {
+      (text(fill: muted, row.label), text(number-width: "tabular", row.amount))
+    },
+    grid.cell(colspan: 2, inset: 2pt, none),
+    grid.cell(colspan: 2, fill: accent, inset: 12pt, {
+      set text(fill: white)
+      semibold(pricing.total_label)
+      h(1fr)
+      semibold(size: 14pt, pricing.total)
+    }),
+  ),
+))
+
+#let exclusions-table = table(
+  columns: (label-column-width, 1fr),
+  inset: (label-inset, cell-inset),
+  stroke: (x: none, y: hairline),
+  ..for exclusion in proposal.exclusions {
+    (semibold(size: 8.2pt, fill: muted, wrap(exclusion.area, 16)), description-cell(exclusion.description))
+  },
+)
+
+#let signature(role, name) = grid(
+  columns: (1fr, 64pt),
+  column-gutter: 12pt,
+  inset: (top: 6pt),
+  stroke: (top: 0.6pt + ink),
+  stack(spacing: 6pt, caption(role), wrap(name, 26)), caption[Date],
+)
+
+#let acceptance-block = block(above: 28pt, breakable: false)[
+  = Acceptance
+  By signing, both parties agree to the work described in this proposal.
+  #v(26pt)
+  #grid(
+    columns: (1fr, 1fr),
+    column-gutter: 30pt,
+    signature([Customer], customer.name), signature([Contractor], business.name),
+  )
+]
+
+#letterhead
+#title-block
+#customer-block
+
+= Scope of work
+#for area in proposal.areas { area-table(area) }
+#if pricing != none { totals-block(pricing) }
+
+#if proposal.exclusions.len() > 0 [
+  = Not included
+  #exclusions-table
+]
+
+#if proposal.terms != "" [
+  = Terms
+  #text(size: 8.6pt, wrap(proposal.terms, 60))
+]
+
+#acceptance-block
