@@ -1,5 +1,7 @@
 /** Design tokens. `tailwind.config.ts` turns each color into a kebab-case class name. */
 
+import type { TextStyle } from 'react-native';
+
 const lightColors = {
   background: '#FBFCFD',
   card: '#F0F3F7',
@@ -78,8 +80,36 @@ export const FONT_FAMILIES = {
   headingBold: 'DMSans_700Bold',
   body: 'Poppins_400Regular',
   bodyMedium: 'Poppins_500Medium',
+  // Neither DM Sans nor Poppins has tabular figures.
+  figures: 'Figtree_600SemiBold',
 } as const;
+
+const tabularFigures: TextStyle = {
+  fontFamily: FONT_FAMILIES.figures,
+  fontVariant: ['tabular-nums'],
+};
+
+export const TEXT_STYLES = {
+  display: { fontFamily: FONT_FAMILIES.headingBold, fontSize: 24, lineHeight: 32 },
+  title: { fontFamily: FONT_FAMILIES.headingSemibold, fontSize: 20, lineHeight: 26 },
+  heading: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 18, lineHeight: 24 },
+  subheading: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 16, lineHeight: 22 },
+  bodyLarge: { fontFamily: FONT_FAMILIES.body, fontSize: 16, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.body, fontSize: 14, lineHeight: 21 },
+  label: { fontFamily: FONT_FAMILIES.bodyMedium, fontSize: 14, lineHeight: 21 },
+  button: { fontFamily: FONT_FAMILIES.bodyMedium, fontSize: 16, lineHeight: 24 },
+  caption: { fontFamily: FONT_FAMILIES.body, fontSize: 12, lineHeight: 18 },
+  chip: { fontFamily: FONT_FAMILIES.bodyMedium, fontSize: 12, lineHeight: 18 },
+  amountSmall: { ...tabularFigures, fontSize: 13, lineHeight: 18 },
+  amount: { ...tabularFigures, fontSize: 16, lineHeight: 22 },
+  amountLarge: { ...tabularFigures, fontSize: 24, lineHeight: 30 },
+  timer: { ...tabularFigures, fontSize: 56, lineHeight: 68 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const ICON_SIZES = { header: 24, row: 20, chip: 14 } as const;
 
 export const SCREEN_PADDING = 16;
+
+export const TRANSITION_DURATION_MS = 220;

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { ICON_SIZES, SHADOWS } from '@/constants/theme';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { NOTICE_STYLES, type NoticeVariant } from './noticeStyles';
+import { Text } from './Text';
+import { TONE_FILL_CLASSES } from './toneClasses';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+/** Clears the tab bar or a one-row sticky footer. */
+const BOTTOM_CLEARANCE = 88;
+
+interface ToastOptions {
+  title: string;
+  detail?: string;
+  variant?: NoticeVariant;
+  onUndo?: () => void;
+}
+
+/** Shows a toast in place of the current one. */
+export function showToast(options: ToastOptions): void {
+  const isLong = options.onUndo !== undefined || options.variant === 'error';
+  Toast.show({
+    type: 'notice',
+    props: options,
+    visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(
+    [options.title, options.detail].filter(Boolean).join('. '),
+  );
+}
+
+function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactElement {
+  const { title, detail, variant = 'success', onUndo } = props;
+  const { tone, icon } = NOTICE_STYLES[variant];
+  return (
+    <View
+      className={`w-[92%] max-w-[420px] flex-row items-center gap-3 rounded-card p-2.5 ${TONE_FILL_CLASSES[tone]}`}
+      style={{ boxShadow: SHADOWS.floating }}
+    >
+      <View className="h-touch w-touch items-center justify-center rounded-button bg-sheet">
+        <Icon icon={icon} color={tone} size={ICON_SIZES.header} />
+      </View>
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="neutral" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {onUndo && (
+        <Button
+          label="Undo"
+          variant="text"
+          size="compact"
+          onPress={() => {
+            hide();
+            onUndo();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where Undo could be activated a second time.
+const TOAST_CONFIG: ToastConfig = {
+  notice: (params) => (params.isVisible ? <ToastCard {...params} /> : null),
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { ThemeColors } from '@/constants/theme';
+
+export interface SceneProps {
+  colors: ThemeColors;
+}
