@@ -6,7 +6,7 @@ import environ
 
 _env = environ.Env()
 
-PROCESSOR_CLASS = "processing.processor.SpeechProcessor"
+PROCESSOR_CLASS = "processing.speech_processor.SpeechProcessor"
 
 SPEECH_MODEL = _env.str("SPEECH_MODEL")
 SPEECH_MODEL_DIRECTORY = Path(
