@@ -32,12 +32,12 @@ export function Banner({
       <View className="pt-3">
         <Icon icon={icon ?? defaultIcon} color={tone} />
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+      <View className={`flex-1 ${message ? '' : 'flex-row flex-wrap items-center gap-x-3'}`}>
         <View
           accessible
           role={variant === 'error' ? 'alert' : undefined}
           aria-live="polite"
-          className="grow basis-40 py-3"
+          className={message ? 'py-3' : 'grow basis-40 py-3'}
         >
           <Text variant="label" color={tone}>
             {title}
@@ -48,7 +48,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={() => action.onPress()}
-            className="min-h-touch min-w-touch justify-center active:opacity-60"
+            className={`min-h-touch min-w-touch justify-center self-start active:opacity-60 ${message ? '-mt-3' : ''}`}
           >
             <Text variant="label" color={tone} className="underline">
               {action.label}

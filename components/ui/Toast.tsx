@@ -14,7 +14,7 @@ import { TONE_FILL_CLASSES } from './toneClasses';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 /** Clears the tab bar or a one-row sticky footer. */
-const BOTTOM_CLEARANCE = 88;
+const BOTTOM_CLEARANCE = 80;
 
 interface ToastOptions {
   title: string;

@@ -25,6 +25,10 @@
       textarea:focus {
         outline: none;
       }
+      /* react-native-web ignores thumbColor on a switch that is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>
