@@ -48,7 +48,7 @@ export function Field({
       </View>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" color="danger" className="px-1">
+        <Text role="alert" accessibilityLiveRegion="polite" color="danger" className="px-1">
           {error}
         </Text>
       ) : null}

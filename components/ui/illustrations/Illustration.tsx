@@ -41,7 +41,7 @@ export function Illustration({ name, width = 240 }: IllustrationProps): ReactEle
             strokeWidth={2}
           />
           <Circle cx={20} cy={112} r={3} fill={colors.primary} fillOpacity={0.3} />
-          <Circle cx={206} cy={26} r={3.5} fill={colors.primary} fillOpacity={0.3} />
+          <Circle cx={192} cy={16} r={3.5} fill={colors.primary} fillOpacity={0.3} />
           <Scene colors={colors} />
         </G>
       </Svg>
