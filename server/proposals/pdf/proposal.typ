@@ -35,7 +35,8 @@
 
 #set document(title: "Proposal " + proposal.number, author: business.name)
 // Inter's contextual alternates would redraw typed text, such as "2x4" as "2×4".
-#set text(font: ("Inter", ..fallback-fonts), size: 9.2pt, fill: ink, lang: "en", features: (calt: 0))
+#set text(font: ("Inter", ..fallback-fonts), features: (calt: 0))
+#set text(size: 9.2pt, spacing: 110%, fill: ink, lang: "en")
 #set par(leading: 0.62em, linebreaks: "simple")
 #set page(
   paper: "us-letter",
@@ -65,7 +66,7 @@
     join-lines(business.address, business.phone, business.email, license),
     45,
   ))
-  let columns = if logo-bytes == none {
+  let cells = if logo-bytes == none {
     (serif(size: 20pt, fill: accent, wrap(business.name, 22)), details)
   } else {
     (
@@ -77,7 +78,12 @@
       [#semibold(size: 10.5pt, wrap(business.name, 34)) \ #details],
     )
   }
-  grid(columns: (1fr, if logo-bytes == none { 2.6in } else { 3.4in }), column-gutter: 18pt, align: (left + horizon, right + horizon), ..columns)
+  grid(
+    columns: (1fr, if logo-bytes == none { 2.6in } else { 3.4in }),
+    column-gutter: 18pt,
+    align: (left + horizon, right + horizon),
+    ..cells,
+  )
   v(6pt)
   line(length: 100%, stroke: 1.5pt + accent)
 }
@@ -131,6 +137,7 @@
 }
 #let column-count = 2 + numeric-widths.len()
 
+#let row-label(name) = semibold(size: 8.2pt, fill: muted, wrap(name, 16))
 #let priced-separately = text(size: 8.2pt, fill: muted)[Priced separately]
 
 #let line-cells(line) = {
@@ -150,7 +157,7 @@
       let is-first = line-index == 0
       (
         table.hline(start: if is-first { 0 } else { 1 }, stroke: hairline),
-        if is-first { semibold(size: 8.2pt, fill: muted, wrap(trade.name, 16)) },
+        if is-first { row-label(trade.name) },
         ..line-cells(line),
       )
     }
@@ -171,7 +178,7 @@
       ..numeric-labels.map(label => table.cell(align: right + bottom, caption(label))),
       table.hline(stroke: 0.75pt + accent),
     ),
-    ..rows.slice(1),
+    ..rows.slice(1), // The header's rule replaces the first row's.
     table.hline(stroke: hairline),
     ..total-row,
   ))
@@ -204,7 +211,7 @@
   inset: (label-inset, cell-inset),
   stroke: (x: none, y: hairline),
   ..for exclusion in proposal.exclusions {
-    (semibold(size: 8.2pt, fill: muted, wrap(exclusion.area, 16)), description-cell(exclusion.description))
+    (row-label(exclusion.area), description-cell(exclusion.description))
   },
 )
 

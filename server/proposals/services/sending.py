@@ -7,6 +7,7 @@ from uuid import UUID
 from django.conf import settings
 
 from accounts.models import User
+from billing.services import require_within_limit
 from config.errors import ApiError, InvalidInputError
 from config.timestamps import get_current_time
 from jobs.models import Job, JobStatus
@@ -74,9 +75,7 @@ def send_proposal(user: User, job_id: UUID, request: SendRequest) -> SendResult:
 
 
 def check_job_can_be_sent(job: Job) -> None:
-    if job.is_over_limit:
-        message = "This job is over your plan’s monthly limit. Upgrade to send it now."
-        raise ApiError(402, "plan_limit_reached", message)
+    require_within_limit(job)
     if not job.customer_name.strip():
         raise InvalidInputError("customer_name", "Add the customer’s name first.")
 

@@ -15,6 +15,7 @@ class LocalSmtpServer:
         self.raw_messages = []
         self.recipient_replies = {}
         self.data_reply = None
+        self.should_disconnect_after_data = False
         # While it is clear, the server stores each message but withholds its reply.
         self.may_confirm = threading.Event()
         self.may_confirm.set()
@@ -34,6 +35,8 @@ class LocalSmtpServer:
         self.raw_messages.append(envelope.content)
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         self.has_message.set()
+        if self.should_disconnect_after_data:
+            server.transport.abort()
         await asyncio.to_thread(self.may_confirm.wait)
         return "250 OK"
 

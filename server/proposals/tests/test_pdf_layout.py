@@ -1,0 +1,95 @@
+import re
+from decimal import Decimal
+
+import pytest
+
+from proposals.tests.helpers import (
+    extract_page_texts,
+    extract_text,
+    extract_text_boxes,
+    find_overlapping_boxes,
+    preview_pdf,
+    update_record,
+)
+from test_support.factories import create_item, create_quote
+
+LONG_DESCRIPTION = "\n".join(f"Step {number:02} of the sequence" for number in range(45))
+RIGHT_MARGIN_POINTS = 612 - 0.8 * 72
+
+
+@pytest.fixture
+def long_pdf(client, empty_job):
+    """60 items in 12 areas, one of them with a 45-line description."""
+    for index in range(60):
+        description = f"Task {index:02}" + (f"\n{LONG_DESCRIPTION}" if index == 7 else "")
+        create_item(
+            empty_job, area=f"Room {index // 5:02}", description=description, sort_order=index
+        )
+    create_quote(empty_job, tax_rate_pct=Decimal(8))
+    return preview_pdf(client, empty_job)
+
+
+def test_a_long_scope_loses_no_item(long_pdf):
+    assert re.findall(r"Task (\d\d)", extract_text(long_pdf)) == [f"{n:02}" for n in range(60)]
+
+
+def test_a_long_description_loses_no_line(long_pdf):
+    assert re.findall(r"Step (\d\d)", extract_text(long_pdf)) == [f"{n:02}" for n in range(45)]
+
+
+def test_a_long_scope_has_no_overlapping_text(long_pdf):
+    assert find_overlapping_boxes(long_pdf) == []
+
+
+def test_a_long_scope_prints_its_totals_once(long_pdf):
+    assert re.findall("Subtotal|Quote total", extract_text(long_pdf)) == ["Subtotal", "Quote total"]
+
+
+def test_a_long_scope_numbers_every_page(long_pdf):
+    texts = extract_page_texts(long_pdf)
+
+    assert len(texts) > 2
+    assert all(f"Page {index + 1} of {len(texts)}" in text for index, text in enumerate(texts))
+
+
+def test_no_heading_ends_a_page_wherever_the_page_breaks(client, job, profile):
+    update_record(profile, proposal_terms="Net 30.")
+    create_item(job, area="Garage", sort_order=1)
+    create_item(job, is_excluded=True, sort_order=2)
+    last_lines = set()
+
+    # Each added line moves every later heading down by less than the height of a heading.
+    for line_count in range(14, 38):
+        update_record(job.items.first(), description="\n".join(["Line"] * line_count))
+        first_page_text = extract_page_texts(preview_pdf(client, job))[0]
+        last_lines.add(first_page_text.split("\r\nRidgeline Builders Proposal")[0].splitlines()[-1])
+
+    # The break moved from after the terms to after the first item.
+    assert {"Net 30.", "400 sq ft"} <= last_lines
+    assert not [line for line in last_lines if re.match("Garage|Not included|Terms|Accept", line)]
+
+
+@pytest.fixture
+def extreme_pdf(client, empty_job, profile):
+    update_record(profile, name="W" * 200, address="W" * 200)
+    update_record(empty_job, customer_name="W" * 200, site_address="W" * 300)
+    item = create_item(
+        empty_job,
+        area="W" * 60,
+        trade="W" * 60,
+        unit="W" * 60,
+        description="W" * 2000,
+        quantity=Decimal("999999.125"),
+    )
+    create_quote(empty_job, {item.id: 1_000_000_000}, tax_rate_pct=Decimal(8))
+    return preview_pdf(client, empty_job)
+
+
+def test_the_longest_values_do_not_overlap(extreme_pdf):
+    assert find_overlapping_boxes(extreme_pdf) == []
+
+
+def test_the_longest_values_stay_inside_the_margin(extreme_pdf):
+    right_edges = [box[2] for boxes in extract_text_boxes(extreme_pdf) for box in boxes]
+
+    assert max(right_edges) <= RIGHT_MARGIN_POINTS + 3
