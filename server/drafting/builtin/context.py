@@ -1,0 +1,133 @@
+"""Locates a task's mentions among the other tasks and sentences of the transcript."""
+
+from bisect import bisect_left, bisect_right
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from drafting.builtin.mentions import Mention
+from drafting.builtin.model import get_bucket
+from drafting.builtin.tasks import Task
+from drafting.parsing.measurements import Measurement
+from drafting.parsing.sentences import Sentence
+
+MAX_WINDOW_MENTION_COUNT = 8
+
+
+@dataclass(frozen=True, slots=True)
+class Relation:
+    """Where a term stands relative to `mention`, and how many other tasks come between."""
+
+    mention: Mention
+    sentence_distance: int
+    term_distance: int
+    intervening_count: int
+
+    @property
+    def direction(self) -> str:
+        return "after" if self.term_distance >= 0 else "before"
+
+    @property
+    def label(self) -> str:
+        distance = get_bucket(abs(self.sentence_distance), (0, 1, 3))
+        return f"{self.direction}_{distance}_{min(self.intervening_count, 2)}"
+
+    @property
+    def is_on_topic(self) -> bool:
+        """Whether the term belongs to the discussion of the task."""
+        is_in_reach = self.term_distance >= 0 or self.sentence_distance == 0
+        return is_in_reach and self.intervening_count == 0
+
+
+def get_main_mentions(task: Task) -> list[Mention]:
+    """Return a bounded number of the task's mentions, without mere locations if possible."""
+    mentions = [mention for mention in task.mentions if not mention.is_location] or task.mentions
+    if len(mentions) <= MAX_WINDOW_MENTION_COUNT:
+        return mentions
+    return [*mentions[: MAX_WINDOW_MENTION_COUNT - 2], *mentions[-2:]]
+
+
+class Context:
+    def __init__(self, sentences: Sequence[Sentence], tasks: Sequence[Task]) -> None:
+        self.sentences = sentences
+        topics = [
+            (mention.offset, task)
+            for task in tasks
+            for mention in task.mentions
+            if is_topic(mention)
+        ]
+        topics.sort(key=lambda topic: topic[0])
+        self.topic_offsets = [offset for offset, _ in topics]
+        self.topic_tasks = [task for _, task in topics]
+        self.task_by_mention = {
+            mention: task for task in tasks for mention in [*task.mentions, *task.companions]
+        }
+        self.mentions = sorted(self.task_by_mention, key=lambda mention: mention.offset)
+        self.mention_offsets = [mention.offset for mention in self.mentions]
+        self.noun_phrase_offsets = {
+            mention.sentence.offset + position
+            for mention in self.mentions
+            for position in range(mention.start, mention.position + 1)
+        }
+
+    def list_mentions_in(self, sentence: Sentence) -> list[Mention]:
+        start = bisect_left(self.mention_offsets, sentence.offset)
+        end = bisect_left(self.mention_offsets, sentence.offset + len(sentence.terms))
+        return self.mentions[start:end]
+
+    def get_next_mention(self, mention: Mention) -> Mention | None:
+        """Return the mention that follows `mention` in its sentence."""
+        mentions = self.list_mentions_in(mention.sentence)
+        return next((other for other in mentions if other.position > mention.position), None)
+
+    def list_nearby_sentences(self, task: Task, before: int, after: int) -> list[Sentence]:
+        indexes = {
+            index
+            for mention in get_main_mentions(task)
+            for index in range(
+                max(mention.sentence.index - before, 0),
+                min(mention.sentence.index + after + 1, len(self.sentences)),
+            )
+        }
+        return [self.sentences[index] for index in sorted(indexes)]
+
+    def get_topic_at(self, offset: int) -> Task | None:
+        """Return the task that was last spoken of at `offset`."""
+        index = bisect_right(self.topic_offsets, offset)
+        return self.topic_tasks[index - 1] if index else None
+
+    def find_range(self, task: Task) -> Measurement | None:
+        """Return the "two or three" that was given for the task's quantity."""
+        for sentence in self.list_nearby_sentences(task, 0, 3):
+            for position, term in enumerate(sentence.terms):
+                measurement = term.measurement
+                if measurement and measurement.kind == "range" and measurement.unit != "price":
+                    if self.relate(task, sentence, position).is_on_topic:
+                        return measurement
+        return None
+
+    def list_tasks_between(self, first_offset: int, second_offset: int) -> set[Task]:
+        start = bisect_right(self.topic_offsets, min(first_offset, second_offset))
+        end = bisect_left(self.topic_offsets, max(first_offset, second_offset))
+        return set(self.topic_tasks[start : min(end, start + MAX_WINDOW_MENTION_COUNT)])
+
+    def relate(self, task: Task, sentence: Sentence, position: int) -> Relation:
+        """Relate the term at `position` to the mention of `task` that it most likely goes with."""
+        offset = sentence.offset + position
+        mention = min(
+            get_main_mentions(task),
+            key=lambda mention: (
+                mention.sentence is not sentence,
+                offset - mention.offset
+                if offset >= mention.offset
+                else 4 * (mention.offset - offset),
+            ),
+        )
+        others = self.list_tasks_between(mention.offset, offset) - {task}
+        sentence_distance = sentence.index - mention.sentence.index
+        return Relation(mention, sentence_distance, offset - mention.offset, len(others))
+
+
+def is_topic(mention: Mention) -> bool:
+    """Return whether the mention turns the conversation to its object."""
+    is_aside = mention.preposition in ("with", "like", "than", "as") and not mention.actions
+    return not (mention.is_location or is_aside)

@@ -1,0 +1,163 @@
+"""Describes a task by the named features that the outcome and the flag are decided on."""
+
+from collections.abc import Iterator
+
+from drafting.builtin.context import Context, get_main_mentions, is_topic
+from drafting.builtin.mentions import Mention
+from drafting.builtin.model import get_bucket
+from drafting.builtin.tasks import Task
+from drafting.lexicon.tables import STOP_WORDS
+from drafting.parsing.terms import Term, get_term
+
+SENTENCES_AFTER = 6
+SELECTION_KINDS = ("material", "style", "color")
+
+
+def get_symbol(term: Term) -> str:
+    """Return the term's class, or the word itself if it is a common word."""
+    if term.measurement:
+        return "one" if term.text == "one" else f"<{term.measurement.kind}>"
+    if term.verb_form:
+        return "<verb>" if term.verb_form.action.verb else term.text
+    if term.object_name:
+        return "<object>"
+    if term.area:
+        return "<area>"
+    if term.modifier:
+        return "<modifier>"
+    return term.text if term.text in STOP_WORDS or len(term.text) < 3 else "<word>"
+
+
+def describe_phrase(mention: Mention) -> Iterator[str]:
+    terms = mention.sentence.terms
+    before = [get_symbol(get_term(terms, mention.start - step)) for step in (2, 1)]
+    after = [get_symbol(get_term(terms, mention.position + step)) for step in (1, 2)]
+    yield f"previous={before[1]}"
+    yield f"previous_two={before[0]} {before[1]}"
+    yield f"next={after[0]}"
+    yield f"next_two={after[0]} {after[1]}"
+    yield f"determiner={mention.determiner}"
+    yield f"preposition={mention.preposition}"
+    yield f"origin={mention.origin}"
+    yield f"count={mention.count and mention.count.kind}"
+    yield f"new={mention.is_new}"
+    yield f"conjunct={mention.conjunct_of is not None}&acted={bool(mention.actions)}"
+    yield f"start={get_bucket(mention.start)}"
+    yield f"question={mention.sentence.is_question}&acted={bool(mention.actions)}"
+    yield from (f"modifier={modifier.kind}" for modifier in mention.modifiers)
+    if mention.verb_position is None:
+        return
+    verb = terms[mention.verb_position]
+    leading = [get_symbol(get_term(terms, mention.verb_position - step)) for step in (3, 2, 1)]
+    yield f"named={mention.has_named_action}&origin={mention.origin}"
+    yield f"verb={verb.text}"
+    yield f"inflection={verb.verb_form and verb.verb_form.inflection}"
+    yield f"verb_first={mention.verb_position < mention.position}"
+    yield f"before_verb={leading[2]}"
+    yield f"before_verb_two={leading[1]} {leading[2]}"
+    yield f"before_verb_three={' '.join(leading)}"
+    yield from (f"family={action.family}" for action in mention.actions)
+
+
+def describe_cues(task: Task, context: Context) -> Iterator[str]:
+    last_mention = get_main_mentions(task)[-1]
+    for sentence in context.list_nearby_sentences(task, 1, SENTENCES_AFTER):
+        for cue in sentence.cues:
+            relation = context.relate(task, sentence, cue.position)
+            yield f"cue={cue.category}@{relation.label}"
+            if relation.is_on_topic:
+                yield f"cue={cue.category}"
+                if relation.mention is last_mention:
+                    yield f"cue={cue.category}@last"
+                if relation.mention is task.anchor and relation.sentence_distance == 0:
+                    yield f"cue={cue.category}@anchor_{relation.direction}"
+                if -3 <= relation.term_distance <= 3:
+                    yield f"cue={cue.category}@adjacent_{relation.direction}"
+
+
+def describe_discussion(task: Task, context: Context) -> Iterator[str]:
+    """Describe the words that were spoken while the task was the topic."""
+    sentence_count = 0
+    for sentence in context.list_nearby_sentences(task, 0, SENTENCES_AFTER):
+        relation = context.relate(task, sentence, 0)
+        if not relation.is_on_topic and relation.sentence_distance:
+            continue
+        sentence_count += 1
+        place = "reply" if relation.sentence_distance else "own"
+        if relation.sentence_distance:
+            yield f"reply_starts={get_symbol(sentence.terms[0])}"
+            yield f"reply_question={sentence.is_question}"
+        for position, term in enumerate(sentence.terms):
+            if term.is_plain_word:
+                yield f"{place}_word={term.text}"
+            elif term.measurement:
+                yield f"{place}_measurement={term.measurement.kind}"
+            if term.text == "or" and has_alternatives(sentence.terms, position):
+                yield "alternatives"
+    yield f"sentence_count={get_bucket(sentence_count)}"
+
+
+def has_alternatives(terms: list[Term] | tuple[Term, ...], position: int) -> bool:
+    def is_selection(term: Term) -> bool:
+        return bool(term.modifier or term.object_name)
+
+    return any(map(is_selection, terms[max(position - 3, 0) : position])) and any(
+        map(is_selection, terms[position + 1 : position + 5])
+    )
+
+
+def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
+    """Describe the nearby tasks, of which this one may be a part, a place or a duplicate."""
+    anchor = task.anchor
+    yield f"sentence_topics={get_bucket(sum(map(is_topic, context.list_mentions_in(anchor.sentence))), (1, 2, 3, 4))}"
+    start = max(anchor.sentence.index - 4, 0)
+    for sentence in context.sentences[start : anchor.sentence.index + 5]:
+        for mention in context.list_mentions_in(sentence):
+            other = context.task_by_mention[mention]
+            if other is task or not is_topic(mention):
+                continue
+            side = "after" if mention.offset > anchor.offset else "before"
+            place = f"{side}_{get_bucket(abs(sentence.index - anchor.sentence.index), (0, 1))}"
+            stages = f"{bool(task.stage)}_{bool(other.stage)}"
+            yield f"neighbor={place}&stages={stages}"
+            if other.work_object.is_related_to(task.work_object):
+                yield f"related={side}&stage={task.stage}&other={other.stage}"
+                yield f"related={side}&stage={task.stage}&unit={task.work_object.units[:1]}"
+            elif other.work_object.trade == task.work_object.trade:
+                yield f"same_trade={place}&stages={stages}"
+            if (
+                sentence is anchor.sentence
+                and mention.verb_position == anchor.verb_position is not None
+            ):
+                yield f"shares_verb={side}"
+
+
+def describe_task(task: Task, context: Context) -> list[str]:
+    mentions = get_main_mentions(task)
+    anchor, work_object = task.anchor, task.work_object
+    features = {
+        "bias",
+        f"object={work_object.name}",
+        f"object={work_object.name}&acted={bool(task.stage)}",
+        f"term={anchor.sentence.terms[anchor.position].text}",
+        f"trade={work_object.trade}",
+        f"stage={task.stage}",
+        f"stage={task.stage}&trade={work_object.trade}",
+        f"stage={task.stage}&unit={work_object.units[:1]}",
+        f"slang={anchor.name.is_slang}",
+        f"term_words={len(anchor.sentence.terms[anchor.position].text.split())}",
+        f"location={anchor.is_location}",
+        f"mention_count={get_bucket(len(mentions), (1, 2, 3))}&acted={bool(task.stage)}",
+        f"companions={bool(task.companions)}",
+        f"inherited={task.inherited_verb}",
+        f"range={context.find_range(task) is not None}",
+        f"is_early={anchor.sentence.index < 5}",
+        f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}",
+        f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
+        *(f"anchor_{feature}" for feature in describe_phrase(anchor)),
+        *(f"any_{feature}" for mention in mentions for feature in describe_phrase(mention)),
+        *describe_cues(task, context),
+        *describe_discussion(task, context),
+        *describe_neighbors(task, context),
+    }
+    return sorted(features)

@@ -1,0 +1,165 @@
+"""Finds the noun phrases of a sentence that name something to work on."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from drafting.lexicon.entries import Action, Modifier, ObjectName
+from drafting.lexicon.tables import DETERMINERS, LOCATION_PREPOSITIONS, OBJECTS, PREPOSITIONS
+from drafting.parsing.measurements import Measurement, format_size
+from drafting.parsing.sentences import Sentence
+from drafting.parsing.terms import Term, get_term
+
+ADJECTIVES = frozenset(
+    "new little big small large tall short nice good real regular plain basic proper simple fresh "
+    "bigger smaller wider taller better brand more extra additional actual standard cheap".split()
+)
+POSITIONS = frozenset(
+    "front back rear side bottom left right middle end north south east west".split()
+)
+APPROXIMATORS = frozenset(["about", "around", "roughly", "approximately", "just", "maybe", "like"])
+
+
+@dataclass(slots=True, eq=False)
+class Mention:
+    """One reference to an object: the terms from `start` to the head noun at `position`.
+
+    `origin` is "noun", "material" (quartz for countertops), "pronoun", "implied" (the walls of
+    "we will paint"), "unknown" (a noun outside the lexicon) or "repeated" ("same in here").
+    """
+
+    sentence: Sentence
+    start: int
+    position: int
+    name: ObjectName
+    origin: str = "noun"
+    modifiers: list[Modifier] = field(default_factory=list)
+    determiner: str = ""
+    preposition: str = ""
+    count: Measurement | None = None
+    is_new: bool = False
+    actions: list[Action] = field(default_factory=list)
+    verb_position: int | None = None
+    conjunct_of: "Mention | None" = None
+    antecedent: "Mention | None" = None
+    replaces: "Mention | None" = None
+    area: str = ""
+
+    @property
+    def offset(self) -> int:
+        return self.sentence.offset + self.position
+
+    @property
+    def segment_index(self) -> int:
+        return self.sentence.terms[self.position].segment_index
+
+    @property
+    def is_location(self) -> bool:
+        """Whether the phrase only says where something is, as in "by the sink"."""
+        is_placed = self.preposition in LOCATION_PREPOSITIONS or self.preposition == "of"
+        return is_placed and not (self.actions or self.is_new or self.replaces)
+
+    @property
+    def has_named_action(self) -> bool:
+        return any(action.verb for action in self.actions)
+
+
+def get_modifier(term: Term) -> Modifier | None:
+    """Return what `term` adds to the noun after it, if it can stand before a noun."""
+    if term.modifier:
+        return term.modifier
+    if term.measurement and term.measurement.kind == "dimensions":
+        return Modifier(format_size(term.measurement), "dimensions")
+    if term.area:
+        return Modifier(term.area.name, "area")
+    if term.object_name and not term.object_name.is_plural:
+        is_kept = not term.object_name.is_slang
+        return Modifier(term.object_name.text if is_kept else term.text, "noun")
+    if term.text in POSITIONS:
+        return Modifier(term.text, "position")
+    return None
+
+
+def is_head_noun(terms: Sequence[Term], index: int) -> bool:
+    """Return whether the term ends its noun phrase, as "flange" does in "toilet flange"."""
+    term, following = terms[index], get_term(terms, index + 1)
+    if following.modifier and not following.object_name:
+        following = get_term(terms, index + 2)
+    return not following.object_name or bool(term.object_name and term.object_name.is_plural)
+
+
+def get_head_name(terms: Sequence[Term], index: int) -> ObjectName | None:
+    term = terms[index]
+    if term.object_name:
+        return term.object_name
+    following = get_term(terms, index + 1)
+    if term.modifier and term.modifier.implied_object_name and not following.modifier:
+        work_object = OBJECTS[term.modifier.implied_object_name]
+        return ObjectName(work_object, work_object.name.removeprefix("hardwood "))
+    return None
+
+
+def read_noun_phrase(sentence: Sentence, position: int, name: ObjectName, limit: int) -> Mention:
+    """Extend the head noun at `position` to the left, down to the index `limit`."""
+    terms = sentence.terms
+    mention = Mention(sentence, position, position, name)
+    index = position - 1
+    while index >= limit:
+        term = terms[index]
+        if modifier := get_modifier(term):
+            mention.modifiers.insert(0, modifier)
+        elif term.text in ADJECTIVES:
+            mention.is_new |= term.text == "new" and get_term(terms, index - 1).text != "brand"
+        elif term.text in ("and", ",") and is_between_modifiers(terms, index):
+            pass
+        elif not (term.is_unknown_word and is_inside_phrase(terms, index)):
+            break
+        index -= 1
+    while index >= limit:
+        term, previous = terms[index], get_term(terms, index - 1)
+        if term.measurement and term.measurement.kind != "other":
+            mention.count = mention.count or term.measurement
+        elif term.text in DETERMINERS:
+            mention.determiner = mention.determiner or term.text
+        elif term.text == "new":
+            mention.is_new = True
+        elif not (
+            (term.text == "of" and (previous.measurement or previous.text in DETERMINERS))
+            or (term.text in APPROXIMATORS and terms[index + 1].measurement)
+            or term.text in ("couple", "pair", "set")
+        ):
+            break
+        index -= 1
+    mention.start = index + 1
+    if get_term(terms, index).text in PREPOSITIONS:
+        mention.preposition = terms[index].text
+    return mention
+
+
+def is_between_modifiers(terms: Sequence[Term], index: int) -> bool:
+    before, after = get_term(terms, index - 1), get_term(terms, index + 1)
+    return bool(before.modifier and after.modifier and before.modifier.kind == after.modifier.kind)
+
+
+def is_inside_phrase(terms: Sequence[Term], index: int) -> bool:
+    previous = get_term(terms, index - 1)
+    return bool(
+        previous.text in DETERMINERS | ADJECTIVES
+        or previous.modifier
+        or previous.measurement
+        or (previous.verb_form and previous.verb_form.action.verb)
+    )
+
+
+def find_noun_phrases(sentence: Sentence) -> list[Mention]:
+    mentions: list[Mention] = []
+    for index, term in enumerate(sentence.terms):
+        name = get_head_name(sentence.terms, index)
+        if name is None or not is_head_noun(sentence.terms, index):
+            continue
+        limit = mentions[-1].position + 1 if mentions else 0
+        mention = read_noun_phrase(sentence, index, name, limit)
+        if term.object_name is None and term.modifier:
+            mention.origin = "material"
+            mention.modifiers.append(term.modifier)
+        mentions.append(mention)
+    return mentions

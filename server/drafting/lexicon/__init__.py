@@ -1,0 +1,1 @@
+"""The construction vocabulary, kept in the data files of this directory."""

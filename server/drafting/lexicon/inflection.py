@@ -1,0 +1,30 @@
+"""Regular English inflection of nouns and verbs."""
+
+import re
+
+
+def pluralize_noun(noun: str) -> str:
+    if re.search(r"[^s]s$", noun):
+        return noun
+    if noun.endswith("shelf"):
+        return noun[:-1] + "ves"
+    return add_s_suffix(noun)
+
+
+def add_s_suffix(word: str) -> str:
+    if re.search(r"(s|x|ch|sh)$", word):
+        return word + "es"
+    if re.search(r"[^aeiou]y$", word):
+        return word[:-1] + "ies"
+    return word + "s"
+
+
+def inflect_verb(verb: str) -> dict[str, str]:
+    """Return a map of each form of `verb` to its inflection, with and without a doubled ending."""
+    forms = {add_s_suffix(verb): "third_person"}
+    for stem in (verb.removesuffix("e"), verb + verb[-1]):
+        forms[stem + "ed"] = "past"
+        forms[stem + "ing"] = "gerund"
+    if re.search(r"[^aeiou]y$", verb):
+        forms[verb[:-1] + "ied"] = "past"
+    return {**forms, verb: "base"}

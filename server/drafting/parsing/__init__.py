@@ -1,0 +1,1 @@
+"""Turns transcript segments into sentences of lexicon terms and measurements."""

@@ -1,0 +1,88 @@
+"""Restores the trade words and numbers that a speech recognizer writes as sound-alikes."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from drafting.lexicon.tables import (
+    MODIFIERS,
+    OBJECT_NAMES,
+    SOUND_ALIKES,
+    UNITS,
+    VERB_FORMS,
+)
+from drafting.parsing.numbers import read_scaled
+from drafting.parsing.words import Word
+
+MAX_PHRASE_LENGTH = 3
+NUMBER_HOMOPHONES = {
+    "to": "two",
+    "too": "two",
+    "for": "four",
+    "fore": "four",
+    "ate": "eight",
+    "won": "one",
+    "tin": "ten",
+    "sex": "six",
+}
+BY_HOMOPHONES = frozenset(["by", "buy", "bye", "x"])
+COUNT_INTRODUCERS = frozenset(["about", "are", "these", "those", "all", "be", "of", "so", "'s"])
+
+
+def repair_trade_words(words: Sequence[Word]) -> list[Word]:
+    texts = [word.text for word in words]
+    repaired: list[Word] = []
+    index = 0
+    while index < len(words):
+        meant_words: Sequence[str] = [texts[index]]
+        heard_length = 1
+        for length in range(1, min(MAX_PHRASE_LENGTH, len(words) - index) + 1):
+            entry = SOUND_ALIKES.get(tuple(texts[index : index + length]))
+            if entry and not (entry.context_words and entry.context_words.isdisjoint(texts)):
+                meant_words, heard_length = entry.meant_words, length
+        repaired.extend(Word(text, words[index].segment_index) for text in meant_words)
+        index += heard_length
+    return repaired
+
+
+def is_number(texts: Sequence[str], index: int) -> bool:
+    return index >= 0 and read_scaled(texts, index) is not None
+
+
+def starts_plural_object(texts: Sequence[str], start: int) -> bool:
+    while start < len(texts) and (texts[start] in ("new", "more") or (texts[start],) in MODIFIERS):
+        start += 1
+    names = (OBJECT_NAMES.get(tuple(texts[start : start + length])) for length in (1, 2, 3))
+    return any(name and name.is_plural for name in names)
+
+
+def is_misheard_number(texts: Sequence[str], index: int) -> bool:
+    """Return whether only a number fits the place of the homophone at `index`."""
+    previous = texts[index - 1] if index else ""
+    following = texts[index + 1] if index + 1 < len(texts) else ""
+    if following in BY_HOMOPHONES and is_number(texts, index + 2):
+        return True
+    if previous in BY_HOMOPHONES and is_number(texts, index - 2):
+        return True
+    if following in ("hundred", "thousand"):
+        return not is_number(texts, index - 1)
+    unit = UNITS.get(tuple(texts[index + 1 : index + 3])) or UNITS.get((following,))
+    if unit in ("sq ft", "lin ft", "feet", "sheet", "inch", "coat", "yards"):
+        return not is_number(texts, index - 1)
+    form = VERB_FORMS.get((previous,)) or VERB_FORMS.get(tuple(texts[max(index - 2, 0) : index]))
+    follows_verb = form is not None and form.action.verb not in ("", "Convert", "Upgrade", "Move")
+    return (follows_verb or index == 0 or previous in COUNT_INTRODUCERS) and starts_plural_object(
+        texts, index + 1
+    )
+
+
+def repair_numbers(words: Sequence[Word]) -> list[Word]:
+    """Replace homophones of numbers, and keep what was heard in `heard_as`."""
+    repaired = list(words)
+    texts = [word.text for word in words]
+    for index, word in enumerate(words):
+        if word.text in NUMBER_HOMOPHONES and is_misheard_number(texts, index):
+            texts[index] = NUMBER_HOMOPHONES[word.text]
+            repaired[index] = replace(word, text=texts[index], heard_as=word.text)
+        elif word.text in BY_HOMOPHONES and is_number(texts, index - 1):
+            repaired[index] = replace(word, text="by")
+    return repaired

@@ -1,0 +1,65 @@
+"""Parses a transcript into the sentences that the drafter and the validators read."""
+
+from bisect import bisect_right
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import accumulate
+
+from drafting.lexicon.tables import CUE_PATTERNS
+from drafting.parsing.mishearings import repair_numbers, repair_trade_words
+from drafting.parsing.numbers import merge_numbers
+from drafting.parsing.terms import Term, find_terms
+from drafting.parsing.words import split_sentences, split_words, Word
+from transcription.schema import Segment
+
+
+@dataclass(frozen=True, slots=True)
+class Cue:
+    """A phrase of one category of `cues.toml` that starts at the term at `position`."""
+
+    category: str
+    position: int
+
+
+@dataclass(frozen=True, slots=True)
+class Sentence:
+    """`offset` is the number of terms in the transcript before this sentence."""
+
+    index: int
+    offset: int
+    terms: Sequence[Term]
+    cues: Sequence[Cue]
+    cue_categories: frozenset[str]
+
+    @property
+    def is_question(self) -> bool:
+        return self.terms[-1].text == "?"
+
+
+def find_cues(terms: Sequence[Term]) -> list[Cue]:
+    texts = ["#" if term.measurement and term.text != "one" else term.text for term in terms]
+    offsets = list(accumulate(len(text) + 1 for text in texts))
+    text = " ".join(texts)
+    return [
+        Cue(category, bisect_right(offsets, match.start()))
+        for category, pattern in CUE_PATTERNS.items()
+        for match in pattern.finditer(text)
+    ]
+
+
+def parse_sentences(segments: Sequence[Segment]) -> list[Sentence]:
+    sentences = []
+    offset = 0
+    for index, words in enumerate(split_sentences(segments)):
+        terms = find_terms(merge_numbers(repair_numbers(repair_trade_words(words))))
+        cues = find_cues(terms)
+        categories = frozenset(cue.category for cue in cues)
+        sentences.append(Sentence(index, offset, terms, cues, categories))
+        offset += len(terms)
+    return sentences
+
+
+def find_numbers(text: str) -> list[float]:
+    """Return the numbers in `text` in order, whether in digits, in words or as homophones."""
+    words = merge_numbers(repair_numbers([Word(word, 0) for word in split_words(text)]))
+    return [word.value for word in words if word.value is not None]

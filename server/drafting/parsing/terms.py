@@ -1,0 +1,163 @@
+"""Finds the lexicon's terms in a sentence, longest match first."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from drafting.lexicon.entries import Area, Modifier, ObjectName, VerbForm
+from drafting.lexicon.tables import (
+    AREAS,
+    AUXILIARIES,
+    DETERMINERS,
+    GAP_MARKER,
+    IDIOMS,
+    MODIFIERS,
+    OBJECT_NAMES,
+    PREPOSITIONS,
+    PRONOUNS,
+    STOP_WORDS,
+    VERB_FORMS,
+    VERB_INTRODUCERS,
+    Phrase,
+)
+from drafting.parsing.measurements import Measurement, format_size, read_measurement
+from drafting.parsing.words import Word
+
+MAX_TERM_LENGTH = 5
+MAX_GAP_LENGTH = 5
+PUNCTUATION = frozenset(",.?!")
+PHRASES = frozenset([*OBJECT_NAMES, *VERB_FORMS, *AREAS, *MODIFIERS, *IDIOMS])
+# Finds "back splash" as "backsplash", and "downspout" however the lexicon spaces it.
+PHRASES_BY_SPELLING = {"".join(phrase): phrase for phrase in sorted(PHRASES)}
+PREFIX_WORDS = frozenset(["back", "down", "under", "over", "up", "water", "hand", "air", "side"])
+SEPARABLE_VERBS = frozenset(
+    phrase[: phrase.index(GAP_MARKER)] for phrase in VERB_FORMS if GAP_MARKER in phrase
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Term:
+    """A word or phrase with each meaning that it has in its sentence."""
+
+    text: str
+    segment_index: int
+    object_name: ObjectName | None = None
+    verb_form: VerbForm | None = None
+    area: Area | None = None
+    modifier: Modifier | None = None
+    measurement: Measurement | None = None
+
+    @property
+    def is_plain_word(self) -> bool:
+        return not (
+            self.object_name or self.verb_form or self.area or self.modifier or self.measurement
+        )
+
+    @property
+    def is_unknown_word(self) -> bool:
+        """Whether the term may be a noun or adjective that the lexicon lacks."""
+        return self.is_plain_word and len(self.text) > 2 and self.text not in STOP_WORDS
+
+
+NO_TERM = Term("", 0)
+
+
+def get_term(terms: Sequence[Term], index: int) -> Term:
+    return terms[index] if 0 <= index < len(terms) else NO_TERM
+
+
+def find_phrase(texts: Sequence[str], start: int) -> tuple[Phrase, int] | None:
+    for end in range(min(start + MAX_TERM_LENGTH, len(texts)), start, -1):
+        phrase = tuple(texts[start:end])
+        if phrase in PHRASES:
+            return phrase, end
+        respelled = PHRASES_BY_SPELLING.get("".join(phrase))
+        if respelled and all(text not in STOP_WORDS or text in PREFIX_WORDS for text in phrase):
+            return respelled, end
+    return None
+
+
+def match_terms(words: Sequence[Word]) -> list[Term]:
+    texts = [word.text for word in words]
+    terms = []
+    index = 0
+    while index < len(words):
+        segment_index = words[index].segment_index
+        match = find_phrase(texts, index)
+        if match and match[0] in IDIOMS:
+            terms.extend(Term(text, segment_index) for text in match[0])
+            index = match[1]
+            continue
+        if match:
+            phrase, end = match
+            term = Term(
+                " ".join(phrase),
+                segment_index,
+                OBJECT_NAMES.get(phrase),
+                VERB_FORMS.get(phrase),
+                AREAS.get(phrase),
+                MODIFIERS.get(phrase),
+            )
+        elif reading := read_measurement(words, index):
+            measurement, end = reading
+            size = (
+                Modifier(format_size(measurement), "size") if measurement.kind == "size" else None
+            )
+            text = " ".join(texts[index:end])
+            term = Term(text, segment_index, modifier=size, measurement=measurement)
+        else:
+            term, end = Term(texts[index], segment_index), index + 1
+        terms.append(term)
+        index = end
+    return terms
+
+
+def join_separable_verbs(terms: list[Term]) -> list[Term]:
+    """Read "rip the old carpet out" as "rip out the old carpet"."""
+    joined = list(terms)
+    for index, term in enumerate(joined):
+        verb = tuple(term.text.split())
+        if verb not in SEPARABLE_VERBS or get_term(joined, index - 1).text in DETERMINERS:
+            continue
+        for end in range(index + 2, min(index + 2 + MAX_GAP_LENGTH, len(joined))):
+            if joined[end - 1].text in PUNCTUATION | PREPOSITIONS - {"of"} | {"and"}:
+                break
+            form = VERB_FORMS.get((*verb, GAP_MARKER, *joined[end].text.split()))
+            is_preposition = get_term(joined, end + 1).text in DETERMINERS | {"here", "there"}
+            if form and not (is_preposition and joined[end].text in ("in", "on", "off")):
+                joined[index] = Term(term.text, term.segment_index, verb_form=form)
+                joined[end] = Term(joined[end].text, joined[end].segment_index)
+                break
+    return joined
+
+
+def is_used_as_verb(terms: Sequence[Term], index: int) -> bool:
+    """Decide between the two readings of a word such as "paint", "tile" or "trim"."""
+    term, previous, following = terms[index], get_term(terms, index - 1), get_term(terms, index + 1)
+    assert term.verb_form is not None
+    if term.verb_form.inflection != "base":
+        is_passive = term.verb_form.inflection == "past" and not following.object_name
+        return is_passive or (
+            term.verb_form.inflection == "gerund" and previous.text in AUXILIARIES
+        )
+    if previous.text in DETERMINERS or previous.text == "new" or previous.modifier:
+        return False
+    if previous.text in ("will", "we", "i", "us", "would", "can", "could"):
+        return True
+    has_object = following.text in DETERMINERS | PRONOUNS
+    return has_object and (
+        previous.text in VERB_INTRODUCERS | {"", ","} or bool(previous.verb_form)
+    )
+
+
+def choose_part_of_speech(terms: Sequence[Term], index: int) -> Term:
+    term = terms[index]
+    if term.verb_form is None or not (term.object_name or term.modifier):
+        return term
+    if is_used_as_verb(terms, index):
+        return Term(term.text, term.segment_index, verb_form=term.verb_form)
+    return replace(term, verb_form=None)
+
+
+def find_terms(words: Sequence[Word]) -> list[Term]:
+    terms = join_separable_verbs(match_terms(words))
+    return [choose_part_of_speech(terms, index) for index in range(len(terms))]

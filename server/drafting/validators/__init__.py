@@ -1,0 +1,1 @@
+"""The checks that the items of every drafter go through."""
