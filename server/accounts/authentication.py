@@ -36,6 +36,12 @@ class AccessTokenScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
     name = "accessToken"
 
 
+def get_session_id(request: Request) -> str:
+    if not isinstance(request.auth, Token):
+        raise AuthenticationFailed("The request has no access token")
+    return str(request.auth[SESSION_ID_CLAIM])
+
+
 def _store_time_zone(user: User, time_zone: str | None) -> None:
     if time_zone and time_zone != user.time_zone and time_zone in _get_time_zone_names():
         user.time_zone = time_zone

@@ -3,7 +3,11 @@
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.plumbing import get_lib_doc_excludes
 from rest_framework import serializers
+
+from config.serializers import RecordSerializer
+from config.views import PublicView
 
 
 class ErrorSerializer(serializers.Serializer[Any]):
@@ -39,6 +43,11 @@ class ApiSchema(AutoSchema):
             return super()._get_request_body(direction)  # type: ignore[no-untyped-call]
         finally:
             self.method = method
+
+
+def get_undocumented_classes() -> list[type]:
+    """Returns the base classes whose docstrings must not describe their subclasses."""
+    return [*get_lib_doc_excludes(), PublicView, RecordSerializer]
 
 
 def require_reply_fields(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:

@@ -5,6 +5,7 @@ from typing import Any, TypeVar
 
 from django.db import models
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from config.timestamps import truncate_to_milliseconds
 
@@ -32,3 +33,26 @@ class RecordSerializer(serializers.ModelSerializer[ModelT]):
     def get_extra_kwargs(self) -> dict[str, Any]:
         # `updated_at` has a model default for the server's own writes, but a client must send it.
         return {"updated_at": {"required": True}, **super().get_extra_kwargs()}
+
+
+class OptionalEmailField(serializers.EmailField):
+    """An email address or null. An empty string, which a cleared input sends, means null."""
+
+    def __init__(self) -> None:
+        super().__init__(max_length=254, allow_null=True, required=False)
+
+    def run_validation(self, data: Any = empty) -> Any:
+        is_blank = isinstance(data, str) and not data.strip()
+        return super().run_validation(None if is_blank else data)
+
+
+class UploadField(serializers.FileField):
+    """A multipart file. An empty one passes, so that the service can give the specific reason."""
+
+    def __init__(self) -> None:
+        super().__init__(allow_empty_file=True)
+
+
+class Sha256Field(serializers.RegexField):
+    def __init__(self) -> None:
+        super().__init__(r"^[0-9a-f]{64}$")

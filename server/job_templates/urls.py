@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from job_templates import views
+
+urlpatterns = [
+    path("templates", views.TemplateListView.as_view()),
+    path("templates/<uuid:id>", views.TemplateView.as_view()),
+]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from pricing import views
+
+urlpatterns = [
+    path("rates", views.RateListView.as_view()),
+    path("rates/<uuid:id>", views.RateView.as_view()),
+    path("quotes/<uuid:id>", views.QuoteView.as_view()),
+]

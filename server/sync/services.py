@@ -11,6 +11,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db import connection, transaction
+from django.db.models import QuerySet
 
 from config.errors import DeletedError, NotAuthenticatedError, NotFoundError
 from config.timestamps import get_current_time
@@ -73,6 +74,13 @@ def update_records(records: Sequence[RecordT], update_fields: Iterable[str]) -> 
         type(records[0])._default_manager.bulk_update(
             records, [*update_fields, "change_number"], batch_size=500
         )
+
+
+def update_matching_records(queryset: QuerySet[RecordT], **values: Any) -> None:
+    """Sets `values` on the records of one account that match `queryset`."""
+    records = list(queryset.only("user"))
+    update_records(records, [])
+    queryset.update(**values)
 
 
 def _assign_change_numbers(records: Sequence[SyncedRecord]) -> None:
@@ -138,6 +146,13 @@ def get_record_for_write(model: type[RecordT], user_id: UUID, record_id: UUID) -
     if record is None:
         raise NotFoundError
     return record
+
+
+def resolve_reference(model: type[RecordT], user_id: UUID, record_id: UUID | None) -> UUID | None:
+    """Returns `record_id`, or None if that record is gone. Another account's is a 404."""
+    if record_id is None or find_record(model, user_id, record_id) is None:
+        return None
+    return record_id
 
 
 def resolve_write_time(

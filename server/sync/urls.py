@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sync import views
+
+urlpatterns = [path("changes", views.ChangesView.as_view())]

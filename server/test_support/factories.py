@@ -3,11 +3,13 @@
 from decimal import Decimal
 from uuid import uuid4
 
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from accounts.models import BusinessProfile
 from accounts.services import create_account
 from accounts.sessions import start_session
+from billing.models import UsageRecord
 from job_templates.models import Template
 from jobs import storage
 from jobs.models import Job, Recording, ScopeItem
@@ -33,6 +35,11 @@ def create_client(user):
     client = APIClient()
     client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(user).access_token}")
     return client
+
+
+def use_monthly_slots(user):
+    for _ in range(user.plan.monthly_job_limit):
+        UsageRecord.objects.create(user=user, job_id=uuid4(), counted_at=timezone.now())
 
 
 def store_record(record):

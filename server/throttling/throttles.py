@@ -7,6 +7,7 @@ REST framework's own throttles read and then write a cache, which lets concurren
 from collections.abc import Mapping
 from datetime import datetime
 from ipaddress import ip_network
+from typing import TYPE_CHECKING
 
 from django.conf import settings
 from django.db import connection
@@ -14,9 +15,12 @@ from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
-from rest_framework.views import APIView
 
 from accounts.models import User
+
+if TYPE_CHECKING:
+    # rest_framework.views imports this module to build its defaults.
+    from rest_framework.views import APIView
 
 COUNT_REQUEST_SQL = """
     INSERT INTO throttling_throttlewindow AS stored (key, request_count, expires_at)
@@ -37,7 +41,7 @@ class WindowThrottle(BaseThrottle):
     def get_subject(self, request: Request) -> str | None:
         raise NotImplementedError
 
-    def allow_request(self, request: Request, view: APIView) -> bool:
+    def allow_request(self, request: Request, view: "APIView") -> bool:
         scope = getattr(view, "throttle_scope", None)
         subject = self.get_subject(request) if scope else None
         if subject is None:

@@ -132,7 +132,7 @@ SPECTACULAR_SETTINGS = {
     "OAS_VERSION": "3.1.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_SUFFIX": "",
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "GET_LIB_DOC_EXCLUDES": "config.schema.get_undocumented_classes",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "JobStatus": "jobs.models.JobStatus",
@@ -140,6 +140,7 @@ SPECTACULAR_SETTINGS = {
         "PlanId": "billing.models.PlanId",
         "QuoteKind": "pricing.models.QuoteKind",
         "PriceDisplay": "pricing.models.PriceDisplay",
+        "DeliveryStatus": "proposals.models.DeliveryStatus",
         "RecordType": "sync.models.RecordType",
     },
     "POSTPROCESSING_HOOKS": [

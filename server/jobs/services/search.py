@@ -1,0 +1,56 @@
+"""Full-text search over an account's transcripts and items."""
+
+import re
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.contrib.postgres.search import SearchQuery
+from django.db.models import Exists, F, OuterRef, Window
+from django.db.models.functions import RowNumber
+
+from jobs.models import SEARCH_CONFIG, Job, ScopeItem, TranscriptSegment
+
+MAX_JOB_COUNT = 30
+MAX_MATCH_COUNT_PER_KIND = 3
+WORD_PATTERN = re.compile(r"\w+(?:[./]\w+)*")
+
+
+@dataclass(frozen=True)
+class SearchResult:
+    job_id: UUID
+    text: str
+    segment_index: int | None = None
+    start_sec: float | None = None
+    item_id: UUID | None = None
+
+
+def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
+    """Returns the first matching lines and items of the newest jobs that have any."""
+    words = WORD_PATTERN.findall(text)
+    if not words:
+        return []
+    # Every word must match. The last one may still be being typed, so it matches as a prefix.
+    query = SearchQuery(" & ".join(words) + ":*", search_type="raw", config=SEARCH_CONFIG)
+    segments = TranscriptSegment.objects.filter(search_vector=query)
+    items = ScopeItem.objects.filter(search_vector=query)
+    jobs = Job.objects.filter(
+        Exists(segments.filter(transcript_id=OuterRef("id")))
+        | Exists(items.filter(job_id=OuterRef("id"))),
+        user_id=user_id,
+    )
+    job_ids = list(jobs.order_by("-created_at").values_list("id", flat=True)[:MAX_JOB_COUNT])
+
+    segments = segments.filter(transcript_id__in=job_ids).annotate(
+        position=Window(RowNumber(), partition_by=F("transcript_id"), order_by="index")
+    )
+    items = items.filter(job_id__in=job_ids).annotate(
+        position=Window(RowNumber(), partition_by=F("job_id"), order_by="sort_order")
+    )
+    results = [
+        SearchResult(segment.transcript_id, segment.text, segment.index, segment.start_sec)
+        for segment in segments.filter(position__lte=MAX_MATCH_COUNT_PER_KIND)
+    ] + [
+        SearchResult(item.job_id, item.description, item_id=item.id)
+        for item in items.filter(position__lte=MAX_MATCH_COUNT_PER_KIND)
+    ]
+    return sorted(results, key=lambda result: job_ids.index(result.job_id))

@@ -1,0 +1,69 @@
+from datetime import timedelta
+
+import pytest
+
+from test_support.factories import create_item, create_job, create_transcript
+
+
+def search(client, query):
+    return client.get("/search", {"query": query}).json()["results"]
+
+
+def test_transcript_match_names_the_line_and_its_time(client, job):
+    create_transcript(job, ["Come on in.", "We want a tile backsplash."])
+
+    assert search(client, "backsplash") == [
+        {
+            "jobId": str(job.id),
+            "segmentIndex": 1,
+            "itemId": None,
+            "startSec": 5,
+            "text": "We want a tile backsplash.",
+        }
+    ]
+
+
+def test_item_match_names_the_item(client, job):
+    item = create_item(job, description="Install quartz countertop")
+
+    assert [result["itemId"] for result in search(client, "quartz")] == [str(item.id)]
+
+
+@pytest.mark.parametrize(
+    "query",
+    ["CABINET", "painted cabinets", "paint the cab", "painti", "3/4", "30-inch", "we'll paint"],
+)
+def test_search_ignores_case_and_endings_and_completes_the_last_word(client, job, query):
+    create_transcript(job, ["We'll be painting the 30-inch cabinets and the 3/4 trim."])
+
+    assert len(search(client, query)) == 1
+
+
+def test_every_word_must_be_in_the_same_line(client, job):
+    create_transcript(job, ["Paint the walls.", "Replace the cabinets."])
+
+    assert search(client, "paint cabinets") == []
+
+
+@pytest.mark.parametrize("query", ["", "the", "' | !(:* \\", "___"])
+def test_query_without_a_searchable_word_finds_nothing(client, job, query):
+    create_transcript(job, ["Paint the walls."])
+
+    assert search(client, query) == []
+
+
+def test_results_hold_three_lines_a_job_with_the_newest_job_first(client, user, job):
+    older_job = create_job(user, created_at=job.created_at - timedelta(days=1))
+    create_transcript(job, ["Paint."] * 5)
+    create_transcript(older_job, ["Paint."])
+
+    job_ids = [result["jobId"] for result in search(client, "paint")]
+
+    assert job_ids == [str(job.id)] * 3 + [str(older_job.id)]
+
+
+def test_search_finds_nothing_of_another_account(other_client, job):
+    create_transcript(job, ["Paint the walls."])
+    create_item(job, description="Paint walls")
+
+    assert search(other_client, "paint") == []
