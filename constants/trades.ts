@@ -1,0 +1,37 @@
+/** In build order. These are suggestions: an item or a rate may name any other trade. */
+export const TRADES = [
+  'Demolition',
+  'Framing',
+  'Carpentry',
+  'Cabinets',
+  'Countertops',
+  'Appliances',
+  'Plumbing',
+  'Electrical',
+  'HVAC',
+  'Insulation',
+  'Drywall',
+  'Painting',
+  'Tile',
+  'Flooring',
+  'Windows & Doors',
+  'Roofing',
+  'Siding & Gutters',
+  'Concrete & Masonry',
+  'Landscaping',
+  'General',
+] as const;
+
+export const UNITS = [
+  'each',
+  'sq ft',
+  'lin ft',
+  'sq yd',
+  'cu yd',
+  'square',
+  'sheet',
+  'gal',
+  'hr',
+  'day',
+  'lump sum',
+] as const;

@@ -1,0 +1,5 @@
+import type { CsvFiles } from '@/lib/device/csvFiles';
+
+export function createFakeCsvFiles(): CsvFiles {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { InAppBrowser } from '@/lib/device/inAppBrowser';
+
+export function createFakeInAppBrowser(): InAppBrowser {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LogoPicker } from '@/lib/device/logoPicker';
+
+export function createFakeLogoPicker(): LogoPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfFiles } from '@/lib/device/pdfFiles';
+
+export function createFakePdfFiles(): PdfFiles {
+  return {};
+}

@@ -1,0 +1,41 @@
+import type { AppServices } from '@/lib/appServices';
+import type { DeviceServices } from '@/lib/device/deviceServices';
+
+import { MemoryApi } from '../memoryApi/memoryApi';
+import { createFakeCsvFiles } from './fakeCsvFiles';
+import { createFakeInAppBrowser } from './fakeInAppBrowser';
+import { createFakeLogoPicker } from './fakeLogoPicker';
+import { FakeNetwork } from './fakeNetwork';
+import { createFakePdfFiles } from './fakePdfFiles';
+import { createFakePlaybackDevice } from './fakePlaybackDevice';
+import { createFakeRecordingDevice } from './fakeRecordingDevice';
+import { FakeSignal } from './fakeSignal';
+import { createFakeKeyValueStorage, createFakeSecureStorage, FakeTextFiles } from './fakeStorage';
+
+/** A phone for Jest. Its storage outlives the app, so launching twice is a restart. */
+export class FakePhone implements AppServices {
+  readonly apiUrl = 'https://api.test';
+  readonly network;
+  readonly httpAdapter;
+  readonly device;
+
+  constructor(readonly api = new MemoryApi()) {
+    const isOnline = new FakeSignal();
+    this.network = new FakeNetwork(api, isOnline);
+    this.httpAdapter = this.network.httpAdapter;
+    this.device = {
+      textFiles: new FakeTextFiles(),
+      keyValueStorage: createFakeKeyValueStorage(),
+      secureStorage: createFakeSecureStorage(),
+      isOnline,
+      isForeground: new FakeSignal(),
+      uploadFile: this.network.uploadFile,
+      recording: createFakeRecordingDevice(),
+      playback: createFakePlaybackDevice(),
+      logoPicker: createFakeLogoPicker(),
+      csvFiles: createFakeCsvFiles(),
+      pdfFiles: createFakePdfFiles(),
+      inAppBrowser: createFakeInAppBrowser(),
+    } satisfies DeviceServices;
+  }
+}

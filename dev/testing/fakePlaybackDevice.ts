@@ -1,0 +1,5 @@
+import type { PlaybackDevice } from '@/lib/device/playbackDevice';
+
+export function createFakePlaybackDevice(): PlaybackDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecordingDevice } from '@/lib/device/recordingDevice';
+
+export function createFakeRecordingDevice(): RecordingDevice {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { CsvFiles } from '../csvFiles';
+
+export const expoCsvFiles: CsvFiles = {};

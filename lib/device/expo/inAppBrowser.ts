@@ -1,0 +1,3 @@
+import type { InAppBrowser } from '../inAppBrowser';
+
+export const expoInAppBrowser: InAppBrowser = {};

@@ -1,0 +1,3 @@
+import type { LogoPicker } from '../logoPicker';
+
+export const expoLogoPicker: LogoPicker = {};

@@ -1,0 +1,3 @@
+import type { PdfFiles } from '../pdfFiles';
+
+export const expoPdfFiles: PdfFiles = {};

@@ -1,0 +1,3 @@
+import type { PlaybackDevice } from '../playbackDevice';
+
+export const expoPlaybackDevice: PlaybackDevice = {};

@@ -1,0 +1,3 @@
+import type { RecordingDevice } from '../recordingDevice';
+
+export const expoRecordingDevice: RecordingDevice = {};

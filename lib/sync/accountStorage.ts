@@ -1,0 +1,74 @@
+import type { Job } from '@/types/records';
+
+import type { DeviceServices } from '../device/deviceServices';
+
+/** The version of everything stored under an account. A change of format needs a migration. */
+const FORMAT_VERSION = 1;
+
+type StorageDevice = Pick<DeviceServices, 'textFiles' | 'keyValueStorage'>;
+
+/**
+ * One account's data on the phone: JSON files in its own directory, and the job index in
+ * AsyncStorage with one row a job, because Android limits a row to about 2 MB.
+ */
+export class AccountStorage {
+  /** Relative to the document directory. */
+  readonly directory: string;
+
+  constructor(
+    private readonly device: StorageDevice,
+    authSubject: string,
+  ) {
+    this.directory = `accounts/v${FORMAT_VERSION}/${authSubject}`;
+  }
+
+  readJson<T>(name: string): T | null {
+    const text = this.device.textFiles.read(this.getPath(name));
+    return text === null ? null : (JSON.parse(text) as T);
+  }
+
+  writeJson(name: string, value: unknown): void {
+    this.device.textFiles.write(this.getPath(name), JSON.stringify(value));
+  }
+
+  removeJson(name: string): void {
+    this.device.textFiles.remove(this.getPath(name));
+  }
+
+  async readJobs(): Promise<Job[]> {
+    const rows = await this.device.keyValueStorage.multiGet(await this.listJobKeys());
+    return rows.flatMap(([, text]) => (text === null ? [] : [JSON.parse(text) as Job]));
+  }
+
+  async writeJobs(jobs: readonly Job[]): Promise<void> {
+    if (jobs.length === 0) return;
+    await this.device.keyValueStorage.multiSet(
+      jobs.map((job) => [this.getJobKey(job.id), JSON.stringify(job)]),
+    );
+  }
+
+  async removeJobs(jobIds: readonly string[]): Promise<void> {
+    if (jobIds.length === 0) return;
+    await this.device.keyValueStorage.multiRemove(jobIds.map((jobId) => this.getJobKey(jobId)));
+  }
+
+  async erase(): Promise<void> {
+    this.device.textFiles.removeDirectory(this.directory);
+    const keys = await this.listJobKeys();
+    if (keys.length > 0) await this.device.keyValueStorage.multiRemove(keys);
+  }
+
+  private getPath(name: string): string {
+    return `${this.directory}/${name}.json`;
+  }
+
+  private getJobKey(jobId: string): string {
+    return `${this.directory}/jobs/${jobId}`;
+  }
+
+  private async listJobKeys(): Promise<string[]> {
+    const keys = await this.device.keyValueStorage.getAllKeys();
+    const prefix = this.getJobKey('');
+    return keys.filter((key) => key.startsWith(prefix));
+  }
+}

@@ -1,0 +1,113 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createAccountApi } from '@/lib/api/accountApi';
+import type { AuthTokens } from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated/client';
+import { createAnonymousClient } from '@/lib/api/httpClient';
+import type { AppServices } from '@/lib/appServices';
+import {
+  createStoredSession,
+  readStoredSession,
+  removeStoredSession,
+  writeStoredSession,
+  type StoredSession,
+} from '@/lib/session/storedSession';
+import { TokenManager } from '@/lib/session/tokenManager';
+import { AccountStorage } from '@/lib/sync/accountStorage';
+
+import { loadWorkspace, type Workspace } from './workspace';
+
+export type Session =
+  | { status: 'loading' }
+  | { status: 'unreadable'; error: unknown }
+  | { status: 'signedOut'; hasExpired: boolean }
+  | { status: 'signedIn'; workspace: Workspace; tokens: TokenManager; isNewAccount: boolean };
+
+export interface SessionState {
+  session: Session;
+  /** For the requests that need no token: sign-in, sign-up and password reset. */
+  anonymousClient: Client;
+  /** Opens the stored session, if any, without the network. */
+  restoreSession(): Promise<void>;
+  startSession(tokens: AuthTokens, options?: { isNewAccount: boolean }): Promise<void>;
+  /** Keeps the outbox and unsent audio for this account's next sign-in. */
+  signOut(): Promise<void>;
+  /** Signs out and removes the account's data from the phone. */
+  eraseLocalAccount(): Promise<void>;
+  /** Stops all background work and leaves the stored session for `restoreSession`. */
+  suspendSession(): Promise<void>;
+}
+
+export function createSessionStore(services: AppServices): StoreApi<SessionState> {
+  const { device } = services;
+  const { secureStorage } = device;
+  const anonymousClient = createAnonymousClient(services);
+
+  return createStore<SessionState>((set, get) => {
+    async function openSession(storedSession: StoredSession, isNewAccount = false): Promise<void> {
+      const tokens = new TokenManager(storedSession, {
+        anonymousClient,
+        secureStorage,
+        onSessionExpired: () => void endSession({ hasExpired: true }),
+      });
+      const workspace = await loadWorkspace(
+        createAccountApi(services, tokens),
+        new AccountStorage(device, storedSession.authSubject),
+      );
+      await replaceSession({ status: 'signedIn', workspace, tokens, isNewAccount });
+      workspace.sync.start(device);
+    }
+
+    /** Shows `nextSession`, and resolves when the previous one has stopped writing. */
+    async function replaceSession(nextSession: Session): Promise<void> {
+      const { session } = get();
+      set({ session: nextSession });
+      if (session.status !== 'signedIn') return;
+      session.tokens.close();
+      await session.workspace.sync.stop();
+    }
+
+    async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+      await Promise.all([
+        replaceSession({ status: 'signedOut', hasExpired }),
+        removeStoredSession(secureStorage),
+      ]);
+    }
+
+    return {
+      session: { status: 'loading' },
+      anonymousClient,
+
+      async restoreSession() {
+        try {
+          const storedSession = await readStoredSession(secureStorage);
+          if (storedSession) await openSession(storedSession);
+          else set({ session: { status: 'signedOut', hasExpired: false } });
+        } catch (error) {
+          set({ session: { status: 'unreadable', error } });
+        }
+      },
+
+      async startSession(tokens, options) {
+        const storedSession = createStoredSession(tokens);
+        await writeStoredSession(secureStorage, storedSession);
+        await openSession(storedSession, options?.isNewAccount);
+      },
+
+      async signOut() {
+        const { session } = get();
+        await endSession({ hasExpired: false });
+        // Offline, the server's session lasts until it expires, but the phone has lost its token.
+        if (session.status === 'signedIn') session.tokens.revokeSession().catch(() => undefined);
+      },
+
+      async eraseLocalAccount() {
+        const { session } = get();
+        await endSession({ hasExpired: false });
+        if (session.status === 'signedIn') await session.workspace.storage.erase();
+      },
+
+      suspendSession: () => replaceSession({ status: 'loading' }),
+    };
+  });
+}

@@ -1,0 +1,34 @@
+import { addMonths, startOfMonth } from 'date-fns';
+
+import type { Account } from '@/types/records';
+
+export interface Usage {
+  jobCount: number;
+  monthlyJobLimit: number | null;
+  resetsAt: Date;
+  isLimitReached: boolean;
+}
+
+/**
+ * Adds the jobs that the server has not counted yet to its last count, which no longer applies
+ * once its month has ended.
+ */
+export function computeUsage(
+  serverUsage: Account['usage'],
+  unsyncedJobTimestamps: readonly string[],
+  now: Date,
+): Usage {
+  const monthStart = startOfMonth(now);
+  const serverJobCount = now < new Date(serverUsage.resetsAt) ? serverUsage.jobCount : 0;
+  const unsyncedJobs = unsyncedJobTimestamps.filter(
+    (createdAt) => new Date(createdAt) >= monthStart,
+  );
+  const jobCount = serverJobCount + unsyncedJobs.length;
+  const { monthlyJobLimit } = serverUsage;
+  return {
+    jobCount,
+    monthlyJobLimit,
+    resetsAt: addMonths(monthStart, 1),
+    isLimitReached: monthlyJobLimit !== null && jobCount >= monthlyJobLimit,
+  };
+}
