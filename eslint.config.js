@@ -56,11 +56,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['dev/**', 'e2e/**', 'benchmarks/**', ...TEST_FILES],
+    files: ['dev/**', 'e2e/**', 'playwright.config.ts', 'benchmarks/**', ...TEST_FILES],
     rules: { 'import/no-restricted-paths': 'off' },
   },
   {
-    files: ['*.config.js'],
+    files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
 ]);

@@ -1,0 +1,3 @@
+import type { CsvFiles } from '@/lib/device/csvFiles';
+
+export const browserCsvFiles: CsvFiles = {};

@@ -1,0 +1,3 @@
+import type { InAppBrowser } from '@/lib/device/inAppBrowser';
+
+export const browserInAppBrowser: InAppBrowser = {};

@@ -1,0 +1,3 @@
+import type { LogoPicker } from '@/lib/device/logoPicker';
+
+export const browserLogoPicker: LogoPicker = {};

@@ -1,0 +1,3 @@
+import type { PdfFiles } from '@/lib/device/pdfFiles';
+
+export const browserPdfFiles: PdfFiles = {};

@@ -1,0 +1,3 @@
+import type { PlaybackDevice } from '@/lib/device/playbackDevice';
+
+export const browserPlaybackDevice: PlaybackDevice = {};

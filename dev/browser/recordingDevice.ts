@@ -1,0 +1,3 @@
+import type { RecordingDevice } from '@/lib/device/recordingDevice';
+
+export const browserRecordingDevice: RecordingDevice = {};

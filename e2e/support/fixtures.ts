@@ -1,0 +1,37 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { createStoredSession } from '@/lib/session/storedSession';
+
+import { API_URL } from './environment';
+import { TestAccount } from './testAccount';
+
+export { expect };
+
+export const test = baseTest.extend<{ account: TestAccount }>({
+  // A test fails on any uncaught error in the app.
+  page: async ({ page }, provide) => {
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+    // Fast Refresh would reload the app when a file is saved during a test.
+    await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    await provide(page);
+    expect(errorMessages).toEqual([]);
+  },
+
+  // A new Free account with a business profile.
+  account: async ({}, provide) => {
+    const account = await TestAccount.signUp();
+    await account.saveProfile();
+    await provide(account);
+  },
+});
+
+/** Launches the app, signed in when `account` is given. `page.reload()` is a restart. */
+export async function openApp(page: Page, account?: TestAccount): Promise<void> {
+  if (account) {
+    await page.goto('/status');
+    const session = JSON.stringify(createStoredSession(account.tokens));
+    await page.evaluate((text) => localStorage.setItem('secret:session', text), session);
+  }
+  await page.goto(`/preview.html?api=${API_URL}`);
+}

@@ -1,0 +1,8 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { RootStackParamList } from '@/types/navigation';
+
+export const RootStack = createNativeStackNavigator<RootStackParamList>();
+
+/** Each screen draws its own `Header`. */
+export const SCREEN_OPTIONS = { headerShown: false };
