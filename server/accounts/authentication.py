@@ -16,7 +16,7 @@ class AccessTokenAuthentication(JWTAuthentication):
     """Accepts an access token while its session exists, and stores the device's time zone."""
 
     def authenticate(self, request: Request) -> tuple[Any, Token] | None:
-        result: tuple[User, Token] | None = super().authenticate(request)
+        result: tuple[Any, Token] | None = super().authenticate(request)
         if result is not None:
             _store_time_zone(result[0], request.headers.get("X-Time-Zone"))
         return result

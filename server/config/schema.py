@@ -47,7 +47,8 @@ class ApiSchema(AutoSchema):
 
 def get_undocumented_classes() -> list[type]:
     """Returns the base classes whose docstrings must not describe their subclasses."""
-    return [*get_lib_doc_excludes(), PublicView, RecordSerializer]
+    library_classes = get_lib_doc_excludes()  # type: ignore[no-untyped-call]
+    return [*library_classes, PublicView, RecordSerializer]
 
 
 def require_reply_fields(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:

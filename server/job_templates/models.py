@@ -9,7 +9,7 @@ class Template(SyncedRecord):
     record_type = RecordType.TEMPLATE
 
     # Null for the starter templates, which every account reads and none writes.
-    user = models.ForeignKey(
+    user = models.ForeignKey(  # type: ignore[assignment]
         settings.AUTH_USER_MODEL,
         models.CASCADE,
         null=True,

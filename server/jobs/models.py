@@ -6,12 +6,20 @@ from django.contrib.postgres.search import SearchVector, SearchVectorField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import Q
+from django.db.models.expressions import CombinedExpression
 
 from config.timestamps import get_current_time
 from drafting.schema import MAX_DESCRIPTION_LENGTH, MAX_LABEL_LENGTH, MAX_QUANTITY
 from sync.models import RecordType, SyncedRecord
 
-SEARCH_CONFIG = "english"
+STEM_SEARCH_CONFIG = "english"
+WORD_SEARCH_CONFIG = "simple"
+
+
+def _create_search_vector(*field_names: str) -> CombinedExpression:
+    """Holds stems, so "cabinets" finds "cabinet", and whole words, so "painti" finds "painting"."""
+    stems = SearchVector(*field_names, config=STEM_SEARCH_CONFIG)
+    return stems + SearchVector(*field_names, config=WORD_SEARCH_CONFIG)
 
 
 class JobStatus(models.TextChoices):
@@ -107,7 +115,7 @@ class TranscriptSegment(models.Model):
     speaker = models.CharField(max_length=MAX_LABEL_LENGTH, null=True)
     text = models.TextField()
     search_vector = models.GeneratedField(
-        expression=SearchVector("text", config=SEARCH_CONFIG),
+        expression=_create_search_vector("text"),
         output_field=SearchVectorField(),
         db_persist=True,
     )
@@ -142,7 +150,7 @@ class ScopeItem(SyncedRecord):
     is_excluded = models.BooleanField(default=False)
     sort_order = models.IntegerField(default=0)
     search_vector = models.GeneratedField(
-        expression=SearchVector("area", "description", config=SEARCH_CONFIG),
+        expression=_create_search_vector("area", "description"),
         output_field=SearchVectorField(),
         db_persist=True,
     )

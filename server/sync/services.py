@@ -159,7 +159,11 @@ def resolve_write_time(
     user_id: UUID, record_key: str, client_updated_at: datetime, stored_updated_at: datetime | None
 ) -> datetime | None:
     """Returns the `updated_at` to store, or None if the write is outdated or a repeat."""
-    receipt = {"user_id": user_id, "record_key": record_key, "client_updated_at": client_updated_at}
+    receipt: dict[str, Any] = {
+        "user_id": user_id,
+        "record_key": record_key,
+        "client_updated_at": client_updated_at,
+    }
     if stored_updated_at is not None and (
         client_updated_at <= stored_updated_at or WriteReceipt.objects.filter(**receipt).exists()
     ):

@@ -60,7 +60,8 @@ class Migration(migrations.Migration):
                         db_persist=True,
                         expression=django.contrib.postgres.search.SearchVector(
                             "text", config="english"
-                        ),
+                        )
+                        + django.contrib.postgres.search.SearchVector("text", config="simple"),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
                 ),
@@ -200,6 +201,9 @@ class Migration(migrations.Migration):
                         db_persist=True,
                         expression=django.contrib.postgres.search.SearchVector(
                             "area", "description", config="english"
+                        )
+                        + django.contrib.postgres.search.SearchVector(
+                            "area", "description", config="simple"
                         ),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),

@@ -8,7 +8,7 @@ from django.contrib.postgres.search import SearchQuery
 from django.db.models import Exists, F, OuterRef, Window
 from django.db.models.functions import RowNumber
 
-from jobs.models import SEARCH_CONFIG, Job, ScopeItem, TranscriptSegment
+from jobs.models import STEM_SEARCH_CONFIG, WORD_SEARCH_CONFIG, Job, ScopeItem, TranscriptSegment
 
 MAX_JOB_COUNT = 30
 MAX_MATCH_COUNT_PER_KIND = 3
@@ -29,8 +29,12 @@ def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
     words = WORD_PATTERN.findall(text)
     if not words:
         return []
-    # Every word must match. The last one may still be being typed, so it matches as a prefix.
-    query = SearchQuery(" & ".join(words) + ":*", search_type="raw", config=SEARCH_CONFIG)
+    # Every word must match. The last one may be unfinished, so it also matches as a prefix.
+    *first_words, last_word = words
+    query = SearchQuery(" ".join(first_words), config=STEM_SEARCH_CONFIG) & (
+        SearchQuery(last_word, config=STEM_SEARCH_CONFIG)
+        | SearchQuery(f"{last_word}:*", search_type="raw", config=WORD_SEARCH_CONFIG)
+    )
     segments = TranscriptSegment.objects.filter(search_vector=query)
     items = ScopeItem.objects.filter(search_vector=query)
     jobs = Job.objects.filter(

@@ -45,7 +45,7 @@ def test_every_word_must_be_in_the_same_line(client, job):
     assert search(client, "paint cabinets") == []
 
 
-@pytest.mark.parametrize("query", ["", "the", "' | !(:* \\", "___"])
+@pytest.mark.parametrize("query", ["", "' | !(:* \\", "___"])
 def test_query_without_a_searchable_word_finds_nothing(client, job, query):
     create_transcript(job, ["Paint the walls."])
 
