@@ -1,0 +1,89 @@
+import {
+  ACTION_WORDS,
+  COMPOUND_WORDS,
+  DETAIL_MARKERS,
+  GENERIC_NOUNS,
+  IGNORED_WORDS,
+  WORD_SYNONYMS,
+  type WorkAction,
+} from '@/constants/workVocabulary';
+
+/** The parts of a rate's name or an item's description. */
+export interface WorkName {
+  /** Sorted. Empty when the name has no known verb. */
+  actions: readonly WorkAction[];
+  /** The head noun of each object: "seat" for "Replace toilet seat". */
+  headNouns: readonly string[];
+  /** The words of the objects, without the detail that follows them. */
+  objectWords: readonly string[];
+  /** The words of the objects and the detail. */
+  words: readonly string[];
+}
+
+const CONJUNCTIONS: ReadonlySet<string> = new Set(['and', '&', '/', '+']);
+
+const ACTIONS_BY_WORD = new Map(
+  Object.entries(ACTION_WORDS).flatMap(([action, words]) =>
+    words.map((word): [string, WorkAction] => [word, action as WorkAction]),
+  ),
+);
+
+function getSingular(word: string): string {
+  if (word.length < 4 || !word.endsWith('s') || word.endsWith('ss')) return word;
+  if (word.endsWith('ies')) return `${word.slice(0, -3)}y`;
+  return word.slice(0, /(tch|nch|rch|sh|ss|x)es$/.test(word) ? -2 : -1);
+}
+
+export function splitWords(text: string): string[] {
+  const words: string[] = [];
+  for (const token of text.toLowerCase().match(/\d+(?:[./]\d+)?|[a-z¼-˿]+|[,(&/+]/g) ?? []) {
+    const word = getSingular(token);
+    const compound = COMPOUND_WORDS.get(`${words.at(-1)} ${word}`);
+    if (compound) words[words.length - 1] = compound;
+    else if (!IGNORED_WORDS.has(word)) words.push(WORD_SYNONYMS.get(word) ?? word);
+  }
+  return words;
+}
+
+/** Takes the verbs that start the name, or else any verb in it, as in "Toilet installation". */
+function extractActions(tokens: readonly string[]): [WorkAction[], string[]] {
+  const objectIndex = tokens.findIndex(
+    (token) => !ACTIONS_BY_WORD.has(token) && !CONJUNCTIONS.has(token),
+  );
+  const endIndex = objectIndex > 0 ? objectIndex : tokens.length;
+  const actions = new Set<WorkAction>();
+  const otherTokens = tokens.filter((token, index) => {
+    const action = index < endIndex ? ACTIONS_BY_WORD.get(token) : undefined;
+    if (action) actions.add(action);
+    return !action;
+  });
+  // "Remove and replace" and "remove and install" both mean replace.
+  if (actions.has('remove') && (actions.has('install') || actions.has('replace'))) {
+    actions.delete('remove');
+    actions.delete('install');
+    actions.add('replace');
+  }
+  return [[...actions].sort(), otherTokens];
+}
+
+export function parseWorkName(text: string): WorkName {
+  const [actions, tokens] = extractActions(splitWords(text));
+  const headNouns: string[] = [];
+  const objectWords: string[] = [];
+  let isNewObject = true;
+  for (const token of tokens) {
+    // "Replace tub with shower" names two objects.
+    if (CONJUNCTIONS.has(token) || (token === 'with' && actions.includes('replace'))) {
+      isNewObject = true;
+    } else if (DETAIL_MARKERS.has(token)) {
+      if (objectWords.length > 0) break;
+    } else {
+      objectWords.push(token);
+      if (isNewObject) headNouns.push(token);
+      else if (!GENERIC_NOUNS.has(token)) headNouns[headNouns.length - 1] = token;
+      isNewObject = false;
+    }
+  }
+  const words = tokens.filter((token) => !CONJUNCTIONS.has(token) && !DETAIL_MARKERS.has(token));
+  return { actions, headNouns, objectWords, words };
+}
