@@ -19,6 +19,7 @@ export const test = baseTest.extend<{ account: TestAccount }>({
   },
 
   // A new Free account with a business profile.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
   account: async ({}, provide) => {
     const account = await TestAccount.signUp();
     await account.saveProfile();

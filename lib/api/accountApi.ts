@@ -52,11 +52,17 @@ export function createAccountApi(services: AppServices, tokens: TokenManager): A
     return reply as Reply;
   }
 
+  // The generated client calls this instance, which passes each request on with a token.
   const authorizedTransport = createAxios({
     adapter: ({ method, url, params, data, headers, signal, responseType, timeout }) =>
       sendAuthorized((authorization) =>
         transport.request({
-          ...{ method, url, params, data, signal, responseType },
+          method,
+          url,
+          params,
+          data,
+          signal,
+          responseType,
           timeout: timeout || undefined,
           headers: headers.concat(authorization),
         }),

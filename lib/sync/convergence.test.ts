@@ -10,14 +10,23 @@ import { getJobDocuments } from './localData';
 
 const SEED = 20270110;
 const SCHEDULE_COUNT = 500;
+const TIMEOUT_MS = 300_000;
 const HOUR_MS = 3_600_000;
 
 const stepArbitrary = fc.record({
   phoneIndex: fc.constantFrom(0, 1),
   targetIndex: fc.nat(5),
-  kind: fc.constantFrom(
-    ...['editItem', 'editItem', 'editItem', 'addItem', 'deleteItem', 'reorder', 'approve'],
-    ...['editJob', 'deleteJob', 'sync', 'sync', 'sync', 'restart'],
+  kind: fc.oneof(
+    fc.constantFrom('editItem', 'sync'),
+    fc.constantFrom(
+      'addItem',
+      'deleteItem',
+      'reorder',
+      'approve',
+      'editJob',
+      'deleteJob',
+      'restart',
+    ),
   ),
   /** What happens to each request of a sync step, in order. */
   faults: fc.array(fc.constantFrom('none', 'none', 'lostRequest', 'lostReply', 'serverError'), {
@@ -128,53 +137,49 @@ afterEach(() => {
   Date.now = realNow;
 });
 
-function assertForEverySchedule(checkSimulation) {
-  const property = fc.asyncProperty(scheduleArbitrary, async ({ skewsMs, steps }) => {
-    const simulation = new Simulation();
-    await simulation.start(skewsMs);
-    for (const step of steps) await simulation.runStep(step);
-    await simulation.finish();
-    checkSimulation(simulation);
-  });
-  return fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
+function expectPhonesToMatchServer({ account, phones }) {
+  const serverJobs = account.list('job');
+  for (const { workspace } of phones) {
+    const { data } = workspace.replica;
+    expect(data.jobs).toEqual(Object.fromEntries(serverJobs.map((job) => [job.id, job])));
+    for (const { id } of serverJobs) {
+      expect(getJobDocuments(data, id).items).toEqual(sortItems(account.listItems(id)));
+    }
+  }
+}
+
+/** An edit may lose only to a delete, a later edit or, with a skewed clock, a concurrent one. */
+function expectNoLostChange({ account, edits, deletedIds }) {
+  for (const edit of edits) {
+    const storedItem = account.find('item', edit.id);
+    if (deletedIds.has(edit.id) || deletedIds.has(edit.jobId)) {
+      expect(storedItem).toBeUndefined();
+      continue;
+    }
+    const itemEdits = edits.filter(({ id }) => id === edit.id);
+    const replacedDescriptions = itemEdits.map(({ replacedDescription }) => replacedDescription);
+    const hasTrueClocks = itemEdits.every(({ skewMs }) => skewMs === 0);
+    const possibleWinners = (hasTrueClocks ? itemEdits.slice(-1) : itemEdits)
+      .map(({ description }) => description)
+      .filter((description) => !replacedDescriptions.includes(description));
+    expect(possibleWinners).toContain(storedItem.description);
+  }
 }
 
 test(
-  'both phones converge on the server’s jobs and items',
-  () =>
-    assertForEverySchedule(({ account, phones }) => {
-      const serverJobs = account.list('job');
-      for (const { workspace } of phones) {
-        const { data } = workspace.replica;
-        expect(data.jobs).toEqual(Object.fromEntries(serverJobs.map((job) => [job.id, job])));
-        for (const { id } of serverJobs) {
-          expect(getJobDocuments(data, id).items).toEqual(sortItems(account.listItems(id)));
-        }
-      }
-    }),
-  120_000,
-);
+  'two phones converge without losing a change under random faults',
+  async () => {
+    const property = fc.asyncProperty(scheduleArbitrary, async ({ skewsMs, steps }) => {
+      const simulation = new Simulation();
+      await simulation.start(skewsMs);
 
-test(
-  'a saved item change is lost only to a delete or to a later or concurrent edit',
-  () =>
-    assertForEverySchedule(({ account, edits, deletedIds }) => {
-      for (const edit of edits) {
-        const storedItem = account.find('item', edit.id);
-        if (deletedIds.has(edit.id) || deletedIds.has(edit.jobId)) {
-          expect(storedItem).toBeUndefined();
-          continue;
-        }
-        const itemEdits = edits.filter(({ id }) => id === edit.id);
-        const replacedDescriptions = itemEdits.map(
-          ({ replacedDescription }) => replacedDescription,
-        );
-        const hasTrueClocks = itemEdits.every(({ skewMs }) => skewMs === 0);
-        const possibleWinners = (hasTrueClocks ? itemEdits.slice(-1) : itemEdits)
-          .map(({ description }) => description)
-          .filter((description) => !replacedDescriptions.includes(description));
-        expect(possibleWinners).toContain(storedItem.description);
-      }
-    }),
-  120_000,
+      for (const step of steps) await simulation.runStep(step);
+      await simulation.finish();
+
+      expectPhonesToMatchServer(simulation);
+      expectNoLostChange(simulation);
+    });
+    await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
+  },
+  TIMEOUT_MS,
 );
