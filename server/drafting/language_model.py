@@ -33,9 +33,11 @@ item's `index` in `replacedItemIndexes`. Do not repeat unchanged earlier items.
 - `trade` is one of: Demolition, Framing, Carpentry, Cabinets, Countertops, Appliances, Plumbing, \
 Electrical, HVAC, Insulation, Drywall, Painting, Tile, Flooring, Windows & Doors, Roofing, \
 Siding & Gutters, Concrete & Masonry, Landscaping, General.
-- `quantity` is the final spoken amount, or null. Never estimate one, and never use a product size. \
-If you compute it from dimensions, show the arithmetic in `quantityExpression`, such as "12 × 14".
-- `unit` is one of: each, sq ft, lin ft, sq yd, cu yd, square, sheet, gal, hr, day, lump sum; or null.
+- `quantity` is the final spoken amount, or null. Never estimate one, and never use a product \
+size. If you compute it from dimensions, show the arithmetic in `quantityExpression`, such as \
+"12 × 14".
+- `unit` is one of: each, sq ft, lin ft, sq yd, cu yd, square, sheet, gal, hr, day, \
+lump sum; or null.
 - `sourceSegmentIdx` is the `index` of the line that states the task.
 - If the quantity, material or decision was left open, set `flag` to "unclear" and say what to \
 confirm in `flagReason`. Otherwise `flag` is "none" and `flagReason` is null.
@@ -104,10 +106,13 @@ class LanguageModelDrafter:
             }
         )
         try:
-            completion = _Completion.model_validate_json(response.content)
-            return WindowDraft.model_validate_json(completion.choices[0].message.content)
+            content = _Completion.model_validate_json(response.content).choices[0].message.content
+            draft = WindowDraft.model_validate_json(content)
         except ValidationError as error:
             raise InvalidDraftError("The model's reply does not match the schema") from error
+        if r"\u0000" in content:
+            raise InvalidDraftError("The model's reply holds a NUL, which cannot be stored")
+        return draft
 
     def _post_completion(self, body: dict[str, Any]) -> httpx.Response:
         try:

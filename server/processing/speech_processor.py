@@ -1,3 +1,4 @@
+import atexit
 from collections.abc import Sequence
 from pathlib import Path
 
@@ -18,6 +19,7 @@ class SpeechProcessor:
     def __init__(self) -> None:
         model = find_model(settings.SPEECH_MODEL, settings.SPEECH_MODEL_DIRECTORY)
         self._pool = RecognizerPool(model, settings.SPEECH_PROCESS_COUNT)
+        atexit.register(self._pool.close)
 
     def warm_up(self) -> None:
         self._pool.warm_up()

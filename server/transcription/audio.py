@@ -57,10 +57,15 @@ def decode_packets(container: InputContainer) -> Iterator[DecodedPacket]:
     A recording that was resumed after a crash has a truncated frame in the middle, so an invalid
     packet is skipped.
     """
+    resync_position = 0
     for packet in _demux_packets(container):
         try:
             frames = packet.decode()
         except av.FFmpegError:
+            # An invalid ADTS frame's length is unreliable, and can cover seconds of valid frames.
+            if container.format.name == "aac" and packet.pos and packet.pos >= resync_position:
+                resync_position = packet.pos + 1
+                container.seek(resync_position, unsupported_byte_offset=True)
             continue
         if frames:
             yield DecodedPacket(packet, frames)

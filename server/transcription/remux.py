@@ -19,8 +19,8 @@ from transcription.errors import AudioTooLongError, EmptyAudioError, InvalidAudi
 ENCODER_BIT_RATE = 48_000
 
 
-class _FormatChangeError(Exception):
-    """The sample rate or channel count changes midway, which one M4A track cannot describe."""
+class _NotCopyableError(Exception):
+    """The audio is not AAC with one sample rate and channel count."""
 
 
 def remux_to_m4a(source_path: Path, destination_path: Path, max_duration_sec: float) -> float:
@@ -41,12 +41,13 @@ def remux_to_m4a(source_path: Path, destination_path: Path, max_duration_sec: fl
 
 
 def _write_m4a(source_path: Path, destination_path: Path, max_duration_sec: float) -> float:
-    with open_audio(source_path) as source, _open_m4a(destination_path) as destination:
-        codec = source.streams.audio[0].codec_context
-        if codec.name != "aac" or not codec.sample_rate:
-            return _encode_audio(source, destination, max_duration_sec)
-        with suppress(_FormatChangeError):
-            return _copy_audio(source, destination, max_duration_sec)
+    # The muxer raises FFmpegError for the few AAC frames that decode but cannot be copied.
+    with (
+        suppress(_NotCopyableError, av.FFmpegError),
+        open_audio(source_path) as source,
+        _open_m4a(destination_path) as destination,
+    ):
+        return _copy_audio(source, destination, max_duration_sec)
     with open_audio(source_path) as source, _open_m4a(destination_path) as destination:
         return _encode_audio(source, destination, max_duration_sec)
 
@@ -62,12 +63,14 @@ def _copy_audio(
     source_stream = source.streams.audio[0]
     sample_rate = source_stream.codec_context.sample_rate
     channel_count = source_stream.codec_context.channels
+    if source_stream.codec_context.name != "aac" or not sample_rate:
+        raise _NotCopyableError
     stream = destination.add_stream_from_template(source_stream)
     time_base = Fraction(1, sample_rate)
     sample_count = 0
     for packet, frames in decode_packets(source):
         if (frames[0].sample_rate, frames[0].layout.nb_channels) != (sample_rate, channel_count):
-            raise _FormatChangeError
+            raise _NotCopyableError
         # Timestamps are rewritten so that a skipped packet leaves no gap.
         packet.stream = stream
         packet.time_base = time_base
