@@ -1,5 +1,24 @@
-import type { PdfFiles } from '@/lib/device/pdfFiles';
+import type { PdfFiles, RemotePdf } from '@/lib/device/pdfFiles';
 
-export function createFakePdfFiles(): PdfFiles {
-  return {};
+export class FakePdfFiles implements PdfFiles {
+  readonly sharedPdfs: RemotePdf[] = [];
+  readonly printedPdfs: RemotePdf[] = [];
+  shouldFail = false;
+
+  async share(pdf: RemotePdf): Promise<void> {
+    this.record(this.sharedPdfs, pdf);
+  }
+
+  async print(pdf: RemotePdf): Promise<void> {
+    this.record(this.printedPdfs, pdf);
+  }
+
+  private record(pdfs: RemotePdf[], pdf: RemotePdf): void {
+    if (this.shouldFail) throw new Error(`Downloading ${pdf.fileName} failed.`);
+    pdfs.push(pdf);
+  }
+}
+
+export function createFakePdfFiles(): FakePdfFiles {
+  return new FakePdfFiles();
 }

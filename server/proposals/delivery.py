@@ -11,10 +11,10 @@ from proposals.models import DeliveryStatus
 
 logger = logging.getLogger(__name__)
 
-UNREACHABLE_REASON = "The mail server couldn’t be reached. Nothing was sent."
+UNREACHABLE_REASON = "The mail server couldn’t be reached."
 ADDRESS_REFUSED_REASON = "The mail server refused this address. Check its spelling."
-TEMPORARY_REFUSAL_REASON = "The mail server is busy. Nothing was sent. Try again in a few minutes."
-MESSAGE_REFUSED_REASON = "The mail server refused the email. Nothing was sent."
+TEMPORARY_REFUSAL_REASON = "The mail server is busy. Try again in a few minutes."
+MESSAGE_REFUSED_REASON = "The mail server refused the email."
 UNCONFIRMED_REASON = "The mail server stopped answering before it confirmed the email."
 
 
