@@ -23,6 +23,8 @@ if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
 DEBUG = False
 ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")
 MEDIA_ROOT: Path = Path(env.str("MEDIA_ROOT"))
+if not MEDIA_ROOT.is_absolute():
+    raise ImproperlyConfigured(f"MEDIA_ROOT must be an absolute path, not {str(MEDIA_ROOT)!r}")
 
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"].setdefault("CONN_MAX_AGE", 600)
