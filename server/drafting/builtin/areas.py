@@ -3,10 +3,11 @@
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import Features, Weights, choose_option, get_bucket
-from drafting.lexicon.tables import DETERMINERS
+from drafting.lexicon.tables import AREAS, DETERMINERS
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
@@ -16,7 +17,9 @@ AREA_QUALIFIERS = frozenset(
     "front back rear second third middle small big upper lower corner end north south".split()
 )
 FLOOR_LEVELS = frozenset(["basement", "attic", "upstairs", "downstairs"])
-OUTDOOR_DEFAULTS = frozenset(["Exterior", "Yard", "Backyard", "Roof", "Deck", "Porch", "Driveway"])
+OUTDOOR_AREA_NAMES = frozenset(area.name for area in AREAS.values() if area.kind == "outdoor")
+BATHROOM_NAMES = frozenset(["ensuite", "powder room"])
+MAX_HINT_COUNT = 8
 
 
 @dataclass(frozen=True, slots=True)
@@ -72,22 +75,30 @@ def find_area_mentions(sentences: Sequence[Sentence]) -> list[AreaMention]:
     return area_mentions
 
 
+@lru_cache(maxsize=4096)
 def is_same_area(first: str, second: str) -> bool:
     """Return whether one name is a short form of the other, as "Bathroom" is of "Hall bath"."""
     short, long = sorted(
         (name.lower().replace("bathroom", "bath") for name in (first, second)), key=len
     )
-    return short == long or (
-        short in ("bath", "bedroom", "hallway", "porch") and long.endswith(short)
+    return (
+        short == long
+        or (short == "bath" and long in BATHROOM_NAMES)
+        or (short in ("bath", "bedroom", "hallway", "porch") and long.endswith(short))
     )
+
+
+def fits_area(name: str, usual_area: str) -> bool:
+    """Return whether an object that is usually in `usual_area` is at home in the area `name`."""
+    if usual_area in ("Exterior", "Yard", "Backyard"):
+        return name.lower() in OUTDOOR_AREA_NAMES
+    return is_same_area(name, usual_area)
 
 
 def describe_area_fit(mention: Mention, name: str, kind: str) -> list[str]:
     work_object = mention.name.work_object
     default_area = work_object.default_area
-    fits = default_area and (
-        kind == "outdoor" if default_area in OUTDOOR_DEFAULTS else is_same_area(name, default_area)
-    )
+    fits = default_area and fits_area(name, default_area)
     return [
         f"kind={kind}",
         f"name={name.split()[-1].lower()}",
@@ -100,7 +111,12 @@ def describe_area_fit(mention: Mention, name: str, kind: str) -> list[str]:
 class AreaTracker:
     """Lists the areas that each mention may be about. Mentions are recorded in order."""
 
-    def __init__(self, sentences: Sequence[Sentence]) -> None:
+    def __init__(self, sentences: Sequence[Sentence], mentions: Sequence[Mention]) -> None:
+        self.hints = [
+            (mention.offset, mention.name.work_object.default_area)
+            for mention in mentions
+            if mention.name.work_object.default_area not in (None, GENERAL_AREA)
+        ]
         self.area_mentions = find_area_mentions(sentences)
         self.offsets = [area_mention.offset for area_mention in self.area_mentions]
         self.recent_areas: list[str] = []
@@ -162,14 +178,43 @@ class AreaTracker:
             if name:
                 options.setdefault(name, []).extend([source, f"{source}&default={default_area}"])
         options[GENERAL_AREA].append(f"general&trade={mention.name.work_object.trade}")
+        if mention.antecedent and mention.antecedent.area:
+            options.setdefault(mention.antecedent.area, [])
         recent_areas = [area for area in self.recent_areas if area != GENERAL_AREA]
         if recent_areas:
             options.setdefault(recent_areas[-1], []).extend(
                 ["current", f"current&default={default_area}"]
             )
+        index = bisect_right(self.hints, mention.offset, key=lambda hint: hint[0])
+        hinted_areas = [
+            (self.get_full_name(str(name)), abs(offset - mention.offset))
+            for offset, name in self.hints[max(index - MAX_HINT_COUNT, 0) : index + MAX_HINT_COUNT]
+        ]
+        for name, _ in hinted_areas:
+            options.setdefault(name, ["hint_only"])
+        index = bisect_right(self.offsets, mention.offset)
+        spoken_areas = [item.name for item in self.area_mentions[max(index - 30, 0) : index + 10]]
+        first_area = next((item.name for item in self.area_mentions[:3] if item.kind == "room"), "")
         for name, features in options.items():
-            share = recent_areas[-12:].count(name)
-            features.append(f"recent_count={get_bucket(share)}")
+            distances = [distance for hinted, distance in hinted_areas if fits_area(name, hinted)]
+            spoken_count = sum(is_same_area(name, spoken) for spoken in spoken_areas)
+            features += [
+                f"recent_count={get_bucket(recent_areas[-12:].count(name))}",
+                f"long_count={get_bucket(recent_areas.count(name), (0, 2, 5, 10, 20))}",
+                f"hint_count={get_bucket(len(distances))}",
+                f"near_hint_count={get_bucket(sum(distance < 60 for distance in distances))}",
+                f"hint_distance={get_bucket(min(distances, default=999), (0, 10, 30, 80))}",
+                f"spoken_count={get_bucket(spoken_count)}",
+                f"is_first={is_same_area(name, first_area)}",
+                f"is_own_name={is_same_area(name, mention.name.text)}",
+                *(
+                    f"general&cue={cue}"
+                    for cue in mention.sentence.cue_categories
+                    if name == GENERAL_AREA
+                ),
+            ]
+            if mention.antecedent and mention.antecedent.area == name:
+                features.append("antecedent")
         return [AreaOption(name, features) for name, features in options.items()]
 
     def record(self, mention: Mention) -> None:
@@ -179,8 +224,8 @@ class AreaTracker:
 
 
 def assign_area(mention: Mention, options: Sequence[AreaOption], weights: Weights) -> None:
-    linked = mention.antecedent or mention.replaces
-    if linked:
+    linked = mention.replaces
+    if linked and linked.area:
         mention.area = linked.area
     else:
         mention.area = options[choose_option(weights, [option.features for option in options])].name
@@ -189,7 +234,7 @@ def assign_area(mention: Mention, options: Sequence[AreaOption], weights: Weight
 def assign_areas(
     sentences: Sequence[Sentence], mentions: Sequence[Mention], weights: Weights
 ) -> None:
-    tracker = AreaTracker(sentences)
+    tracker = AreaTracker(sentences, mentions)
     for mention in mentions:
         assign_area(mention, tracker.list_options(mention), weights)
         tracker.record(mention)

@@ -3,15 +3,18 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from drafting.builtin.actions import choose_actions, choose_label, list_trade_options
 from drafting.builtin.areas import assign_areas
 from drafting.builtin.context import Context
-from drafting.builtin.descriptions import get_trade, write_description
+from drafting.builtin.descriptions import write_description
 from drafting.builtin.features import describe_task
-from drafting.builtin.model import Features, Model, get_bucket
+from drafting.builtin.model import Features, Model, Weights, compute_probabilities, get_bucket
 from drafting.builtin.quantities import Quantity, choose_quantity, list_quantity_options
 from drafting.builtin.references import find_mentions
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
+
+MIN_CANDIDATE_PROBABILITY = 0.04
 
 
 @dataclass(frozen=True, slots=True)
@@ -23,11 +26,31 @@ class Candidate:
     features: Features
 
 
-def find_tasks(sentences: Sequence[Sentence], model: Model) -> tuple[list[Task], Context]:
+def find_tasks(sentences: Sequence[Sentence], model: Model) -> Context:
+    """Return a context in which every task that the lexicon finds is a topic."""
     mentions = find_mentions(sentences, model["antecedent"])
     assign_areas(sentences, mentions, model["area"])
-    tasks = group_mentions(mentions)
-    return tasks, Context(sentences, tasks)
+    area_offsets = [
+        sentence.offset + position
+        for sentence in sentences
+        for position, term in enumerate(sentence.terms)
+        if term.area
+    ]
+    return Context(sentences, dict.fromkeys(group_mentions(mentions, area_offsets), 1.0))
+
+
+def screen_tasks(context: Context, weights: Weights) -> Context:
+    """Return a context in which passing remarks no longer interrupt the talk about a task."""
+    probabilities = {
+        task: compute_probabilities(weights, [[], describe_task(task, context)])[1]
+        for task in context.probabilities
+    }
+    return Context(context.sentences, probabilities)
+
+
+def list_likely_tasks(context: Context) -> list[Task]:
+    tasks = [task for task, p in context.probabilities.items() if p >= MIN_CANDIDATE_PROBABILITY]
+    return sorted(tasks, key=lambda task: task.anchor.offset)
 
 
 def describe_quantity(task: Task, quantity: Quantity) -> list[str]:
@@ -42,6 +65,13 @@ def describe_quantity(task: Task, quantity: Quantity) -> list[str]:
 
 
 def build_candidate(task: Task, context: Context, model: Model) -> Candidate:
+    actions = choose_actions(task, context, model["verb"])
+    trade = choose_label(list_trade_options(task, actions, context), model["trade"])
     quantity = choose_quantity(list_quantity_options(task, context), model["quantity"])
-    features = [*describe_task(task, context), *describe_quantity(task, quantity)]
-    return Candidate(task, write_description(task, context), get_trade(task), quantity, features)
+    limits = (0.08, 0.15, 0.25, 0.35, 0.5, 0.65, 0.8, 0.9)
+    features = [
+        *describe_task(task, context),
+        *describe_quantity(task, quantity),
+        *(f"screening>{limit}" for limit in limits if context.probabilities[task] > limit),
+    ]
+    return Candidate(task, write_description(task, actions, context), trade, quantity, features)

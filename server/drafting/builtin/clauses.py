@@ -1,10 +1,12 @@
 """Binds the verbs of a sentence to its noun phrases."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 
 from drafting.builtin.mentions import (
     ADJECTIVES,
+    PROFORMS,
     Mention,
     find_noun_phrases,
     get_modifier,
@@ -21,9 +23,22 @@ from drafting.lexicon.tables import (
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import Term, get_term
 
+# A longer list is a recap, whose members each have their own action.
+MAX_LIST_LENGTH = 4
 CHAIN_CONNECTORS = frozenset([",", "and", "then", "it", "them", "or", "off", "out", "down", "up"])
 LIST_CONNECTORS = frozenset([",", "and", "plus", "or"])
 PARTICLES = frozenset(["in", "out", "up", "down", "off", "back", "on", "you", "yourself", "of"])
+ADVERBS = frozenset(["just", "all", "also", "not", "probably", "really", "then", "already"])
+POSSESSIVES = frozenset(["the", "a", "my", "your", "his", "our", "their"])
+REQUEST_WORDS = frozenset("be get gets getting need needs want wants wanted like have".split())
+VERBS_BY_PARTICLE = {
+    "out": "Remove",
+    "off": "Remove",
+    "goes": "Remove",
+    "gone": "Remove",
+    "in": "Install",
+}
+PAINT_WORDS = frozenset(["paint", "primer", "enamel"])
 SUBJECT_PRONOUNS = frozenset(["i", "we", "you", "he", "she", "they", "somebody", "who"])
 NOMINAL_FAMILIES = frozenset(["remove", "repair", "replace", "finish", "clean", "haul", "skim"])
 REPLACEMENT_PREPOSITIONS = frozenset(["with", "for", "to", "into"])
@@ -34,22 +49,45 @@ INTRANSITIVE_VERBS = frozenset(
 
 @dataclass(frozen=True, slots=True)
 class Reference:
-    """Actions whose object is a pronoun or is left out, as in "that has to go"."""
+    """Work on something unnamed: "that has to go", or a `phrase` such as "a new one"."""
 
     sentence: Sentence
     position: int
     actions: Sequence[Action]
     pronoun: str
+    phrase: Mention | None = None
+
+
+def get_previous_word(terms: Sequence[Term], index: int) -> str:
+    index -= 1
+    while get_term(terms, index).text in ADVERBS:
+        index -= 1
+    return get_term(terms, index).text
 
 
 def is_acting_verb(terms: Sequence[Term], index: int) -> bool:
+    """Return whether the verb can state work, rather than tell a story or describe a thing."""
     form = terms[index].verb_form
     if form is None:
         return False
-    previous = get_term(terms, index - 1).text
-    if previous in ("the", "a", "my", "your", "his", "our", "their"):
+    previous = get_previous_word(terms, index)
+    if previous in POSSESSIVES:
         return form.action.family in NOMINAL_FAMILIES and form.inflection != "past"
-    return True
+    if not form.action.verb or form.inflection == "base":
+        return True
+    if terms[index].text.split()[0] in INTRANSITIVE_VERBS:
+        return True
+    if form.inflection == "past":
+        is_requested = any(term.text in REQUEST_WORDS for term in terms[max(index - 6, 0) : index])
+        return is_requested or previous in (",", "and", "")
+    if form.inflection == "gerund":
+        has_object = get_term(terms, index + 1).text in DETERMINERS | PRONOUNS | {"new"}
+        return (
+            has_object
+            or previous in REQUEST_WORDS | {"are", "am", "of", "for", "", ",", "and"}
+            or bool(get_term(terms, index - 1).object_name)
+        )
+    return previous in ("he", "she", "client", "customer", "owner")
 
 
 def read_verb_chain(terms: Sequence[Term], start: int) -> tuple[list[Action], int]:
@@ -84,7 +122,7 @@ def find_direct_object(mentions: Sequence[Mention], verb_index: int) -> Mention 
 
 def find_subject(mentions: Sequence[Mention], verb_index: int) -> Mention | None:
     """Return the noun phrase that leads up to the verb, as in "the tub is coming out"."""
-    preceding = [mention for mention in mentions if mention.position < verb_index]
+    preceding = [m for m in mentions if m.position < verb_index and m.origin != "ellipsis"]
     if not preceding:
         return None
     between = preceding[-1].sentence.terms[preceding[-1].position + 1 : verb_index]
@@ -115,16 +153,16 @@ def read_unknown_object(sentence: Sentence, start: int, verb: Action) -> Mention
     return mention
 
 
-def read_implied_object(
-    sentence: Sentence, position: int, actions: Sequence[Action]
-) -> Mention | None:
-    for action in reversed(actions):
-        if action.implied_object_name:
-            work_object = OBJECTS[action.implied_object_name]
-            is_plural = work_object.name in ("wall", "joist", "floorboard", "mortar joint")
-            name = ObjectName(work_object, work_object.name + "s" * is_plural, is_plural)
-            return Mention(sentence, position, position, name, origin="implied")
-    return None
+def get_implied_name(work_object: WorkObject) -> ObjectName:
+    is_plural = work_object.name in (
+        "wall",
+        "joist",
+        "floorboard",
+        "mortar joint",
+        "countertop",
+        "deck board",
+    )
+    return ObjectName(work_object, work_object.name + "s" * is_plural, is_plural)
 
 
 def read_area_object(
@@ -141,7 +179,10 @@ def read_area_object(
         return None
     text = term.area.name if term.area else term.text
     name = ObjectName(WorkObject("room", "General", "Remodel", ("sq ft",)), text)
-    return read_implied_object(sentence, index, actions) or Mention(sentence, index, index, name)
+    implied_names = [action.implied_object_name for action in actions if action.implied_object_name]
+    if implied_names:
+        name = get_implied_name(OBJECTS[implied_names[-1]])
+    return Mention(sentence, index, index, name, origin="implied")
 
 
 def find_pronoun(terms: Sequence[Term], first_index: int, last_index: int) -> str:
@@ -181,10 +222,11 @@ def share_actions(mentions: Sequence[Mention]) -> None:
         head = mention.conjunct_of
         if head and mention.actions and not head.actions:
             head.actions, head.verb_position = mention.actions, mention.verb_position
+    list_lengths = Counter(mention.conjunct_of for mention in mentions)
     replaced: Mention | None = None
     for mention in mentions:
         head = mention.conjunct_of
-        if head and not mention.actions:
+        if head and not mention.actions and list_lengths[head] < MAX_LIST_LENGTH:
             mention.actions, mention.verb_position = head.actions, head.verb_position
             mention.is_new |= head.is_new and not mention.determiner
         elif replaced and mention.preposition in REPLACEMENT_PREPOSITIONS and not mention.actions:
@@ -197,6 +239,53 @@ def share_actions(mentions: Sequence[Mention]) -> None:
             replaced = mention
 
 
+def bind_particles(mentions: Sequence[Mention]) -> None:
+    """Read the verbless "carpet out, plank in" and "the old toilet goes"."""
+    for mention in mentions:
+        terms = mention.sentence.terms
+        index = mention.position + 1
+        index += get_term(terms, index).text in ("is", "'s", "are")
+        verb = VERBS_BY_PARTICLE.get(get_term(terms, index).text)
+        ends_clause = get_term(terms, index + 1).text in (",", ".", "and", "")
+        if verb and ends_clause and not mention.actions and not mention.preposition:
+            mention.actions, mention.verb_position = [ACTIONS[verb]], index
+
+
+def find_implicit_action(terms: Sequence[Term], index: int) -> Action | None:
+    """Return the action of "gets two coats", "needs primer" or "that goes"."""
+    term, following = terms[index], get_term(terms, index + 1)
+    has_named_verb = any(other.verb_form and other.verb_form.action.verb for other in terms)
+    if term.text in ("goes", "go", "gone") and following.text in (",", ".", "too"):
+        return ACTIONS["Remove"] if get_previous_word(terms, index) in PRONOUNS | {"'s"} else None
+    if has_named_verb:
+        return None
+    if term.text.endswith("primer"):
+        return ACTIONS["Prime"]
+    is_coat_count = term.measurement is not None and term.measurement.unit == "coat"
+    return ACTIONS["Paint"] if is_coat_count or term.text in PAINT_WORDS else None
+
+
+def bind_verbs(
+    sentence: Sentence,
+    mentions: Sequence[Mention],
+    first_index: int,
+    last_index: int,
+    actions: list[Action],
+) -> Mention | None:
+    """Return the object of the verbs: one of `mentions`, a new mention, or None for a pronoun."""
+    terms = sentence.terms
+    if not is_intransitive(terms, last_index):
+        target = find_direct_object(mentions, last_index)
+        if target or not actions[0].verb:
+            return target
+        target = read_area_object(sentence, last_index, actions)
+        if target is None and actions[-1].family != "other":
+            target = read_unknown_object(sentence, last_index + 1, actions[-1])
+        if target or any(term.text in PRONOUNS for term in terms[first_index + 1 : last_index + 2]):
+            return target
+    return find_subject(mentions, first_index)
+
+
 def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
     terms = sentence.terms
     mentions = find_noun_phrases(sentence)
@@ -205,41 +294,43 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
     references = []
     index = 0
     while index < len(terms):
-        if terms[index].text == "new" and not any(
-            mention.start <= index <= mention.position for mention in mentions
-        ):
-            if unknown := read_unknown_object(sentence, index, ACTIONS["Install"]):
-                added_mentions.append(unknown)
-            elif any(term.text in ("one", "ones") for term in terms[index + 1 : index + 4]):
-                references.append(Reference(sentence, index, [ACTIONS["Replace"]], "one"))
-        if not is_acting_verb(terms, index):
-            index += 1
-            continue
-        actions, last_index = read_verb_chain(terms, index)
-        is_named = bool(actions[0].verb)
-        target = (
-            None if is_intransitive(terms, last_index) else find_direct_object(mentions, last_index)
-        )
-        pronoun = find_pronoun(terms, index, last_index)
-        if target is None and is_named:
-            added = None
-            if not is_intransitive(terms, last_index):
-                added = read_area_object(sentence, last_index, actions) or read_unknown_object(
-                    sentence, last_index + 1, actions[-1]
+        last_index = index
+        if is_acting_verb(terms, index):
+            actions, last_index = read_verb_chain(terms, index)
+            target = bind_verbs(sentence, mentions, index, last_index, actions)
+            if target and (actions[0].verb or not target.actions):
+                target.actions = [*(action for action in target.actions if action.verb), *actions]
+                target.verb_position = (
+                    index if target.verb_position is None else target.verb_position
                 )
-            has_pronoun_object = any(
-                term.text in PRONOUNS for term in terms[index + 1 : last_index + 2]
-            )
-            subject = None if has_pronoun_object else find_subject(mentions, index)
-            target = added or subject
-            if added:
-                added_mentions.append(added)
-            elif subject is None:
+                added_mentions.append(target)
+            elif actions[0].verb and target is None:
+                pronoun = find_pronoun(terms, index, last_index)
                 references.append(Reference(sentence, index, actions, pronoun))
-        if target and (is_named or not target.actions):
-            target.actions = [*(action for action in target.actions if action.verb), *actions]
-            target.verb_position = index if target.verb_position is None else target.verb_position
+        elif action := find_implicit_action(terms, index):
+            references.append(Reference(sentence, index, [action], "implicit"))
+        elif terms[index].text == "new" and not any(
+            m.start <= index <= m.position for m in mentions
+        ):
+            added_mentions += filter(
+                None, [read_unknown_object(sentence, index, ACTIONS["Install"])]
+            )
         index = last_index + 1
+    bind_particles(mentions)
     share_actions(mentions)
     by_position = {mention.position: mention for mention in [*reversed(added_mentions), *mentions]}
-    return sorted(by_position.values(), key=lambda mention: mention.position), references
+    named_mentions = []
+    for position, mention in sorted(by_position.items()):
+        if mention.origin == "ellipsis":
+            references.append(
+                Reference(
+                    sentence,
+                    position,
+                    mention.actions,
+                    terms[position].text if terms[position].text in PROFORMS else "ellipsis",
+                    mention,
+                )
+            )
+        else:
+            named_mentions.append(mention)
+    return named_mentions, sorted(references, key=lambda reference: reference.position)

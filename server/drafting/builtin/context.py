@@ -1,7 +1,7 @@
 """Locates a task's mentions among the other tasks and sentences of the transcript."""
 
 from bisect import bisect_left, bisect_right
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from drafting.builtin.mentions import Mention
@@ -11,6 +11,8 @@ from drafting.parsing.measurements import Measurement
 from drafting.parsing.sentences import Sentence
 
 MAX_WINDOW_MENTION_COUNT = 8
+MAX_RELATED_TASK_COUNT = 5
+MIN_TOPIC_PROBABILITY = 0.25
 
 
 @dataclass(frozen=True, slots=True)
@@ -46,14 +48,26 @@ def get_main_mentions(task: Task) -> list[Mention]:
     return [*mentions[: MAX_WINDOW_MENTION_COUNT - 2], *mentions[-2:]]
 
 
+def get_offset(task: Task) -> int:
+    return task.anchor.offset
+
+
 class Context:
-    def __init__(self, sentences: Sequence[Sentence], tasks: Sequence[Task]) -> None:
+    """`probabilities` holds each task's chance of being an item. Unlikely tasks are no topic."""
+
+    def __init__(self, sentences: Sequence[Sentence], probabilities: Mapping[Task, float]) -> None:
         self.sentences = sentences
+        self.probabilities = probabilities
+        tasks = list(probabilities)
+        self.tasks_by_name: dict[str, list[Task]] = {}
+        for task in sorted(tasks, key=get_offset):
+            for name in (task.work_object.name, *task.work_object.parent_names):
+                self.tasks_by_name.setdefault(name, []).append(task)
         topics = [
             (mention.offset, task)
             for task in tasks
             for mention in task.mentions
-            if is_topic(mention)
+            if is_topic(mention) and probabilities[task] >= MIN_TOPIC_PROBABILITY
         ]
         topics.sort(key=lambda topic: topic[0])
         self.topic_offsets = [offset for offset, _ in topics]
@@ -68,6 +82,29 @@ class Context:
             for mention in self.mentions
             for position in range(mention.start, mention.position + 1)
         }
+
+    def list_related_tasks(self, task: Task) -> list[Task]:
+        """Return the nearest other tasks, before and after, on the same or a related object."""
+        related: dict[Task, None] = {}
+        for name in (task.work_object.name, *task.work_object.parent_names):
+            tasks = self.tasks_by_name[name]
+            index = bisect_left(tasks, get_offset(task), key=get_offset)
+            start = max(index - MAX_RELATED_TASK_COUNT, 0)
+            related |= dict.fromkeys(tasks[start : index + MAX_RELATED_TASK_COUNT + 1])
+        return [
+            other
+            for other in related
+            if other is not task and other.work_object.is_related_to(task.work_object)
+        ]
+
+    def list_revisits(self, task: Task) -> list[Task]:
+        """Return the later talk that may be about the same work, such as a correction."""
+        return [
+            other
+            for other in self.list_related_tasks(task)
+            if get_offset(other) > get_offset(task)
+            and (other.stage == task.stage or "" in (other.stage, task.stage))
+        ]
 
     def list_mentions_in(self, sentence: Sentence) -> list[Mention]:
         start = bisect_left(self.mention_offsets, sentence.offset)
@@ -94,6 +131,12 @@ class Context:
         """Return the task that was last spoken of at `offset`."""
         index = bisect_right(self.topic_offsets, offset)
         return self.topic_tasks[index - 1] if index else None
+
+    def list_neighbors(self, task: Task, count: int) -> list[Task]:
+        """Return the other topics among the `count` mentions on each side of the task."""
+        index = bisect_right(self.topic_offsets, get_offset(task))
+        neighbors = dict.fromkeys(self.topic_tasks[max(index - 1 - count, 0) : index + count])
+        return [other for other in neighbors if other is not task]
 
     def find_range(self, task: Task) -> Measurement | None:
         """Return the "two or three" that was given for the task's quantity."""

@@ -25,39 +25,6 @@ def join_words(words: Sequence[str]) -> str:
     return " and ".join(filter(None, [", ".join(words[:-1]), words[-1]]))
 
 
-def get_actions(task: Task) -> list[Action]:
-    """Return the actions that were spoken for the task, or else its usual action."""
-    anchor = task.anchor
-    actions = dict.fromkeys(
-        action
-        for mention in task.mentions
-        if mention.sentence is anchor.sentence
-        for action in mention.actions
-        if action.verb
-    )
-    families = {action.family for action in actions}
-    if "replace" in families or {"remove", "install"} <= families:
-        return [next((a for a in actions if a.family == "replace"), ACTIONS["Replace"])]
-    if actions:
-        return list({action.verb: action for action in actions}.values())[-MAX_VERB_COUNT:]
-    if anchor.is_new:
-        return [ACTIONS["Install"]]
-    verb = task.inherited_verb or task.work_object.default_verb
-    return [ACTIONS.get(verb) or Action(verb, "install")]
-
-
-def get_trade(task: Task) -> str:
-    trade = next((action.trade for action in reversed(get_actions(task)) if action.trade), None)
-    if trade == "Demolition" and task.work_object.trade in SELF_DEMOLISHING_TRADES:
-        return (
-            trade
-            if task.work_object.units[:1] == ("sq ft",)
-            and task.work_object.default_verb != "Remove"
-            else task.work_object.trade
-        )
-    return trade or task.work_object.trade
-
-
 def list_loose_modifiers(task: Task, context: Context) -> list[Modifier]:
     """Return the selections that follow the task on their own: "New faucet. Brushed nickel."."""
     anchor = task.anchor
@@ -126,7 +93,9 @@ def get_named_mention(task: Task) -> Mention:
     """Return the mention that names the task's object best."""
     mentions = [task.anchor, *task.mentions]
     named = [mention for mention in mentions if mention.name.work_object is task.work_object]
-    return next((mention for mention in named if mention.origin == "noun"), named[0])
+    return next(
+        (mention for mention in named if mention.origin == "noun"), [*named, task.anchor][0]
+    )
 
 
 def describe_object(task: Task, context: Context, action: Action) -> tuple[str, str]:
@@ -134,7 +103,7 @@ def describe_object(task: Task, context: Context, action: Action) -> tuple[str, 
     anchor, named = task.anchor, get_named_mention(task)
     replacement = next((mention for mention in task.mentions if mention.replaces), None)
     loose = list_loose_modifiers(task, context)
-    if replacement and replacement.replaces:
+    if replacement and replacement.replaces and replacement.replaces.name.text:
         old = replacement.replaces.antecedent or replacement.replaces
         new_phrase = format_noun_phrase(replacement, [*replacement.modifiers, *loose])
         new_phrase = new_phrase.removesuffix(f" {old.name.work_object.name}")
@@ -158,7 +127,8 @@ def describe_object(task: Task, context: Context, action: Action) -> tuple[str, 
         wanted = [
             modifier
             for mention in earlier
-            if mention.origin == "material" and mention.determiner not in EXISTING_DETERMINERS
+            if mention.origin in ("material", "ellipsis")
+            and mention.determiner not in EXISTING_DETERMINERS
             for modifier in mention.modifiers
         ]
         modifiers = [*own, *loose, *following, *wanted]
@@ -172,8 +142,7 @@ def describe_object(task: Task, context: Context, action: Action) -> tuple[str, 
     return phrase, "".join(f", {text}" for text in format_modifiers(finishes, phrase)[::-1])
 
 
-def write_description(task: Task, context: Context) -> str:
-    actions = get_actions(task)
+def write_description(task: Task, actions: Sequence[Action], context: Context) -> str:
     phrase, suffix = describe_object(task, context, actions[-1])
     nouns = dict.fromkeys([phrase, *(format_noun_phrase(m, m.modifiers) for m in task.companions)])
     is_new = task.anchor.is_new and actions[-1].family == "install"

@@ -2,7 +2,13 @@
 
 from collections.abc import Sequence
 
-from drafting.builtin.candidates import Candidate, build_candidate, find_tasks
+from drafting.builtin.candidates import (
+    Candidate,
+    build_candidate,
+    find_tasks,
+    list_likely_tasks,
+    screen_tasks,
+)
 from drafting.builtin.flags import find_flag_reason
 from drafting.builtin.model import Model, load_model
 from drafting.builtin.outcomes import decide_outcome
@@ -35,9 +41,9 @@ def build_item(candidate: Candidate, is_excluded: bool, flag_reason: str | None)
 
 
 def draft_with_model(segments: Sequence[Segment], model: Model) -> list[DraftItem]:
-    tasks, context = find_tasks(parse_sentences(segments), model)
+    context = screen_tasks(find_tasks(parse_sentences(segments), model), model["screening"])
     items = []
-    for task in sorted(tasks, key=lambda task: task.anchor.offset):
+    for task in list_likely_tasks(context):
         candidate = build_candidate(task, context, model)
         outcome = decide_outcome(candidate.features, model["outcome"])
         if outcome.name != "dropped":

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 
+from drafting.builtin.areas import is_same_area
 from drafting.builtin.context import Context, get_main_mentions, is_topic
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
@@ -106,6 +107,35 @@ def has_alternatives(terms: list[Term] | tuple[Term, ...], position: int) -> boo
     )
 
 
+def compare_tasks(task: Task, other: Task, context: Context) -> str:
+    probability, other_probability = context.probabilities[task], context.probabilities[other]
+    if other_probability < 0.3:
+        return "unlikely"
+    return "likelier" if other_probability > probability else "likely"
+
+
+def describe_related_tasks(task: Task, context: Context) -> Iterator[str]:
+    """Describe the talk about the same object elsewhere: an earlier item, a recap, a retraction."""
+    revisits = context.list_revisits(task)
+    for other in context.list_related_tasks(task):
+        side = "after" if other.anchor.offset > task.anchor.offset else "before"
+        place = f"{side}&same_area={is_same_area(other.area, task.area)}"
+        stages = "same" if other.stage == task.stage else f"{bool(task.stage)}_{bool(other.stage)}"
+        comparison = compare_tasks(task, other, context)
+        is_same_object = other.work_object is task.work_object
+        yield f"elsewhere={place}&stages={stages}&{comparison}"
+        yield f"elsewhere={side}&same_object={is_same_object}&{comparison}"
+        if other in revisits and is_same_object:
+            sentence = other.anchor.sentence
+            yield from (f"revisit_cue={category}" for category in sentence.cue_categories)
+            yield f"revisit_list={len(context.list_mentions_in(sentence)) > 3}"
+            if (
+                get_term(sentence.terms, other.anchor.start - 1).text == "no"
+                or other.anchor.determiner == "no"
+            ):
+                yield "revisit_negated"
+
+
 def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
     """Describe the nearby tasks, of which this one may be a part, a place or a duplicate."""
     anchor = task.anchor
@@ -118,7 +148,7 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
                 continue
             side = "after" if mention.offset > anchor.offset else "before"
             place = f"{side}_{get_bucket(abs(sentence.index - anchor.sentence.index), (0, 1))}"
-            stages = f"{bool(task.stage)}_{bool(other.stage)}"
+            stages = f"{bool(task.stage)}_{bool(other.stage)}_{compare_tasks(task, other, context)}"
             yield f"neighbor={place}&stages={stages}"
             if other.work_object.is_related_to(task.work_object):
                 yield f"related={side}&stage={task.stage}&other={other.stage}"
@@ -130,6 +160,8 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
                 and mention.verb_position == anchor.verb_position is not None
             ):
                 yield f"shares_verb={side}"
+            if mention.segment_index == anchor.segment_index:
+                yield f"same_segment={compare_tasks(task, other, context)}&trade={other.work_object.trade == task.work_object.trade}"
 
 
 def describe_task(task: Task, context: Context) -> list[str]:
@@ -149,7 +181,8 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"location={anchor.is_location}",
         f"mention_count={get_bucket(len(mentions), (1, 2, 3))}&acted={bool(task.stage)}",
         f"companions={bool(task.companions)}",
-        f"inherited={task.inherited_verb}",
+        f"reference_probability={get_bucket(anchor.probability, (0.3, 0.6, 0.99))}",
+        f"has_noun={any(mention.origin == 'noun' for mention in mentions)}",
         f"range={context.find_range(task) is not None}",
         f"is_early={anchor.sentence.index < 5}",
         f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}",
@@ -159,5 +192,6 @@ def describe_task(task: Task, context: Context) -> list[str]:
         *describe_cues(task, context),
         *describe_discussion(task, context),
         *describe_neighbors(task, context),
+        *describe_related_tasks(task, context),
     }
     return sorted(features)

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
-from drafting.lexicon.entries import Action, Modifier, ObjectName
-from drafting.lexicon.tables import DETERMINERS, LOCATION_PREPOSITIONS, OBJECTS, PREPOSITIONS
+from drafting.lexicon.entries import Action, Modifier, ObjectName, WorkObject
+from drafting.lexicon.tables import DETERMINERS, LOCATION_PREPOSITIONS, PREPOSITIONS
 from drafting.parsing.measurements import Measurement, format_size
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import Term, get_term
@@ -16,6 +16,9 @@ ADJECTIVES = frozenset(
 POSITIONS = frozenset(
     "front back rear side bottom left right middle end north south east west".split()
 )
+PROFORMS = frozenset(["one", "ones", "unit", "kind", "stuff", "model"])
+SELECTION_KINDS = frozenset(["size", "dimensions", "color", "finish", "style", "material"])
+OMITTED_NAME = ObjectName(WorkObject("", "General", "Install"), "")
 APPROXIMATORS = frozenset(["about", "around", "roughly", "approximately", "just", "maybe", "like"])
 
 
@@ -23,7 +26,7 @@ APPROXIMATORS = frozenset(["about", "around", "roughly", "approximately", "just"
 class Mention:
     """One reference to an object: the terms from `start` to the head noun at `position`.
 
-    `origin` is "noun", "material" (quartz for countertops), "pronoun", "implied" (the walls of
+    `origin` is "noun", "ellipsis" (a new one), "material" (quartz for countertops), "pronoun", "implied" (the walls of
     "we will paint"), "unknown" (a noun outside the lexicon) or "repeated" ("same in here").
     """
 
@@ -42,6 +45,7 @@ class Mention:
     conjunct_of: "Mention | None" = None
     antecedent: "Mention | None" = None
     replaces: "Mention | None" = None
+    probability: float = 1.0
     area: str = ""
 
     @property
@@ -69,7 +73,7 @@ def get_modifier(term: Term) -> Modifier | None:
         return term.modifier
     if term.measurement and term.measurement.kind == "dimensions":
         return Modifier(format_size(term.measurement), "dimensions")
-    if term.area:
+    if term.area and term.area.kind != "general":
         return Modifier(term.area.name, "area")
     if term.object_name and not term.object_name.is_plural:
         is_kept = not term.object_name.is_slang
@@ -82,20 +86,11 @@ def get_modifier(term: Term) -> Modifier | None:
 def is_head_noun(terms: Sequence[Term], index: int) -> bool:
     """Return whether the term ends its noun phrase, as "flange" does in "toilet flange"."""
     term, following = terms[index], get_term(terms, index + 1)
-    if following.modifier and not following.object_name:
+    if following.modifier and not following.object_name and following.modifier.kind == "style":
         following = get_term(terms, index + 2)
+    if following.text == "paint":
+        return True
     return not following.object_name or bool(term.object_name and term.object_name.is_plural)
-
-
-def get_head_name(terms: Sequence[Term], index: int) -> ObjectName | None:
-    term = terms[index]
-    if term.object_name:
-        return term.object_name
-    following = get_term(terms, index + 1)
-    if term.modifier and term.modifier.implied_object_name and not following.modifier:
-        work_object = OBJECTS[term.modifier.implied_object_name]
-        return ObjectName(work_object, work_object.name.removeprefix("hardwood "))
-    return None
 
 
 def read_noun_phrase(sentence: Sentence, position: int, name: ObjectName, limit: int) -> Mention:
@@ -153,13 +148,29 @@ def is_inside_phrase(terms: Sequence[Term], index: int) -> bool:
 def find_noun_phrases(sentence: Sentence) -> list[Mention]:
     mentions: list[Mention] = []
     for index, term in enumerate(sentence.terms):
-        name = get_head_name(sentence.terms, index)
-        if name is None or not is_head_noun(sentence.terms, index):
-            continue
-        limit = mentions[-1].position + 1 if mentions else 0
-        mention = read_noun_phrase(sentence, index, name, limit)
-        if term.object_name is None and term.modifier:
-            mention.origin = "material"
-            mention.modifiers.append(term.modifier)
-        mentions.append(mention)
+        if term.object_name and is_head_noun(sentence.terms, index):
+            limit = mentions[-1].position + 1 if mentions else 0
+            mentions.append(read_noun_phrase(sentence, index, term.object_name, limit))
+        elif is_headless_phrase_end(sentence.terms, index):
+            limit = mentions[-1].position + 1 if mentions else 0
+            mention = read_noun_phrase(sentence, index, OMITTED_NAME, limit)
+            mention.origin = "ellipsis"
+            mention.modifiers += [term.modifier] if term.modifier else []
+            mention.is_new |= term.text == "new"
+            if mention.is_new or any(m.kind in SELECTION_KINDS for m in mention.modifiers):
+                mentions.append(mention)
     return mentions
+
+
+def is_headless_phrase_end(terms: Sequence[Term], index: int) -> bool:
+    """Return whether a phrase without a noun ends here: "a new one", "the honed granite"."""
+    term, following = terms[index], get_term(terms, index + 1)
+    if term.text in PROFORMS:
+        return True
+    if following.modifier or following.object_name or following.text in PROFORMS:
+        return False
+    if following.is_unknown_word and get_term(terms, index + 2).object_name:
+        return False
+    if term.modifier and term.object_name is None:
+        return bool(term.modifier.implied_object_name or get_term(terms, index - 1).text == "new")
+    return term.text == "new" and following.text in (",", ".", "is", "'s")

@@ -13,6 +13,7 @@ from drafting.builtin.readings import (
     find_ceiling_height,
     read_amount,
     read_dimensions,
+    read_length_and_height,
     read_wall_area,
 )
 from drafting.builtin.tasks import Task
@@ -24,6 +25,31 @@ SENTENCES_BEFORE = 5
 SENTENCES_AFTER = 8
 ROOM_SIZE_SENTENCES_BEFORE = 30
 MAX_MEASUREMENT_COUNT = 24
+MAX_REVISIT_MEASUREMENT_COUNT = 4
+STOCK_SIZES = frozenset(
+    [
+        (3, 6),
+        (4, 4),
+        (4, 12),
+        (3, 12),
+        (2, 8),
+        (12, 12),
+        (12, 24),
+        (24, 24),
+        (24, 48),
+        (6, 24),
+        (6, 36),
+        (8, 48),
+        (2, 4),
+        (2, 6),
+        (2, 10),
+        (2, 12),
+        (1, 4),
+        (1, 6),
+        (6, 6),
+        (4, 8),
+    ]
+)
 QUANTITY_CUES = frozenset(
     ["correction", "total", "increment", "decrement", "distribution", "price", "same_quantity"]
 )
@@ -37,6 +63,7 @@ class SpokenMeasurement:
     sentence: Sentence
     position: int
     relation: Relation
+    revisit: Task | None = None
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,7 +85,9 @@ class Quantity:
 def get_measurement(sentence: Sentence, position: int) -> Measurement | None:
     term = sentence.terms[position]
     following = get_term(sentence.terms, position + 1)
-    if term.text == "both" and following.text not in ("ways", "sides"):
+    if term.text in ("both", "pair", "couple") and following.text != "ways":
+        return BOTH
+    if term.text in ("each", "either") and following.text in ("side", "end"):
         return BOTH
     if term.text == "another" and not following.measurement:
         return ANOTHER
@@ -85,6 +114,15 @@ def list_measurements(task: Task, context: Context) -> list[SpokenMeasurement]:
     spoken = sorted(
         spoken[:MAX_MEASUREMENT_COUNT], key=lambda item: (item.sentence.index, item.position)
     )
+    for revisit in context.list_revisits(task):
+        spoken += [
+            SpokenMeasurement(measurement, sentence, position, relation, revisit)
+            for sentence in context.list_nearby_sentences(revisit, 0, 3)
+            if sentence.index > sentences[-1].index
+            for position in range(len(sentence.terms))
+            if (measurement := get_measurement(sentence, position))
+            and (relation := context.relate(revisit, sentence, position)).intervening_count <= 1
+        ][:MAX_REVISIT_MEASUREMENT_COUNT]
     if "sq ft" in task.work_object.units:
         first_index = sentences[0].index
         earlier = context.sentences[max(first_index - ROOM_SIZE_SENTENCES_BEFORE, 0) : first_index]
@@ -114,6 +152,7 @@ def list_readings(task: Task, context: Context, spoken: SpokenMeasurement) -> It
     measurement = spoken.measurement
     if measurement.kind != "dimensions":
         yield from read_amount(measurement, task.work_object.units)
+        yield from read_length_and_height(spoken.sentence, spoken.position)
         return
     if is_room_walls(task) or task.work_object.name == "wallpaper":
         index = spoken.sentence.index
@@ -168,6 +207,26 @@ def describe_measurement(task: Task, context: Context, spoken: SpokenMeasurement
         f"length={get_bucket(len(terms), (2, 4, 8))}&on_topic={relation.is_on_topic}&kind={kind}",
         f"other_topics={any(context.task_by_mention[m] is not task and not m.is_location for m in mentions)}&same={relation.sentence_distance == 0}",
     ]
+    if measurement.kind == "dimensions":
+        is_modifier = bool(holder and holder.count is not measurement) or symbols[2] == "<modifier>"
+        features.append(f"stock_size={measurement.values in STOCK_SIZES}&modifier={is_modifier}")
+    if spoken.revisit:
+        revisit = spoken.revisit
+        features = [
+            f"revisit&{feature}" if feature.startswith(("relation", "direction")) else feature
+            for feature in features
+        ]
+        features += [
+            "revisit",
+            f"revisit&same_area={is_same_area(revisit.area, task.area)}",
+            f"revisit&stage={bool(revisit.stage)}",
+            f"revisit&probability={get_bucket(context.probabilities[revisit], (0.2, 0.5))}",
+            f"revisit&determiner={revisit.anchor.determiner}",
+            *(
+                f"revisit&cue={category}"
+                for category in sentence.cue_categories | revisit.anchor.sentence.cue_categories
+            ),
+        ]
     if any(
         "same_quantity" in mention.sentence.cue_categories or mention.origin == "repeated"
         for mention in task.mentions
@@ -175,6 +234,12 @@ def describe_measurement(task: Task, context: Context, spoken: SpokenMeasurement
         features.append(f"same_quantity&direction={relation.direction}&kind={kind}")
     if previous_task and previous_task is not task:
         other = previous_task.work_object
+        features.append(
+            f"topic_probability={get_bucket(context.probabilities[previous_task], (0.5, 0.8))}&direction={relation.direction}"
+        )
+        features.append(
+            f"topic_accepts_unit={measurement.unit in other.units}&{kind}&direction={relation.direction}"
+        )
         features.append(f"topic_related={other.is_related_to(task.work_object)}")
         features.append(f"topic_trade={other.trade == task.work_object.trade}&kind={kind}")
         features.append(

@@ -70,6 +70,25 @@ def read_wall_area(sides: Sequence[float], height: float | None) -> Iterator[Rea
         yield Reading(2 * (length + width) * height, "sq ft", "walls", expression)
 
 
+def read_length_and_height(sentence: Sentence, position: int) -> Iterator[Reading]:
+    """Read "ninety feet of wall, eight tall", whose height is at `position`, as an area."""
+    height = sentence.terms[position].measurement
+    lengths = [
+        term.measurement.values[0]
+        for term in sentence.terms[:position]
+        if term.measurement
+        and term.measurement.kind == "amount"
+        and term.measurement.unit in ("feet", "lin ft")
+    ]
+    if (
+        height
+        and lengths
+        and get_term(sentence.terms, position + 1).text in ("high", "tall", "wide")
+    ):
+        sides = [lengths[-1], height.values[0]]
+        yield Reading(sides[0] * sides[1], "sq ft", "face", format_expression(sides, "×"))
+
+
 def read_dimensions(sides: Sequence[float], object_name: str) -> Iterator[Reading]:
     length, width = sides[:2]
     if object_name in PERIMETER_OBJECTS:

@@ -1,16 +1,16 @@
 """Groups the mentions of one piece of work into a candidate task."""
 
-from collections import defaultdict
-from collections.abc import Sequence
+from bisect import bisect_left
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 
 from drafting.builtin.areas import is_same_area
-from drafting.builtin.mentions import Mention
+from drafting.builtin.mentions import SELECTION_KINDS, Mention
 from drafting.lexicon.entries import Action, WorkObject
 
 NEARBY_SENTENCE_DISTANCE = 6
-MAX_COMPARED_TASK_COUNT = 20
-RECAP_MENTION_COUNT = 5
+MAX_SENTENCE_SPAN = 16
+MAX_OPEN_TASK_COUNT = 30
 # Families that make one line of a scope share a stage. The others are their own stage.
 STAGES = {
     "replace": "install",
@@ -24,44 +24,39 @@ STAGES = {
     "cut": "repair",
     "level": "repair",
     "haul": "remove",
+    "other": "repair",
 }
-PAINTABLE_TRADES = frozenset(
-    [
-        "Carpentry",
-        "Cabinets",
-        "Windows & Doors",
-        "Siding & Gutters",
-        "Framing",
-        "Concrete & Masonry",
-    ]
-)
-STAGE_PRIORITY = ("finish", "skim", "caulk", "grout", "repair", "install")
+STAGE_PRIORITY = ("finish", "skim", "caulk", "grout", "install", "repair")
 
 
 @dataclass(slots=True, eq=False)
 class Task:
-    """`stage` is empty until a mention names an action. `companions` share the task's line."""
+    """One stretch of talk about one piece of work.
 
-    area: str
-    stage: str
+    `anchor` is the first of the `mentions` that state the work most explicitly. `work_object` is
+    the most specific object, such as the pendant that was first called a light. `stage` is empty
+    until a mention names an action. `companions` share the task's line, as a carpet's pad does.
+    """
+
+    anchor: Mention
+    work_object: WorkObject
     mentions: list[Mention]
+    stage: str = ""
     companions: list[Mention] = field(default_factory=list)
-    inherited_verb: str = ""
 
     @property
-    def anchor(self) -> Mention:
-        """The first of the mentions that state the work most explicitly."""
-        return max(self.mentions, key=rank_mention)
+    def area(self) -> str:
+        return self.anchor.area
 
-    @property
-    def work_object(self) -> WorkObject:
-        """The most specific object, such as the pendant that was first called a light."""
-        named = [mention for mention in self.mentions if mention.replaces] or [self.anchor]
-        work_object = named[0].name.work_object
-        for mention in self.mentions:
-            if work_object.name in mention.name.work_object.parent_names:
-                work_object = mention.name.work_object
-        return work_object
+    def add(self, mention: Mention) -> None:
+        self.mentions.append(mention)
+        self.stage = self.stage or get_mention_stage(mention)
+        if rank_mention(mention) > rank_mention(self.anchor):
+            self.anchor = mention
+        work_object = mention.name.work_object
+        is_more_specific = self.work_object.name in work_object.parent_names
+        if mention.replaces or (is_more_specific and not mention.is_location):
+            self.work_object = work_object
 
 
 def rank_mention(mention: Mention) -> tuple[bool, bool, bool, bool]:
@@ -89,98 +84,88 @@ def is_companion(mention: Mention) -> bool:
     stage = get_mention_stage(head)
     if not stage or mention.actions != head.actions:
         return False
+    if stage in ("remove", "move", "repair"):
+        return True
     is_same_trade = mention.name.work_object.trade == head.name.work_object.trade
-    return stage == "remove" or (
-        is_same_trade and not mention.modifiers and mention.position - head.position <= 3
+    return is_same_trade and not mention.modifiers and mention.position - head.position <= 3
+
+
+def is_other_kind(mention: Mention, task: Task) -> bool:
+    """Return whether the mention states work on a sibling: a towel bar after a robe hook."""
+    anchor = task.anchor
+    if not (task.stage and (get_mention_stage(mention) or mention.count)):
+        return False
+    words, anchor_words = (
+        {word.removesuffix("s") for word in item.name.text.split()} for item in (mention, anchor)
     )
+    is_same_object = mention.name.work_object is anchor.name.work_object
+    return is_same_object and words.isdisjoint(anchor_words)
 
 
-def can_join(mention: Mention, task: Task, is_recap: bool) -> bool:
+def can_join(mention: Mention, task: Task, has_area_change: bool) -> bool:
     stage = get_mention_stage(mention)
     if stage and task.stage and stage != task.stage:
         return False
-    work_object = mention.name.work_object
-    is_nearby = (
-        mention.sentence.index - task.mentions[-1].sentence.index <= NEARBY_SENTENCE_DISTANCE
+    is_later_sentence = mention.sentence is not task.anchor.sentence
+    is_selection = (
+        mention.determiner in ("a", "an")
+        or mention.actions
+        or any(modifier.kind in SELECTION_KINDS for modifier in mention.modifiers)
     )
-    if not (is_recap or is_same_area(mention.area, task.area)):
+    if task.stage == "remove" and not stage and is_later_sentence and is_selection:
         return False
-    if work_object.name == task.work_object.name:
-        return True
-    return work_object.is_related_to(task.work_object) and (is_recap or is_nearby)
+    if (has_area_change and not is_same_area(mention.area, task.area)) or is_other_kind(
+        mention, task
+    ):
+        return False
+    return mention.name.work_object.is_related_to(task.work_object)
 
 
-def find_recap_sentences(mentions: Sequence[Mention]) -> set[int]:
-    """Return the indexes of the sentences that list objects that were discussed before."""
-    known_names: set[str] = set()
-    known_counts: defaultdict[int, int] = defaultdict(int)
-    for mention in mentions:
-        name = mention.name.work_object.name
-        known_counts[mention.sentence.index] += name in known_names and not mention.preposition
-        known_names.update([name, *mention.name.work_object.parent_names])
-    return {index for index, count in known_counts.items() if count >= RECAP_MENTION_COUNT - 1}
+def find_linked_task(mention: Mention, task_by_mention: Mapping[Mention, Task]) -> Task | None:
+    """Return the task of the thing that the mention replaces or refers back to."""
+    if mention.replaces in task_by_mention:
+        return task_by_mention[mention.replaces]
+    if mention.antecedent not in task_by_mention:
+        return None
+    task, stage = task_by_mention[mention.antecedent], get_mention_stage(mention)
+    is_same_sentence = mention.sentence is task.anchor.sentence
+    is_compatible = task.stage in ("", stage) or (not stage and task.stage != "remove")
+    is_moved = mention.area != task.area
+    return task if (is_compatible or is_same_sentence) and not is_moved else None
 
 
-def inherit_painting(tasks: Sequence[Task]) -> None:
-    """Among painting tasks, read a surface without a verb ("and the doors") as more painting."""
-    recent_stages: list[str] = []
-    for task in tasks:
-        if task.stage:
-            recent_stages = [*recent_stages[-5:], task.stage]
-        elif task.work_object.trade in PAINTABLE_TRADES:
-            anchor = task.anchor
-            has_finish = any(
-                term.modifier and (term.modifier.kind == "finish" or "coat" in term.modifier.text)
-                for term in anchor.sentence.terms
-            )
-            is_painting_job = 2 * recent_stages.count("finish") >= len(recent_stages) > 0
-            if (has_finish or is_painting_job) and task.work_object.default_verb in (
-                "Install",
-                "Replace",
-                "Build",
-                "Rebuild",
-                "Frame",
-            ):
-                task.inherited_verb = "Paint"
-
-
-def group_mentions(mentions: Sequence[Mention]) -> list[Task]:
+def group_mentions(mentions: Sequence[Mention], area_offsets: Sequence[int]) -> list[Task]:
+    """`area_offsets` holds the sorted offsets of the terms that name an area."""
     tasks: list[Task] = []
-    tasks_by_name: defaultdict[str, list[Task]] = defaultdict(list)
+    open_tasks: list[Task] = []
     task_by_mention: dict[Mention, Task] = {}
-    recap_indexes = find_recap_sentences(mentions)
     for mention in mentions:
-        stage = get_mention_stage(mention)
-        work_object = mention.name.work_object
-        names = [work_object.name, *work_object.parent_names]
-        is_recap = mention.sentence.index in recap_indexes
-        if not is_recap and mention.conjunct_of in task_by_mention and is_companion(mention):
+        if mention.conjunct_of in task_by_mention and is_companion(mention):
             task_by_mention[mention.conjunct_of].companions.append(mention)
             continue
-        related = [
+        open_tasks = [
             task
-            for name in names
-            for task in tasks_by_name[name][-MAX_COMPARED_TASK_COUNT:]
-            if can_join(mention, task, is_recap)
+            for task in open_tasks[-MAX_OPEN_TASK_COUNT:]
+            if mention.sentence.index - task.mentions[-1].sentence.index <= NEARBY_SENTENCE_DISTANCE
+            and mention.sentence.index - task.anchor.sentence.index <= MAX_SENTENCE_SPAN
         ]
-        task = max(related, key=lambda task: task.mentions[-1].offset, default=None)
-        if mention.replaces in task_by_mention:
-            task = task_by_mention[mention.replaces]
-        elif mention.antecedent in task_by_mention:
-            antecedent_task = task_by_mention[mention.antecedent]
-            if (
-                antecedent_task.stage in ("", stage)
-                or mention.sentence is antecedent_task.anchor.sentence
-            ):
-                task = antecedent_task
+        area_count = bisect_left(
+            area_offsets, mention.sentence.offset + len(mention.sentence.terms)
+        )
+        joinable_tasks = [
+            task
+            for task in open_tasks
+            if can_join(
+                mention, task, area_count > bisect_left(area_offsets, task.mentions[-1].offset)
+            )
+        ]
+        task = find_linked_task(mention, task_by_mention) or max(
+            joinable_tasks, key=lambda task: task.mentions[-1].offset, default=None
+        )
         if task is None:
-            task = Task(mention.area, stage, [])
+            task = Task(mention, mention.name.work_object, [])
             tasks.append(task)
-        task.mentions.append(mention)
-        task.stage = task.stage or stage
+            open_tasks.append(task)
+        task.add(mention)
         task_by_mention[mention] = task
-        for name in names:
-            if task not in tasks_by_name[name][-MAX_COMPARED_TASK_COUNT:]:
-                tasks_by_name[name].append(task)
-    inherit_painting(tasks)
     return tasks

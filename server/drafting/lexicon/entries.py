@@ -57,6 +57,7 @@ class ObjectName:
     text: str
     is_plural: bool = False
     is_slang: bool = False
+    is_secondary_sense: bool = False
 
 
 @dataclass(frozen=True, slots=True)

@@ -2,6 +2,11 @@
 
 import re
 
+MASS_NOUN_PATTERN = re.compile(
+    r"(flooring|lighting|wiring|siding|decking|framing|testing|molding|waterproofing|insulation"
+    r"|drywall|carpet|foam|glass|air|paint|wrap|board)$"
+)
+
 
 def pluralize_noun(noun: str) -> str:
     if re.search(r"[^s]s$", noun):

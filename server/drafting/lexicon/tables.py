@@ -15,12 +15,13 @@ from drafting.lexicon.entries import (
     VerbForm,
     WorkObject,
 )
-from drafting.lexicon.inflection import inflect_verb, pluralize_noun
+from drafting.lexicon.inflection import MASS_NOUN_PATTERN, inflect_verb, pluralize_noun
 
 Phrase = tuple[str, ...]
 
 DIRECTORY = Path(__file__).parent
 SLANG_PREFIX = "~"
+SECONDARY_SENSE_PREFIX = "?"
 GAP_MARKER = "_"
 
 
@@ -46,18 +47,22 @@ def format_trade(file_stem: str) -> str:
 
 
 def build_object_names(work_object: WorkObject, term: str) -> Iterator[tuple[Phrase, ObjectName]]:
-    is_slang = term.startswith(SLANG_PREFIX)
-    spoken = term.removeprefix(SLANG_PREFIX)
+    """Yield the plural of `term`, and its singular unless `term` is listed as a plural."""
+    is_secondary = term.startswith(SECONDARY_SENSE_PREFIX)
+    is_slang = SLANG_PREFIX in term
+    spoken = term.lstrip(SECONDARY_SENSE_PREFIX + SLANG_PREFIX)
     text = work_object.name if is_slang else spoken
-    is_countable = not text.endswith("ing") or text == spoken
-    plural_text = pluralize_noun(text) if is_countable else text
-    yield split_phrase(pluralize_noun(spoken)), ObjectName(work_object, plural_text, True, is_slang)
-    if pluralize_noun(spoken) != spoken:
-        yield split_phrase(spoken), ObjectName(work_object, text, False, is_slang)
+    is_mass_noun = is_slang and MASS_NOUN_PATTERN.search(text) and not text.endswith(spoken)
+    plural_text = text if is_mass_noun else pluralize_noun(text)
+    plural = pluralize_noun(spoken)
+    yield split_phrase(plural), ObjectName(work_object, plural_text, True, is_slang, is_secondary)
+    if plural != spoken:
+        yield split_phrase(spoken), ObjectName(work_object, text, False, is_slang, is_secondary)
 
 
-def load_object_names() -> dict[Phrase, ObjectName]:
-    names: dict[Phrase, ObjectName] = {}
+def load_object_senses() -> dict[Phrase, list[ObjectName]]:
+    """Return the objects that each phrase can name, with its usual sense first."""
+    senses: dict[Phrase, list[ObjectName]] = {}
     for path in sorted((DIRECTORY / "objects").glob("*.csv")):
         for row in read_rows(path):
             terms = split_cell(row["terms"])
@@ -72,8 +77,12 @@ def load_object_names() -> dict[Phrase, ObjectName]:
                 default_area=row["area"] or None,
             )
             for term in terms:
-                names.update(build_object_names(work_object, term))
-    return names
+                for phrase, name in build_object_names(work_object, term):
+                    senses.setdefault(phrase, []).append(name)
+    return {
+        phrase: sorted(names, key=lambda name: name.is_secondary_sense)
+        for phrase, names in senses.items()
+    }
 
 
 def build_verb_phrases(term: str, irregular: dict[str, Phrase]) -> Iterator[tuple[Phrase, str]]:
@@ -115,10 +124,15 @@ def load_areas() -> dict[Phrase, Area]:
     return areas
 
 
-OBJECT_NAMES = load_object_names()
-OBJECTS = {name.work_object.name: name.work_object for name in OBJECT_NAMES.values()}
+OBJECT_SENSES = load_object_senses()
+OBJECT_NAMES = {
+    phrase: names[0] for phrase, names in OBJECT_SENSES.items() if not names[0].is_secondary_sense
+}
+OBJECTS = {
+    name.work_object.name: name.work_object for names in OBJECT_SENSES.values() for name in names
+}
 VERB_FORMS = load_verb_forms()
-ACTIONS = {form.action.verb: form.action for form in VERB_FORMS.values()}
+ACTIONS = {form.action.verb: form.action for form in reversed(VERB_FORMS.values())}
 AREAS = load_areas()
 MODIFIERS = {
     split_phrase(term): Modifier(term, row["kind"], row["object"] or None)

@@ -8,6 +8,7 @@ from itertools import accumulate
 from drafting.lexicon.tables import CUE_PATTERNS
 from drafting.parsing.mishearings import repair_numbers, repair_trade_words
 from drafting.parsing.numbers import merge_numbers
+from drafting.parsing.senses import choose_senses
 from drafting.parsing.terms import Term, find_terms
 from drafting.parsing.words import split_sentences, split_words, Word
 from transcription.schema import Segment
@@ -50,8 +51,11 @@ def find_cues(terms: Sequence[Term]) -> list[Cue]:
 def parse_sentences(segments: Sequence[Segment]) -> list[Sentence]:
     sentences = []
     offset = 0
-    for index, words in enumerate(split_sentences(segments)):
-        terms = find_terms(merge_numbers(repair_numbers(repair_trade_words(words))))
+    term_lists = [
+        find_terms(merge_numbers(repair_numbers(repair_trade_words(words))))
+        for words in split_sentences(segments)
+    ]
+    for index, terms in enumerate(choose_senses(term_lists)):
         cues = find_cues(terms)
         categories = frozenset(cue.category for cue in cues)
         sentences.append(Sentence(index, offset, terms, cues, categories))

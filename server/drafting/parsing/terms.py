@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from drafting.lexicon.entries import Area, Modifier, ObjectName, VerbForm
+from drafting.lexicon.entries import Action, Area, Modifier, ObjectName, VerbForm
 from drafting.lexicon.tables import (
     AREAS,
     AUXILIARIES,
@@ -24,6 +24,8 @@ from drafting.parsing.words import Word
 
 MAX_TERM_LENGTH = 5
 MAX_GAP_LENGTH = 5
+MODALS = frozenset(["will", "would", "us"])
+VERB_LIKE_NOUNS = frozenset(["can", "walk", "lead", "drive", "return", "feed", "sweep", "strike"])
 PUNCTUATION = frozenset(",.?!")
 PHRASES = frozenset([*OBJECT_NAMES, *VERB_FORMS, *AREAS, *MODIFIERS, *IDIOMS])
 # Finds "back splash" as "backsplash", and "downspout" however the lexicon spaces it.
@@ -65,13 +67,17 @@ def get_term(terms: Sequence[Term], index: int) -> Term:
     return terms[index] if 0 <= index < len(terms) else NO_TERM
 
 
+def is_word_part(text: str) -> bool:
+    return text in PREFIX_WORDS or not (text in STOP_WORDS or text in PUNCTUATION)
+
+
 def find_phrase(texts: Sequence[str], start: int) -> tuple[Phrase, int] | None:
     for end in range(min(start + MAX_TERM_LENGTH, len(texts)), start, -1):
         phrase = tuple(texts[start:end])
         if phrase in PHRASES:
             return phrase, end
         respelled = PHRASES_BY_SPELLING.get("".join(phrase))
-        if respelled and all(text not in STOP_WORDS or text in PREFIX_WORDS for text in phrase):
+        if respelled and all(map(is_word_part, phrase)):
             return respelled, end
     return None
 
@@ -139,23 +145,47 @@ def is_used_as_verb(terms: Sequence[Term], index: int) -> bool:
         return is_passive or (
             term.verb_form.inflection == "gerund" and previous.text in AUXILIARIES
         )
-    if previous.text in DETERMINERS or previous.text == "new" or previous.modifier:
+    if (
+        previous.text in DETERMINERS
+        or previous.text == "new"
+        or previous.modifier
+        or previous.measurement
+    ):
         return False
     if previous.text in ("will", "we", "i", "us", "would", "can", "could"):
         return True
-    has_object = following.text in DETERMINERS | PRONOUNS
+    has_object = following.text in DETERMINERS | PRONOUNS or (
+        previous.text == "to" and following.object_name is not None
+    )
     return has_object and (
         previous.text in VERB_INTRODUCERS | {"", ","} or bool(previous.verb_form)
     )
 
 
 def choose_part_of_speech(terms: Sequence[Term], index: int) -> Term:
-    term = terms[index]
-    if term.verb_form is None or not (term.object_name or term.modifier):
+    term, previous, following = terms[index], get_term(terms, index - 1), get_term(terms, index + 1)
+    if term.text in VERB_LIKE_NOUNS and not is_used_as_noun(terms, index):
+        return Term(term.text, term.segment_index)
+    if term.verb_form is None:
+        is_unlisted_verb = (
+            previous.text in MODALS
+            and (following.text in DETERMINERS | PRONOUNS)
+            and (term.is_unknown_word or (term.object_name and " " not in term.text))
+        )
+        if not is_unlisted_verb:
+            return term
+        action = Action(term.text.capitalize(), "other")
+        return Term(term.text, term.segment_index, verb_form=VerbForm(action, "base"))
+    if not (term.object_name or term.modifier):
         return term
     if is_used_as_verb(terms, index):
         return Term(term.text, term.segment_index, verb_form=term.verb_form)
     return replace(term, verb_form=None)
+
+
+def is_used_as_noun(terms: Sequence[Term], index: int) -> bool:
+    previous = get_term(terms, index - 1)
+    return bool(previous.text in ("a", "the", "one", "new", "another") or previous.modifier)
 
 
 def find_terms(words: Sequence[Word]) -> list[Term]:

@@ -1,0 +1,122 @@
+"""Decides what is done to a task's object, and which trade does it."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from drafting.builtin.context import Context
+from drafting.builtin.model import Features, Weights, choose_option, get_bucket
+from drafting.builtin.tasks import Task
+from drafting.lexicon.entries import Action
+from drafting.lexicon.tables import ACTIONS
+
+MAX_VERB_COUNT = 3
+NEIGHBOR_COUNT = 6
+UNSPOKEN_VERBS = ("Install", "Replace", "Remove", "Paint", "Repair")
+
+
+@dataclass(frozen=True, slots=True)
+class LabelOption:
+    label: str
+    features: Features
+
+
+def choose_label(options: Sequence[LabelOption], weights: Weights) -> str:
+    return options[choose_option(weights, [option.features for option in options])].label
+
+
+def get_spoken_actions(task: Task) -> list[Action]:
+    """Return the actions of the sentence that states the task. Removing and installing replace."""
+    actions = {
+        action.verb: action
+        for mention in task.mentions
+        if mention.sentence is task.anchor.sentence
+        for action in mention.actions
+        if action.verb
+    }.values()
+    families = {action.family for action in actions}
+    is_renewed = "remove" in families and any(mention.is_new for mention in task.mentions)
+    if "replace" in families or {"remove", "install"} <= families or is_renewed:
+        return [next((a for a in actions if a.family == "replace"), ACTIONS["Replace"])]
+    return list(actions)[-MAX_VERB_COUNT:]
+
+
+def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
+    """List the verbs for a task that was stated without one, such as "and the spindles"."""
+    anchor, work_object = task.anchor, task.work_object
+    neighbors = context.list_neighbors(task, NEIGHBOR_COUNT)
+    sentences = context.list_nearby_sentences(task, 0, 1)
+    features = [
+        "bias",
+        f"default={work_object.default_verb}",
+        f"trade={work_object.trade}",
+        f"new={anchor.is_new}",
+        f"first_determiner={task.mentions[0].determiner}",
+        f"finish_count={get_bucket(sum(other.stage == 'finish' for other in neighbors))}",
+        f"install_count={get_bucket(sum(other.stage == 'install' for other in neighbors))}",
+        *{f"cue={category}" for sentence in sentences for category in sentence.cue_categories},
+        *{f"modifier={term.modifier.kind}" for s in sentences for term in s.terms if term.modifier},
+        *{f"word={term.text}" for term in anchor.sentence.terms if not term.object_name},
+        *{
+            f"related={other.stage}"
+            for other in neighbors
+            if other.work_object.is_related_to(work_object)
+        },
+    ]
+    verbs = ["Install", "Replace"] if anchor.is_new else [work_object.default_verb, *UNSPOKEN_VERBS]
+    return [
+        LabelOption(
+            verb,
+            [
+                f"is_default={verb == work_object.default_verb}",
+                f"is_default={verb == work_object.default_verb}&default={work_object.default_verb}",
+                *(f"{verb}:{feature}" for feature in features if verb in UNSPOKEN_VERBS),
+            ],
+        )
+        for verb in dict.fromkeys(verbs)
+    ]
+
+
+def choose_actions(task: Task, context: Context, weights: Weights) -> list[Action]:
+    if actions := get_spoken_actions(task):
+        return actions
+    verb = choose_label(list_verb_options(task, context), weights)
+    return [ACTIONS.get(verb) or Action(verb, "install")]
+
+
+def list_trade_options(
+    task: Task, actions: Sequence[Action], context: Context
+) -> list[LabelOption]:
+    """List the trades of the object, of the actions and of the neighboring tasks."""
+    work_object, action = task.work_object, actions[-1]
+    sources = {
+        "neighbors": [other.work_object.trade for other in context.list_neighbors(task, 3)],
+        "action": [action.trade for action in actions if action.trade],
+        "object": [work_object.trade],
+    }
+    trades = dict.fromkeys(
+        [work_object.trade, *sources["action"], *sources["neighbors"], "Carpentry"]
+    )
+    return [
+        LabelOption(
+            trade,
+            [
+                f"trade={trade}&object={work_object.name}",
+                f"trade={trade}&object_trade={work_object.trade}",
+                f"trade={trade}&verb={action.verb}",
+                f"trade={trade}&family={action.family}",
+                f"neighbor_count={sources['neighbors'].count(trade)}&origin={task.anchor.origin == 'unknown'}",
+                *(
+                    feature
+                    for source, source_trades in sources.items()
+                    if trade in source_trades
+                    for feature in (
+                        source,
+                        f"{source}&family={action.family}",
+                        f"{source}&object_trade={work_object.trade}",
+                        f"{source}&origin={task.anchor.origin}",
+                    )
+                ),
+            ],
+        )
+        for trade in trades
+    ]
