@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { RecordsById, ScopeItem, Template, TemplateTask } from '@/types/records';
 
+import { formatCount } from './formatCount';
+
 export const MAX_TASK_COUNT = 1000;
 const MAX_LABEL_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 2000;
@@ -57,4 +59,15 @@ export function createCopyName(name: string, templates: RecordsById<Template>): 
     const copyName = name.slice(0, MAX_LABEL_LENGTH - suffix.length) + suffix;
     if (!existingNames.has(copyName)) return copyName;
   }
+}
+
+/** Returns "24 tasks · 9 trades". */
+export function describeTasks(tasks: readonly TemplateTask[]): string {
+  const tradeCount = listTaskValues(tasks, 'trade').length;
+  return `${formatCount(tasks.length, 'task')} · ${formatCount(tradeCount, 'trade')}`;
+}
+
+/** Returns a blank task in the area and trade of the last of `tasks`. */
+export function createNextTask(tasks: readonly TemplateTask[]): TemplateTask {
+  return { area: '', trade: '', ...tasks.at(-1), description: '' };
 }

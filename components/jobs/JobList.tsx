@@ -1,0 +1,112 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FilterPills } from '@/components/ui/FilterPills';
+import { SearchField } from '@/components/ui/SearchField';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { MAX_QUERY_LENGTH, useContentSearch } from '@/hooks/useContentSearch';
+import { type JobListRow, useJobList } from '@/hooks/useJobList';
+import { useJob } from '@/hooks/useLocalData';
+import { useOpenJob } from '@/hooks/useOpenJob';
+import { useSubjectSheet } from '@/hooks/useSubjectSheet';
+import type { JobFilter } from '@/utils/jobList';
+
+import { ContentSearchStatus } from './ContentSearchStatus';
+import { JobActionSheet } from './JobActionSheet';
+import { JobCard } from './JobCard';
+import { JobMatchesCard } from './JobMatchesCard';
+import { JobNotices } from './JobNotices';
+
+// By default FlashList keeps the visible rows in position, which would hide a new job above them.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** The searchable, filterable list of an account that has jobs. */
+export function JobList(): ReactElement {
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<JobFilter>('all');
+  const contentSearch = useContentSearch(query);
+  const { rows, filterOptions } = useJobList(query, filter, contentSearch.results);
+  const menu = useSubjectSheet<string>();
+  const menuJob = useJob(menu.subject ?? '');
+  const openJob = useOpenJob();
+  const padding = useContentPadding({ hasFloatingAction: true });
+  const listRef = useRef<FlashListRef<JobListRow>>(null);
+  const isSearching = query.trim() !== '';
+
+  function changeQuery(text: string): void {
+    // A search covers every job, whichever filter was selected before it.
+    if (!isSearching) setFilter('all');
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function showAllJobs(): void {
+    setQuery('');
+    setFilter('all');
+  }
+
+  function renderRow({ item: { job, matches } }: { item: JobListRow }): ReactElement {
+    return (
+      <View className="pb-3">
+        {matches ? (
+          <JobMatchesCard job={job} matches={matches} query={query} onOpen={openJob} />
+        ) : (
+          <JobCard job={job} onOpen={openJob} onOpenMenu={menu.open} />
+        )}
+      </View>
+    );
+  }
+
+  const header = (
+    <View className="gap-2 pb-2">
+      {!isSearching && <JobNotices />}
+      <View className="-mx-4">
+        <FilterPills options={filterOptions} value={filter} onChange={setFilter} />
+      </View>
+    </View>
+  );
+  const emptyState = (
+    <EmptyState
+      illustration="search"
+      title="No matching jobs"
+      message={
+        isSearching
+          ? 'Check the spelling, or try fewer words.'
+          : 'None of your jobs has this status right now.'
+      }
+      secondaryAction={{ label: 'Show all jobs', onPress: showAllJobs }}
+    />
+  );
+
+  return (
+    <>
+      <SearchField
+        label="Search jobs"
+        placeholder="Search jobs and transcripts"
+        value={query}
+        onChangeText={changeQuery}
+        maxLength={MAX_QUERY_LENGTH}
+        className="mx-4 mb-1"
+      />
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.job.id}
+        getItemType={(row) => (row.matches ? 'matches' : 'job')}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={padding}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={contentSearch.status === 'loading' ? null : emptyState}
+        ListFooterComponent={<ContentSearchStatus search={contentSearch} />}
+      />
+      {menuJob && <JobActionSheet job={menuJob} isVisible={menu.isVisible} onClose={menu.close} />}
+    </>
+  );
+}
