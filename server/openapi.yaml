@@ -1162,6 +1162,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rates/export:
+    get:
+      operationId: exportRates
+      tags:
+      - rates
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rates/import:
+    post:
+      operationId: importRates
+      description: Adds each rate, or updates the price of the one with the same trade,
+        name and unit.
+      tags:
+      - rates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RateImportRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateImportResult'
+          description: ''
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rates/import-preview:
+    post:
+      operationId: previewRateImport
+      description: Reads a CSV file and stores nothing. A trade or unit that the file
+        lacks is null.
+      tags:
+      - rates
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/RateFileRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateImportPreview'
+          description: ''
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /search:
     get:
       operationId: searchJobs
@@ -1450,6 +1526,30 @@ components:
       required:
       - code
       - message
+    ImportedRateRequest:
+      type: object
+      properties:
+        trade:
+          type: string
+          minLength: 1
+          maxLength: 200
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        unit:
+          type: string
+          minLength: 1
+          maxLength: 200
+        unitPrice:
+          type: integer
+          maximum: 1000000000
+          minimum: 0
+      required:
+      - name
+      - trade
+      - unit
+      - unitPrice
     ItemFlag:
       enum:
       - none
@@ -2171,6 +2271,51 @@ components:
       - unit
       - unitPrice
       - updatedAt
+    RateFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    RateImportPreview:
+      type: object
+      properties:
+        rates:
+          type: array
+          items:
+            $ref: '#/components/schemas/RateRow'
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+      required:
+      - rates
+      - skippedRows
+    RateImportRequest:
+      type: object
+      properties:
+        rates:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedRateRequest'
+          maxItems: 5000
+      required:
+      - rates
+    RateImportResult:
+      type: object
+      properties:
+        addedCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+      required:
+      - addedCount
+      - unchangedCount
+      - updatedCount
     RateRequest:
       type: object
       properties:
@@ -2199,6 +2344,29 @@ components:
       - unit
       - unitPrice
       - updatedAt
+    RateRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        trade:
+          type:
+          - string
+          - 'null'
+        name:
+          type: string
+        unit:
+          type:
+          - string
+          - 'null'
+        unitPrice:
+          type: integer
+      required:
+      - name
+      - rowNumber
+      - trade
+      - unit
+      - unitPrice
     RecordType:
       enum:
       - job
@@ -2567,6 +2735,19 @@ components:
       - revision
       - sentAt
       - updatedAt
+    SkippedRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        name:
+          type: string
+        reason:
+          type: string
+      required:
+      - name
+      - reason
+      - rowNumber
     Template:
       type: object
       properties:

@@ -1,11 +1,7 @@
 import UNIT_SPELLINGS from '@/constants/unitSpellings.json';
 
 function getSpellingKey(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/^\s*(per\s|\/)/, '')
-    .replace(/[\s.^-]/g, '');
+  return text.normalize('NFKC').replace(/[ .^-]/g, '');
 }
 
 const UNITS_BY_SPELLING_KEY = new Map(
@@ -16,8 +12,10 @@ const UNITS_BY_SPELLING_KEY = new Map(
 
 /** Returns "sq ft" for "SF", "Sq. Ft." or "per square foot", and any other unit in lower case. */
 export function normalizeUnit(text: string): string {
-  return (
-    UNITS_BY_SPELLING_KEY.get(getSpellingKey(text)) ??
-    text.trim().replace(/\s+/g, ' ').toLowerCase()
-  );
+  const unit = text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .toLowerCase()
+    .replace(/^(per |\/ ?)/, '');
+  return UNITS_BY_SPELLING_KEY.get(getSpellingKey(unit)) ?? unit;
 }

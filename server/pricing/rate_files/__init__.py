@@ -1,0 +1,1 @@
+"""Reading and writing rate cards as CSV."""
