@@ -1,5 +1,6 @@
 import atexit
 from collections.abc import Sequence
+from functools import partial
 from pathlib import Path
 
 from django.conf import settings
@@ -7,8 +8,10 @@ from django.conf import settings
 from drafting.pipeline import build_draft
 from drafting.schema import ChecklistTask, Draft
 from processing.drafter import create_drafter
+from processing.quantity_check import flag_unstable_quantities
 from transcription.pool import RecognizerPool
 from transcription.schema import Segment, Transcript
+from transcription.second_decode import decode_again
 from transcription.speech_models import find_model
 from transcription.transcribe import ProgressCallback, transcribe_file
 
@@ -32,4 +35,7 @@ class SpeechProcessor:
     def draft_scope(
         self, audio_path: Path, segments: Sequence[Segment], checklist: Sequence[ChecklistTask]
     ) -> Draft:
-        return build_draft(segments, checklist, create_drafter())
+        draft = build_draft(segments, checklist, create_drafter())
+        return flag_unstable_quantities(
+            draft, segments, partial(decode_again, self._pool, audio_path)
+        )

@@ -38,7 +38,7 @@ class LiveServer:
 
     def start_api(self, **environment: str) -> subprocess.Popen[bytes]:
         descriptor = self._socket.fileno()
-        options = [f"--bind=fd://{descriptor}", "--threads=4", "--config=/dev/null"]
+        options = [f"--bind=fd://{descriptor}", "--workers=1", "--threads=4", "--no-control-socket"]
         arguments = ["-m", "gunicorn", *options, "config.wsgi"]
         return self._start_process(arguments, environment, pass_fds=(descriptor,))
 

@@ -1,7 +1,7 @@
 import time
 from collections.abc import Callable
 
-POLL_INTERVAL_SEC = 0.05
+POLL_INTERVAL_SEC = 0.2
 
 
 def wait_until(condition: Callable[[], object], timeout_sec: float = 120) -> None:

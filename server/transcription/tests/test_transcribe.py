@@ -10,6 +10,7 @@ from test_support.recordings import KITCHEN_SHORT_PATH, create_silence, load_sam
 from transcription.audio import SAMPLE_RATE
 from transcription.pool import RecognizerPool
 from transcription.remux import remux_to_m4a
+from transcription.second_decode import decode_again
 from transcription.speech_models import find_model
 from transcription.transcribe import transcribe_file
 from transcription.windows import Window
@@ -100,6 +101,16 @@ def test_segments_are_timed_from_the_start_of_the_recording(pool, tmp_path):
 
     assert segments[0].start_sec == pytest.approx(72 + FIRST_WORD_SEC, abs=0.5)
     assert segments[-1].end_sec == pytest.approx(72 + SPEECH_SEC, abs=0.5)
+
+
+def test_second_decode_hears_only_the_requested_line(pool, tmp_path):
+    path = write_audio(tmp_path / "stored.m4a", [create_silence(10), SPEECH])
+    *_, sink_segment, _ = transcribe_file(pool, path).segments
+
+    (text,) = decode_again(pool, path, [sink_segment])
+
+    assert "sink" in text
+    assert "dishwasher" not in text
 
 
 def test_progress_rises_to_the_duration(pool, tmp_path):
