@@ -2,12 +2,13 @@
 
 from typing import Any, NamedTuple
 
-from django.db.models import Expression, F, Func, IntegerField, QuerySet, Value
+from django.db import connection
+from django.db.models import Prefetch, QuerySet
 
 from accounts.models import BusinessProfile, User
 from job_templates.models import Template
 from job_templates.services import list_starter_templates
-from jobs.models import Job, ScopeItem, Transcript
+from jobs.models import Job, ScopeItem, Transcript, TranscriptSegment
 from pricing.models import Quote, Rate
 from proposals.models import Proposal
 from sync.models import ChangeCounter, Tombstone
@@ -20,24 +21,39 @@ MAX_PAGE_WEIGHT = 2_000
 
 class Source(NamedTuple):
     queryset: QuerySet[Any]
-    child_count: Expression | F = Value(0)
-
-
-def _count_elements(field_name: str) -> Func:
-    return Func(field_name, function="jsonb_array_length", output_field=IntegerField())
+    child_count_sql: str = "0"
 
 
 SOURCES = {
     "profiles": Source(BusinessProfile.objects.all()),
     "jobs": Source(Job.objects.select_related("recording")),
     "items": Source(ScopeItem.objects.defer("search_vector")),
-    "transcripts": Source(Transcript.objects.prefetch_related("segments"), F("segment_count")),
+    "transcripts": Source(
+        Transcript.objects.prefetch_related(
+            Prefetch("segments", TranscriptSegment.objects.defer("search_vector"))
+        ),
+        "segment_count",
+    ),
     "rates": Source(Rate.objects.all()),
-    "templates": Source(Template.objects.all(), _count_elements("tasks")),
-    "quotes": Source(Quote.objects.all(), _count_elements("lines")),
+    "templates": Source(Template.objects.all(), "jsonb_array_length(tasks)"),
+    "quotes": Source(Quote.objects.all(), "jsonb_array_length(lines)"),
     "proposals": Source(Proposal.objects.all()),
     "tombstones": Source(Tombstone.objects.all()),
 }
+
+# Written as SQL because compiling nine querysets would cost more than the rest of a small pull.
+PAGE_PLAN_SQL = (
+    " UNION ALL ".join(
+        f"""(
+            SELECT change_number, '{name}', {source.child_count_sql}
+            FROM {source.queryset.model._meta.db_table}
+            WHERE user_id = %(user_id)s AND change_number BETWEEN %(first)s AND %(last)s
+            ORDER BY change_number LIMIT %(limit)s
+        )"""
+        for name, source in SOURCES.items()
+    )
+    + " ORDER BY change_number LIMIT %(limit)s"
+)
 
 
 def get_changes(user: User, cursor: int) -> dict[str, Any]:
@@ -50,7 +66,10 @@ def get_changes(user: User, cursor: int) -> dict[str, Any]:
     next_cursor, source_names = _plan_page(user, cursor, latest_number)
     records: dict[str, list[Any]] = {name: [] for name in SOURCES}
     for name in source_names:
-        records[name] = list(_select_changes(SOURCES[name], user, cursor, next_cursor))
+        queryset = SOURCES[name].queryset.filter(
+            user=user, change_number__gt=cursor, change_number__lte=next_cursor
+        )
+        records[name] = list(queryset.order_by("change_number"))
     if cursor == 0:
         records["templates"] = [*list_starter_templates(), *records["templates"]]
     if cursor < latest_number:
@@ -72,24 +91,19 @@ def _get_latest_number(user: User) -> int:
         raise AccountDeletedError from error
 
 
-def _select_changes(source: Source, user: User, cursor: int, last_number: int) -> QuerySet[Any]:
-    return source.queryset.filter(
-        user=user, change_number__gt=cursor, change_number__lte=last_number
-    ).order_by("change_number")
-
-
 def _plan_page(user: User, cursor: int, latest_number: int) -> tuple[int, set[str]]:
     """Returns the page's last change number, and the names of the sources that it draws on."""
     if cursor == latest_number:
         return cursor, set()
-    row_limit = MAX_PAGE_RECORD_COUNT + 1
-    first_query, *other_queries = (
-        _select_changes(source, user, cursor, latest_number).values_list(
-            "change_number", Value(name), source.child_count
-        )[:row_limit]
-        for name, source in SOURCES.items()
-    )
-    rows = first_query.union(*other_queries, all=True).order_by("change_number")[:row_limit]
+    parameters = {
+        "user_id": user.id,
+        "first": cursor + 1,
+        "last": latest_number,
+        "limit": MAX_PAGE_RECORD_COUNT + 1,
+    }
+    with connection.cursor() as database_cursor:
+        database_cursor.execute(PAGE_PLAN_SQL, parameters)
+        rows = database_cursor.fetchall()
 
     page_weight = 0
     source_names: set[str] = set()

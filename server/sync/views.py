@@ -1,3 +1,5 @@
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -8,6 +10,7 @@ from sync.feed import get_changes
 from sync.serializers import ChangesQuerySerializer, ChangesSerializer
 
 
+@method_decorator(gzip_page, name="dispatch")
 class ChangesView(APIView):
     @extend_schema("getChanges", parameters=[ChangesQuerySerializer], responses=ChangesSerializer)
     def get(self, request: Request) -> Response:

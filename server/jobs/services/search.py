@@ -1,17 +1,20 @@
 """Full-text search over an account's transcripts and items."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
 from django.contrib.postgres.search import SearchQuery
-from django.db.models import Exists, F, OuterRef, Window
+from django.db.models import Expression, F, Window
 from django.db.models.functions import RowNumber
 
 from jobs.models import STEM_SEARCH_CONFIG, WORD_SEARCH_CONFIG, Job, ScopeItem, TranscriptSegment
 
 MAX_JOB_COUNT = 30
 MAX_MATCH_COUNT_PER_KIND = 3
+# A common word fills the results from these jobs alone, and the index finds a rare word quickly.
+RECENT_JOB_COUNT = 120
 WORD_PATTERN = re.compile(r"\w+(?:[./]\w+)*")
 
 
@@ -35,19 +38,18 @@ def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
         SearchQuery(last_word, config=STEM_SEARCH_CONFIG)
         | SearchQuery(f"{last_word}:*", search_type="raw", config=WORD_SEARCH_CONFIG)
     )
-    segments = TranscriptSegment.objects.filter(search_vector=query)
-    items = ScopeItem.objects.filter(search_vector=query)
-    jobs = Job.objects.filter(
-        Exists(segments.filter(transcript_id=OuterRef("id")))
-        | Exists(items.filter(job_id=OuterRef("id"))),
-        user_id=user_id,
+    all_ids = (
+        Job.objects.filter(user_id=user_id).order_by("-created_at").values_list("id", flat=True)
     )
-    job_ids = list(jobs.order_by("-created_at").values_list("id", flat=True)[:MAX_JOB_COUNT])
+    recent_ids = list(all_ids[:RECENT_JOB_COUNT])
+    job_ids = _find_newest_matching_ids(recent_ids, query)
+    if len(job_ids) < MAX_JOB_COUNT and len(recent_ids) == RECENT_JOB_COUNT:
+        job_ids = _find_newest_matching_ids(all_ids, query)
 
-    segments = segments.filter(transcript_id__in=job_ids).annotate(
-        position=Window(RowNumber(), partition_by=F("transcript_id"), order_by="index")
-    )
-    items = items.filter(job_id__in=job_ids).annotate(
+    segments = TranscriptSegment.objects.filter(
+        transcript_id__in=job_ids, search_vector=query
+    ).annotate(position=Window(RowNumber(), partition_by=F("transcript_id"), order_by="index"))
+    items = ScopeItem.objects.filter(job_id__in=job_ids, search_vector=query).annotate(
         position=Window(RowNumber(), partition_by=F("job_id"), order_by="sort_order")
     )
     results = [
@@ -58,3 +60,13 @@ def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
         for item in items.filter(position__lte=MAX_MATCH_COUNT_PER_KIND)
     ]
     return sorted(results, key=lambda result: job_ids.index(result.job_id))
+
+
+def _find_newest_matching_ids(job_ids: Iterable[UUID], query: Expression) -> list[UUID]:
+    segments = TranscriptSegment.objects.filter(transcript_id__in=job_ids, search_vector=query)
+    items = ScopeItem.objects.filter(job_id__in=job_ids, search_vector=query)
+    matching_ids = (
+        segments.order_by().values("transcript_id").union(items.order_by().values("job_id"))
+    )
+    jobs = Job.objects.filter(id__in=matching_ids).order_by("-created_at")
+    return list(jobs.values_list("id", flat=True)[:MAX_JOB_COUNT])

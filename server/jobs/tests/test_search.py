@@ -2,6 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from jobs.models import Job
+from jobs.services.search import RECENT_JOB_COUNT
+from sync.services import create_records, lock_account
 from test_support.factories import create_item, create_job, create_transcript
 
 
@@ -60,6 +63,14 @@ def test_results_hold_three_lines_a_job_with_the_newest_job_first(client, user, 
     job_ids = [result["jobId"] for result in search(client, "paint")]
 
     assert job_ids == [str(job.id)] * 3 + [str(older_job.id)]
+
+
+def test_match_in_an_old_job_is_found(client, user, job):
+    create_transcript(job, ["That could be asbestos."])
+    with lock_account(user.id):
+        create_records([Job(user=user) for _ in range(RECENT_JOB_COUNT)])
+
+    assert [result["jobId"] for result in search(client, "asbestos")] == [str(job.id)]
 
 
 def test_search_finds_nothing_of_another_account(other_client, job):

@@ -105,6 +105,10 @@ def test_large_transcripts_get_a_page_each(client, user):
     assert [len(page["transcripts"]) for page in pull_pages(client)] == [0, 1, 1]
 
 
+def test_page_is_compressed_for_a_client_that_accepts_gzip(client):
+    assert client.get("/changes", HTTP_ACCEPT_ENCODING="gzip")["Content-Encoding"] == "gzip"
+
+
 def test_cursor_ahead_of_the_server_starts_again(client, job):
     assert len(pull_changes(client, cursor=10**6)["jobs"]) == 1
 
