@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.yaml',
-  output: 'lib/api/generated',
+  // Recreating the directory makes a running Metro lose track of it.
+  output: { path: 'lib/api/generated', clean: false },
   parser: { transforms: { readWrite: false } },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },

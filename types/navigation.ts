@@ -17,7 +17,8 @@ export type RootStackParamList = {
   NewJob: undefined;
   /** Without `jobId`, recording starts at once and creates the job. */
   Recorder: { jobId?: string } | undefined;
-  Processing: { jobId: string };
+  /** `recordingId` picks a refused or orphaned recording of that job. */
+  Processing: { jobId: string; recordingId?: string };
   /** `segmentIndex` opens the transcript at that line. */
   ScopeReview: { jobId: string; segmentIndex?: number };
   /** Without `itemId`, adds an item, taken from the line at `segmentIndex` if given. */
