@@ -1,0 +1,124 @@
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
+import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Icon } from '@/components/ui/Icon';
+import { StickyFooter } from '@/components/ui/StickyFooter';
+import { Text } from '@/components/ui/Text';
+import { ICON_SIZES } from '@/constants/theme';
+import { useQuote } from '@/hooks/useLocalData';
+import { useActions } from '@/hooks/useWorkspace';
+import type { Job, ScopeItem } from '@/types/records';
+import { countOpenFlags, getApprovalBlocker } from '@/utils/flags';
+import { formatCount } from '@/utils/formatCount';
+import { isJobApproved } from '@/utils/jobStatus';
+import { formatMoney } from '@/utils/money';
+import { isQuoteCurrent } from '@/utils/quoteStatus';
+
+interface ScopeProps {
+  job: Job;
+  items: readonly ScopeItem[];
+}
+
+interface ScopeFooterProps extends ScopeProps {
+  missedLineCount: number;
+  onReviewFlags: () => void;
+  onShowMissedLines: () => void;
+}
+
+function ReviewActions({
+  job,
+  items,
+  missedLineCount,
+  onReviewFlags,
+  onShowMissedLines,
+}: ScopeFooterProps): ReactElement {
+  const actions = useActions();
+  const flagCount = countOpenFlags(items);
+  const blocker = getApprovalBlocker(items);
+  return (
+    <>
+      {(blocker !== null || missedLineCount > 0) && (
+        <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3">
+          <Text variant="caption" color="muted" aria-live="polite">
+            {blocker ?? 'No open flags'}
+          </Text>
+          {missedLineCount > 0 && (
+            <Pressable
+              role="button"
+              onPress={onShowMissedLines}
+              className="-mb-2 -mt-3 min-h-touch flex-row items-center active:opacity-60"
+            >
+              <Text variant="chip" color="warning">
+                {`${missedLineCount} possibly missed`}
+              </Text>
+              <Icon icon={ArrowRight01Icon} color="warning" size={ICON_SIZES.chip} />
+            </Pressable>
+          )}
+        </View>
+      )}
+      <ButtonRow>
+        {flagCount > 0 && (
+          <Button
+            label={formatCount(flagCount, 'open flag')}
+            icon={Flag02Icon}
+            accessibilityHint="Steps through the flags"
+            onPress={onReviewFlags}
+          />
+        )}
+        <Button
+          label="Approve"
+          isDisabled={blocker !== null}
+          accessibilityHint={blocker ?? undefined}
+          onPress={() => actions.approveJob(job.id)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+function ApprovedActions({ job, items }: ScopeProps): ReactElement {
+  const navigation = useNavigation();
+  const quote = useQuote(job.id);
+  const isCurrent = useMemo(() => quote !== null && isQuoteCurrent(quote, items), [quote, items]);
+  const params = { jobId: job.id };
+  return (
+    <>
+      {quote && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text color="muted">{quote.kind === 'estimate' ? 'Estimate' : 'Quote'}</Text>
+          {isCurrent ? (
+            <Text variant="amount">{formatMoney(quote.total)}</Text>
+          ) : (
+            <Text variant="label" color="warning">
+              Out of date
+            </Text>
+          )}
+        </View>
+      )}
+      <ButtonRow>
+        <Button
+          label={quote ? 'Edit quote' : 'Build quote'}
+          variant="secondary"
+          onPress={() => navigation.navigate('QuoteBuilder', params)}
+        />
+        <Button
+          label="Preview proposal"
+          onPress={() => navigation.navigate('ProposalPreview', params)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+export function ScopeFooter(props: ScopeFooterProps): ReactElement {
+  return (
+    <StickyFooter>
+      {isJobApproved(props.job) ? <ApprovedActions {...props} /> : <ReviewActions {...props} />}
+    </StickyFooter>
+  );
+}

@@ -1,0 +1,82 @@
+import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GroupRow } from '@/components/ui/GroupedCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { ICON_SIZES } from '@/constants/theme';
+import type { ScopeItem, TranscriptSegment } from '@/types/records';
+import { formatDuration } from '@/utils/formatTime';
+
+import { FLAG_STYLES, FlagChip } from './FlagChip';
+import { GroupLabel } from './GroupLabel';
+import { describeQuantity, ItemSummary } from './ItemSummary';
+
+interface ScopeItemRowProps {
+  item: ScopeItem;
+  groupLabel: string | null;
+  isLast: boolean;
+  source: TranscriptSegment | undefined;
+  onPress: (item: ScopeItem) => void;
+  onOpenMenu: (item: ScopeItem) => void;
+}
+
+function getAccessibleName(item: ScopeItem): string {
+  const flagTexts = item.flag === 'none' ? [] : [FLAG_STYLES[item.flag].label, item.flagReason];
+  const exclusion = item.isExcluded ? 'Not included' : null;
+  return [item.description, describeQuantity(item), exclusion, ...flagTexts]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const ScopeItemRow = memo(function ScopeItemRow({
+  item,
+  groupLabel,
+  isLast,
+  source,
+  onPress,
+  onOpenMenu,
+}: ScopeItemRowProps): ReactElement {
+  return (
+    <View>
+      <GroupLabel label={groupLabel} />
+      <GroupRow
+        isLast={isLast}
+        aria-label={getAccessibleName(item)}
+        onPress={() => onPress(item)}
+        onLongPress={() => onOpenMenu(item)}
+        className="gap-1"
+        action={
+          <IconButton
+            icon={MoreHorizontalIcon}
+            label={`Options for ${item.description}`}
+            color="muted"
+            size={ICON_SIZES.row}
+            onPress={() => onOpenMenu(item)}
+          />
+        }
+      >
+        <ItemSummary item={item} maxLineCount={4} />
+        {source && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {`${formatDuration(source.startSec)}  “${source.text}”`}
+          </Text>
+        )}
+        {item.flag !== 'none' && (
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
+            <FlagChip flag={item.flag} />
+            <Text
+              variant="caption"
+              color={FLAG_STYLES[item.flag].tone}
+              numberOfLines={4}
+              className="grow basis-36"
+            >
+              {item.flagReason}
+            </Text>
+          </View>
+        )}
+      </GroupRow>
+    </View>
+  );
+});
