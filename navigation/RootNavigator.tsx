@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { RecordingProvider } from '@/components/recording/RecordingProvider';
 import { SaveFailureToast } from '@/components/sync/SaveFailureToast';
 import { WorkspaceContext } from '@/context/ServicesContext';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
@@ -30,9 +29,7 @@ export function RootNavigator(): ReactElement | null {
       return (
         <WorkspaceContext value={session.workspace}>
           <NavigationContainer key="signedIn" theme={theme}>
-            <RecordingProvider>
-              <SignedInNavigator isNewAccount={session.isNewAccount} />
-            </RecordingProvider>
+            <SignedInNavigator isNewAccount={session.isNewAccount} />
           </NavigationContainer>
           <SaveFailureToast />
         </WorkspaceContext>

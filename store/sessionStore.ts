@@ -53,9 +53,11 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
       const workspace = await loadWorkspace(
         createAccountApi(services, tokens),
         new AccountStorage(device, storedSession.authSubject),
+        device,
       );
       await replaceSession({ status: 'signedIn', workspace, tokens, isNewAccount });
       workspace.sync.start(device);
+      workspace.recording.start();
     }
 
     /** Shows `nextSession`, and resolves when the previous one has stopped writing. */
@@ -64,7 +66,7 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
       set({ session: nextSession });
       if (session.status !== 'signedIn') return;
       session.tokens.close();
-      await session.workspace.sync.stop();
+      await Promise.all([session.workspace.recording.stop(), session.workspace.sync.stop()]);
     }
 
     async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {

@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountApi } from '@/lib/api/accountApi';
+import type { DeviceServices } from '@/lib/device/deviceServices';
 import type { AccountStorage } from '@/lib/sync/accountStorage';
 import { Replica } from '@/lib/sync/replica';
 import { SyncEngine } from '@/lib/sync/syncEngine';
 import { createEditTimestamp } from '@/utils/timestamps';
 
 import { createActions, type Actions } from './actions/createActions';
+import { loadRecordingService, type RecordingService } from './recordingService';
 
 /** Everything that belongs to the signed-in account. */
 export interface Workspace {
@@ -15,11 +17,16 @@ export interface Workspace {
   replica: Replica;
   sync: SyncEngine;
   actions: Actions;
+  recording: RecordingService;
   /** Counts the edits that the phone could not store, as when its storage is full. */
   saveFailures: StoreApi<{ count: number }>;
 }
 
-export async function loadWorkspace(api: AccountApi, storage: AccountStorage): Promise<Workspace> {
+export async function loadWorkspace(
+  api: AccountApi,
+  storage: AccountStorage,
+  device: DeviceServices,
+): Promise<Workspace> {
   const replica = await Replica.load(storage);
   const sync = new SyncEngine(replica, api.client);
   const saveFailures = createStore(() => ({ count: 0 }));
@@ -33,9 +40,13 @@ export async function loadWorkspace(api: AccountApi, storage: AccountStorage): P
         saveFailures.setState(({ count }) => ({ count: count + 1 }));
         return false;
       }
+      for (const operation of operations) {
+        if (operation.type === 'deleteJob') recording.discardJobAudio(operation.jobId);
+      }
       sync.requestSync();
       return true;
     },
   });
-  return { api, storage, replica, sync, actions, saveFailures };
+  const recording = await loadRecordingService(device, { api, storage, replica, sync, actions });
+  return { api, storage, replica, sync, actions, recording, saveFailures };
 }

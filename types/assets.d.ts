@@ -1,1 +1,6 @@
 declare module '*.css';
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}

@@ -8,7 +8,7 @@ import { createFakeLogoPicker } from './fakeLogoPicker';
 import { FakeNetwork } from './fakeNetwork';
 import { createFakePdfFiles } from './fakePdfFiles';
 import { createFakePlaybackDevice } from './fakePlaybackDevice';
-import { createFakeRecordingDevice } from './fakeRecordingDevice';
+import { FakeRecordingDevice } from './fakeRecordingDevice';
 import { FakeSignal } from './fakeSignal';
 import { createFakeKeyValueStorage, createFakeSecureStorage, FakeTextFiles } from './fakeStorage';
 
@@ -21,16 +21,17 @@ export class FakePhone implements AppServices {
 
   constructor(readonly api = new MemoryApi()) {
     const isOnline = new FakeSignal();
+    const textFiles = new FakeTextFiles();
     this.network = new FakeNetwork(api, isOnline);
     this.httpAdapter = this.network.httpAdapter;
     this.device = {
-      textFiles: new FakeTextFiles(),
+      textFiles,
       keyValueStorage: createFakeKeyValueStorage(),
       secureStorage: createFakeSecureStorage(),
       isOnline,
       isForeground: new FakeSignal(),
       uploadFile: this.network.uploadFile,
-      recording: createFakeRecordingDevice(),
+      recording: new FakeRecordingDevice(textFiles),
       playback: createFakePlaybackDevice(),
       logoPicker: createFakeLogoPicker(),
       csvFiles: createFakeCsvFiles(),

@@ -1,0 +1,64 @@
+import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
+import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
+import RecordIcon from '@hugeicons/core-free-icons/RecordIcon';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { StatusChip, type StatusChipProps } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { useRecorderState } from '@/hooks/useRecording';
+import { formatCount } from '@/utils/formatCount';
+import { formatDuration } from '@/utils/formatTime';
+
+import { LevelMeter } from './LevelMeter';
+
+export type RecorderPhase = 'ready' | 'recording' | 'paused';
+
+const CHIPS: Record<RecorderPhase, StatusChipProps> = {
+  ready: { tone: 'primary', icon: Mic01Icon, label: 'Ready' },
+  recording: { tone: 'danger', icon: RecordIcon, label: 'Recording' },
+  paused: { tone: 'warning', icon: PauseIcon, label: 'Paused' },
+};
+
+const HINTS: Record<RecorderPhase, string> = {
+  ready: 'Name each room, the work and the measurements.',
+  recording: 'You can lock your phone. It keeps recording.',
+  paused: 'Saved on this phone.',
+};
+
+function describeDuration(durationSec: number): string {
+  const minutes = formatCount(Math.floor(durationSec / 60), 'minute');
+  return `${minutes} ${formatCount(durationSec % 60, 'second')} recorded`;
+}
+
+interface RecorderDisplayProps {
+  phase: RecorderPhase;
+  /** Shown unless `phase` is `recording`. */
+  savedDurationMs: number;
+}
+
+/** The state, the timer and the level meter, in a card that fills the free height. */
+export function RecorderDisplay({ phase, savedDurationMs }: RecorderDisplayProps): ReactElement {
+  const isLive = phase === 'recording';
+  const durationSec = useRecorderState(({ durationMs }) =>
+    Math.floor((isLive ? durationMs : savedDurationMs) / 1000),
+  );
+  return (
+    <View className="grow justify-evenly gap-2 overflow-hidden rounded-sheet bg-card py-4">
+      <View className="items-center gap-1">
+        <View aria-live="polite">
+          <StatusChip {...CHIPS[phase]} />
+        </View>
+        <Text variant="timer" role="timer" aria-label={describeDuration(durationSec)}>
+          {formatDuration(durationSec)}
+        </Text>
+      </View>
+      <View className="max-h-44 min-h-14 grow">
+        <LevelMeter key={phase === 'ready' ? 'empty' : 'started'} isLive={isLive} />
+      </View>
+      <Text variant="caption" color="muted" className="px-4 text-center">
+        {HINTS[phase]}
+      </Text>
+    </View>
+  );
+}
