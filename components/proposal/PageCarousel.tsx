@@ -1,14 +1,16 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, FlatList, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_PADDING } from '@/constants/theme';
-import { useThemeColors } from '@/hooks/useThemeColors';
 
+import { PageImage } from './PageImage';
 import type { PageSize } from './pageSize';
 import { PageViewer } from './PageViewer';
 
 const PAGE_GAP = 12;
+const SCROLL_THROTTLE_MS = 50;
+/** On each side of the centered page. The server renders a page only when it is requested. */
+const PRELOADED_PAGE_COUNT = 2;
 
 interface PageCarouselProps {
   pageUrls: string[];
@@ -22,10 +24,11 @@ export function PageCarousel({
   pageSize,
   onImageError,
 }: PageCarouselProps): ReactElement {
-  const colors = useThemeColors();
   const { width: windowWidth } = useWindowDimensions();
   const [isViewerVisible, setIsViewerVisible] = useState(false);
   const [viewedIndex, setViewedIndex] = useState(0);
+  const [centeredIndex, setCenteredIndex] = useState(0);
+  const pageInterval = pageSize.width + PAGE_GAP;
 
   function openViewer(index: number): void {
     setViewedIndex(index);
@@ -34,21 +37,23 @@ export function PageCarousel({
 
   return (
     <View style={{ marginHorizontal: -SCREEN_PADDING }}>
-      <FlatList
+      <ScrollView
         horizontal
-        data={pageUrls}
-        keyExtractor={(uri) => uri}
-        initialNumToRender={2}
-        windowSize={3}
-        snapToInterval={pageSize.width + PAGE_GAP}
+        snapToInterval={pageInterval}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) =>
+          setCenteredIndex(Math.round(nativeEvent.contentOffset.x / pageInterval))
+        }
         contentContainerStyle={{
           gap: PAGE_GAP,
           paddingHorizontal: (windowWidth - pageSize.width) / 2,
         }}
-        renderItem={({ item: uri, index }) => (
+      >
+        {pageUrls.map((uri, index) => (
           <Pressable
+            key={uri}
             role="button"
             aria-label={`Page ${index + 1} of ${pageUrls.length}`}
             accessibilityHint="Opens the page at full screen"
@@ -56,21 +61,12 @@ export function PageCarousel({
             className="overflow-hidden rounded-lg border border-divider bg-on-fill active:opacity-70"
             style={pageSize}
           >
-            <ActivityIndicator
-              aria-hidden
-              color={colors.primaryFill}
-              className="absolute inset-0"
-            />
-            <Image
-              source={{ uri }}
-              cachePolicy="memory"
-              priority={index === 0 ? 'high' : 'normal'}
-              onError={onImageError}
-              style={{ flex: 1 }}
-            />
+            {Math.abs(index - centeredIndex) <= PRELOADED_PAGE_COUNT && (
+              <PageImage uri={uri} style={{ flex: 1 }} onError={onImageError} />
+            )}
           </Pressable>
-        )}
-      />
+        ))}
+      </ScrollView>
       <PageViewer
         isVisible={isViewerVisible}
         pageUrls={pageUrls}

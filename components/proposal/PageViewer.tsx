@@ -1,9 +1,8 @@
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
-import { Image } from 'expo-image';
 import { type ReactElement, useRef, useState } from 'react';
-import { ActivityIndicator, type LayoutRectangle, View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
@@ -11,8 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { SCREEN_PADDING } from '@/constants/theme';
-import { useThemeColors } from '@/hooks/useThemeColors';
 
+import { PageImage } from './PageImage';
 import { fitPage } from './pageSize';
 
 const MAX_SCALE = 3.5;
@@ -28,7 +27,6 @@ interface PageViewerProps {
 function ViewerContent(props: PageViewerProps): ReactElement {
   const { pageUrls, initialIndex, onClose, onImageError } = props;
   const insets = useSafeAreaInsets();
-  const colors = useThemeColors();
   const gallery = useRef<GalleryRefType>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
@@ -55,21 +53,13 @@ function ViewerContent(props: PageViewerProps): ReactElement {
             tapOnEdgeToItem={false}
             onIndexChange={setPageIndex}
             renderItem={(uri, index) => (
-              <View className="bg-on-fill">
-                <ActivityIndicator
-                  aria-hidden
-                  color={colors.primaryFill}
-                  className="absolute inset-0"
-                />
-                <Image
-                  source={{ uri }}
-                  alt={`Page ${index + 1}`}
-                  allowDownscaling={false}
-                  cachePolicy="memory"
-                  onError={onImageError}
-                  style={fitPage(layout.width - SCREEN_PADDING, layout.height)}
-                />
-              </View>
+              <PageImage
+                uri={uri}
+                alt={`Page ${index + 1}`}
+                allowDownscaling={false}
+                onError={onImageError}
+                style={fitPage(layout.width - SCREEN_PADDING, layout.height)}
+              />
             )}
           />
         )}
