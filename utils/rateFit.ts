@@ -24,7 +24,6 @@ export function parseItemWork(description: string, area: string, tradeKey: strin
 
 function namesSameObjects(item: WorkName, rate: WorkName): boolean {
   return (
-    rate.headNouns.length > 0 &&
     rate.headNouns.every((noun) => item.objectWords.includes(noun)) &&
     item.headNouns.every((noun) => rate.objectWords.includes(noun))
   );

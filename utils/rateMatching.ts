@@ -74,7 +74,10 @@ function findRatesForObject(
       getOrCreate(group.ratesByHeadNoun, name.headNouns[0] ?? '', () => []).push({ rate, name });
     }
   }
-  return [...new Set(work.objectWords)].flatMap((word) => group.ratesByHeadNoun?.get(word) ?? []);
+  // A name such as "Demolition" has no object.
+  return [...new Set(['', ...work.objectWords])].flatMap(
+    (word) => group.ratesByHeadNoun?.get(word) ?? [],
+  );
 }
 
 function findRateByName(groups: readonly CandidateGroup[], item: ItemToPrice): Rate | null {

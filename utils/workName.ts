@@ -20,6 +20,7 @@ export interface WorkName {
   words: readonly string[];
 }
 
+const TOKEN_PATTERN = /\d+(?:[./]\d+)?|[\p{L}¼-¾]+|[,(&/+]/gu;
 const CONJUNCTIONS: ReadonlySet<string> = new Set(['and', '&', '/', '+']);
 
 const ACTIONS_BY_WORD = new Map(
@@ -36,7 +37,7 @@ function getSingular(word: string): string {
 
 export function splitWords(text: string): string[] {
   const words: string[] = [];
-  for (const token of text.toLowerCase().match(/\d+(?:[./]\d+)?|[a-z¼-˿]+|[,(&/+]/g) ?? []) {
+  for (const token of text.toLowerCase().match(TOKEN_PATTERN) ?? []) {
     const word = getSingular(token);
     const compound = COMPOUND_WORDS.get(`${words.at(-1)} ${word}`);
     if (compound) words[words.length - 1] = compound;

@@ -1,0 +1,97 @@
+import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { showToast } from '@/components/ui/Toast';
+import { useRates } from '@/hooks/useLocalData';
+import { useRateCardActions } from '@/hooks/useRateCardActions';
+import { useSheetForm } from '@/hooks/useSheetForm';
+import { useActions } from '@/hooks/useWorkspace';
+import type { Rate } from '@/types/records';
+import { getRateInput, type RateOutput, rateSchema } from '@/utils/rateForm';
+import { findSameRate } from '@/utils/rateKey';
+import { formatPerUnit, formatUnitPrice } from '@/utils/rateList';
+
+import { TradeAndUnitFields } from './TradeAndUnitFields';
+
+interface RateEditorSheetProps {
+  /** A stored rate, or the first values of a new one. */
+  rate: Partial<Rate>;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetProps): ReactElement {
+  const rates = useRates();
+  const actions = useActions();
+  const { deleteRate } = useRateCardActions();
+  const form = useSheetForm(isVisible, getRateInput(rate), zodResolver(rateSchema));
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  // A rate that another phone deletes while this sheet is open is saved as a new one.
+  const storedRate = rates[rate.id ?? ''];
+
+  function saveRate(fields: RateOutput): void {
+    const sameRate = findSameRate(rates, fields);
+    if (sameRate && sameRate.id !== storedRate?.id) {
+      form.setError('name', { message: `You have this rate: ${formatUnitPrice(sameRate)}` });
+    } else if (actions.saveRate(fields, storedRate?.id)) {
+      onClose();
+      showToast({ title: 'Rate saved', detail: `${fields.name}, ${formatUnitPrice(fields)}` });
+    } else {
+      form.setError('root', { type: 'storage' });
+    }
+  }
+
+  function deleteStoredRate(): void {
+    const onUndo = storedRate && deleteRate(storedRate);
+    onClose();
+    if (onUndo) showToast({ variant: 'neutral', title: 'Rate deleted', detail: rate.name, onUndo });
+  }
+
+  return (
+    <FormSheet
+      isVisible={isVisible}
+      title={rate.id ? 'Edit rate' : 'New rate'}
+      isDirty={form.formState.isDirty}
+      hasSaveFailed={Boolean(form.formState.errors.root)}
+      onSubmit={form.handleSubmit(saveRate)}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        isRequired
+        placeholder="Such as Paint walls"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <TradeAndUnitFields control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="unitPrice"
+        label="Price"
+        isRequired
+        prefix="$"
+        suffix={unit ? formatPerUnit(unit.slice(0, 12)) : undefined}
+        keyboardType="decimal-pad"
+        autoComplete="off"
+        returnKeyType="done"
+        selectTextOnFocus
+      />
+      {rate.id ? (
+        <Button
+          label="Delete rate"
+          variant="dangerText"
+          size="compact"
+          icon={Delete02Icon}
+          onPress={deleteStoredRate}
+        />
+      ) : null}
+    </FormSheet>
+  );
+}
