@@ -1,5 +1,3 @@
-"""Request logging that leaves out query strings, headers and bodies."""
-
 import logging
 import time
 from collections.abc import Callable
@@ -8,9 +6,10 @@ from uuid import uuid4
 
 from django.core.signals import got_request_exception
 from django.dispatch import receiver
-from django.http import HttpRequest
+from django.http import HttpRequest, JsonResponse
 from django.http.response import HttpResponseBase
 
+from config.errors import ApiError
 from config.logs import add_log_context
 
 Handler = Callable[[HttpRequest], HttpResponseBase]
@@ -19,6 +18,8 @@ logger = logging.getLogger("scopewright.request")
 
 
 def log_requests(get_response: Handler) -> Handler:
+    """Logs each request without its query string, headers or body."""
+
     def handle_request(request: HttpRequest) -> HttpResponseBase:
         request_id = uuid4().hex
         start_time = time.perf_counter()
@@ -37,6 +38,18 @@ def log_requests(get_response: Handler) -> Handler:
         response["X-Request-Id"] = request_id
         response.headers.setdefault("Cache-Control", "no-store")
         return response
+
+    return handle_request
+
+
+def refuse_chunked_bodies(get_response: Handler) -> Handler:
+    """Django reads a chunked body as empty, which would be reported as missing fields."""
+
+    def handle_request(request: HttpRequest) -> HttpResponseBase:
+        if "Transfer-Encoding" in request.headers:
+            error = ApiError(411, "invalid_input", "The request needs a Content-Length header.")
+            return JsonResponse(error.get_body(), status=error.status)
+        return get_response(request)
 
     return handle_request
 

@@ -95,7 +95,7 @@ def _plan_page(user: User, cursor: int, latest_number: int) -> tuple[int, set[st
     """Returns the page's last change number, and the names of the sources that it draws on."""
     if cursor == latest_number:
         return cursor, set()
-    parameters = {
+    parameters: dict[str, Any] = {
         "user_id": user.id,
         "first": cursor + 1,
         "last": latest_number,

@@ -4,12 +4,8 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
-import django_stubs_ext
 import environ
 from django.core.exceptions import ImproperlyConfigured
-
-# Makes Django's and REST framework's generic classes subscriptable at run time.
-django_stubs_ext.monkeypatch()
 
 env = environ.Env()
 
@@ -52,6 +48,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "config.health.answer_health_checks",
     "config.middleware.log_requests",
+    "config.middleware.refuse_chunked_bodies",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",

@@ -50,3 +50,7 @@ def test_json_body_over_one_megabyte_answers_413(client):
     response = put_raw_job(client, b" " * (1024 * 1024) + b"{}")
 
     assert (response.status_code, response.json()["code"]) == (413, "too_large")
+
+
+def test_chunked_body_answers_411(client):
+    assert client.put(f"/jobs/{uuid4()}", HTTP_TRANSFER_ENCODING="chunked").status_code == 411

@@ -59,7 +59,11 @@ def test_openapi_file_is_current_valid_and_free_of_warnings(tmp_path):
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 def test_generated_requests_get_no_server_error_and_conforming_replies(user, operation):
     ids = fill_account(user, "Paint walls")
-    headers = {"Authorization": f"Bearer {start_session(user).access_token}"}
+    # The WSGI test client does not decompress replies.
+    headers = {
+        "Authorization": f"Bearer {start_session(user).access_token}",
+        "Accept-Encoding": "identity",
+    }
     api_operation = API_SCHEMA[operation.path][operation.method]
     cases = st.one_of(
         api_operation.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode

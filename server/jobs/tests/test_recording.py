@@ -6,6 +6,7 @@ from uuid import uuid4
 import av
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
+from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
 from procrastinate.contrib.django.models import ProcrastinateJob
 
 from jobs import storage
@@ -107,6 +108,15 @@ def test_invalid_audio_is_refused_and_leaves_no_file(client, job, media_root, co
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_audio")
     assert not [path for path in media_root.rglob("*") if path.is_file()]
+
+
+def test_interrupted_upload_stores_nothing(client, job):
+    fields = {"recordingId": uuid4(), "file": SimpleUploadedFile("a.aac", AUDIO)}
+    body = encode_multipart(BOUNDARY, fields)[: len(AUDIO) // 2]
+
+    response = client.generic("POST", f"/jobs/{job.id}/recording", body, MULTIPART_CONTENT)
+
+    assert (response.status_code, Recording.objects.exists()) == (400, False)
 
 
 def test_audio_over_the_duration_limit_is_refused(client, job, monkeypatch):
