@@ -5,12 +5,27 @@ from dataclasses import dataclass
 
 from drafting.builtin.context import Context
 from drafting.builtin.model import Features, Weights, choose_option, get_bucket
+from drafting.builtin.references import UNPAINTED_TRADES
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action
 from drafting.lexicon.tables import ACTIONS
 
 MAX_VERB_COUNT = 3
 NEIGHBOR_COUNT = 6
+PHYSICAL_VERBS = frozenset(
+    [
+        "Install",
+        "Replace",
+        "Remove",
+        "Paint",
+        "Repair",
+        "Build",
+        "Rebuild",
+        "Frame",
+        "Pour",
+        "Clean",
+    ]
+)
 UNSPOKEN_VERBS = ("Install", "Replace", "Remove", "Paint", "Repair")
 
 
@@ -40,6 +55,20 @@ def get_spoken_actions(task: Task) -> list[Action]:
     return list(actions)[-MAX_VERB_COUNT:]
 
 
+def is_fixture_removal(task: Task) -> bool:
+    """Return whether the task is "that has to go" about a thing that is usually replaced."""
+    verbs = [action.verb for action in get_spoken_actions(task)]
+    return (
+        verbs == ["Remove"]
+        and task.work_object.units == ("each",)
+        and task.work_object.default_verb != "Remove"
+    )
+
+
+def needs_verb(task: Task) -> bool:
+    return not get_spoken_actions(task) or is_fixture_removal(task)
+
+
 def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
     """List the verbs for a task that was stated without one, such as "and the spindles"."""
     anchor, work_object = task.anchor, task.work_object
@@ -62,7 +91,15 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
             if other.work_object.is_related_to(work_object)
         },
     ]
-    verbs = ["Install", "Replace"] if anchor.is_new else [work_object.default_verb, *UNSPOKEN_VERBS]
+    verbs = [work_object.default_verb, *UNSPOKEN_VERBS]
+    if is_fixture_removal(task):
+        verbs, features = ["Remove", "Replace"], [*features, "removal"]
+    elif work_object.default_verb not in PHYSICAL_VERBS:
+        verbs = [work_object.default_verb]
+    elif anchor.is_new:
+        verbs = ["Install", "Replace"]
+    elif work_object.trade in UNPAINTED_TRADES:
+        verbs.remove("Paint")
     return [
         LabelOption(
             verb,
@@ -77,8 +114,8 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
 
 
 def choose_actions(task: Task, context: Context, weights: Weights) -> list[Action]:
-    if actions := get_spoken_actions(task):
-        return actions
+    if not needs_verb(task):
+        return get_spoken_actions(task)
     verb = choose_label(list_verb_options(task, context), weights)
     return [ACTIONS.get(verb) or Action(verb, "install")]
 

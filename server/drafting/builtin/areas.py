@@ -1,5 +1,6 @@
 """Decides which area of the property each mention is about."""
 
+import re
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -19,6 +20,18 @@ AREA_QUALIFIERS = frozenset(
 FLOOR_LEVELS = frozenset(["basement", "attic", "upstairs", "downstairs"])
 OUTDOOR_AREA_NAMES = frozenset(area.name for area in AREAS.values() if area.kind == "outdoor")
 BATHROOM_NAMES = frozenset(["ensuite", "powder room"])
+OPENING_WORDS = frozenset(
+    "okay ok so and now then the this that next last all right , oh well yeah first good "
+    "but our your my back in out up down for here".split()
+)
+HEADING_PATTERN = re.compile(
+    r"(\b(this|here|that) (is|'s|one 's|will be|is going to be)"
+    r"|\b(go|going|head|heading|mov\w+|walk\w*|step\w*|com\w+|back|start\w*|on|over|now|are|am)"
+    r"( \w+)? (in|into|to|with|at|on|out|up|down|through)"
+    r"|\b(see|at|about|me|you|is|'s|then|leaves|onto)"
+    r")( ,)?( (the|our|your|my|her|his|their))?$"
+)
+PLACE_PATTERN = re.compile(r"\b(in|on|for|at)( (the|our|your|my|this|that|her|his|their))?$")
 MAX_HINT_COUNT = 8
 
 
@@ -28,6 +41,7 @@ class AreaMention:
     kind: str
     sentence: Sentence
     position: int
+    role: str
     features: Features
 
     @property
@@ -39,6 +53,23 @@ class AreaMention:
 class AreaOption:
     name: str
     features: Features
+
+
+def classify_role(sentence: Sentence, start: int, end: int) -> str:
+    """Return "heading" for a move into the area, "place" for work in it, or "passing"."""
+    terms = sentence.terms
+    lead = " ".join(term.text for term in terms[max(start - 7, 0) : start])
+    following = get_term(terms, end + 1)
+    if following.object_name:
+        return "modifier"
+    if HEADING_PATTERN.search(lead):
+        return "heading"
+    if all(term.text in OPENING_WORDS or term.area for term in terms[:start]):
+        is_list = following.text == "," and get_term(terms, end + 2).area
+        return "passing" if is_list else "heading"
+    if PLACE_PATTERN.search(lead):
+        return "place"
+    return "passing"
 
 
 def describe_area_mention(sentence: Sentence, start: int, end: int) -> Features:
@@ -71,7 +102,8 @@ def find_area_mentions(sentences: Sequence[Sentence]) -> list[AreaMention]:
             name = f"{previous.text} {term.area.name}" if is_qualified else term.area.name
             features = describe_area_mention(sentence, index - is_qualified, index)
             name = name[0].upper() + name[1:]
-            area_mentions.append(AreaMention(name, term.area.kind, sentence, index, features))
+            role = classify_role(sentence, index - is_qualified, index)
+            area_mentions.append(AreaMention(name, term.area.kind, sentence, index, role, features))
     return area_mentions
 
 
@@ -133,11 +165,25 @@ class AreaTracker:
         options: dict[str, list[str]] = {}
         for direction, area_mentions in (("before", preceding), ("after", following)):
             seen_names: list[str] = []
+            later_headings: set[str] = set()
+            later_places: set[str] = set()
             for area_mention in area_mentions:
                 name = self.get_full_name(area_mention.name)
                 distance = abs(mention.sentence.index - area_mention.sentence.index)
                 if name not in options:
                     options[name] = describe_area_fit(mention, name, area_mention.kind)
+                role = f"{direction}&role={area_mention.role}&kind={area_mention.kind}"
+                headings, places = len(later_headings - {name}), len(later_places - {name})
+                options[name] += [
+                    f"{role}&headings={min(headings, 2)}",
+                    f"{direction}&role={area_mention.role}&headings={min(headings, 2)}&places={min(places, 2)}",
+                    f"{direction}&role={area_mention.role}&distance={get_bucket(distance, (0, 1, 3, 8))}",
+                ]
+                if area_mention.kind in ("room", "outdoor") and area_mention.role in (
+                    "heading",
+                    "place",
+                ):
+                    (later_headings if area_mention.role == "heading" else later_places).add(name)
                 if name in seen_names:
                     options[name].append("repeated")
                     continue
@@ -215,7 +261,9 @@ class AreaTracker:
             ]
             if mention.antecedent and mention.antecedent.area == name:
                 features.append("antecedent")
-        return [AreaOption(name, features) for name, features in options.items()]
+        return [
+            AreaOption(name, list(dict.fromkeys(features))) for name, features in options.items()
+        ]
 
     def record(self, mention: Mention) -> None:
         if not mention.is_location:

@@ -6,21 +6,22 @@ from dataclasses import dataclass
 from drafting.builtin.actions import choose_actions, choose_label, list_trade_options
 from drafting.builtin.areas import assign_areas
 from drafting.builtin.context import Context
-from drafting.builtin.descriptions import write_description
+from drafting.builtin.descriptions import ScopeLine, write_scope_line
 from drafting.builtin.features import describe_task
 from drafting.builtin.model import Features, Model, Weights, compute_probabilities, get_bucket
 from drafting.builtin.quantities import Quantity, choose_quantity, list_quantity_options
 from drafting.builtin.references import find_mentions
+from drafting.builtin.speakers import estimate_speakers
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
 
 MIN_CANDIDATE_PROBABILITY = 0.04
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Candidate:
     task: Task
-    description: str
+    line: ScopeLine
     trade: str
     quantity: Quantity
     features: Features
@@ -36,7 +37,8 @@ def find_tasks(sentences: Sequence[Sentence], model: Model) -> Context:
         for position, term in enumerate(sentence.terms)
         if term.area
     ]
-    return Context(sentences, dict.fromkeys(group_mentions(mentions, area_offsets), 1.0))
+    speakers = estimate_speakers(sentences, model["speaker"])
+    return Context(sentences, speakers, dict.fromkeys(group_mentions(mentions, area_offsets), 1.0))
 
 
 def screen_tasks(context: Context, weights: Weights) -> Context:
@@ -45,7 +47,7 @@ def screen_tasks(context: Context, weights: Weights) -> Context:
         task: compute_probabilities(weights, [[], describe_task(task, context)])[1]
         for task in context.probabilities
     }
-    return Context(context.sentences, probabilities)
+    return Context(context.sentences, context.speakers, probabilities)
 
 
 def list_likely_tasks(context: Context) -> list[Task]:
@@ -68,10 +70,8 @@ def build_candidate(task: Task, context: Context, model: Model) -> Candidate:
     actions = choose_actions(task, context, model["verb"])
     trade = choose_label(list_trade_options(task, actions, context), model["trade"])
     quantity = choose_quantity(list_quantity_options(task, context), model["quantity"])
-    limits = (0.08, 0.15, 0.25, 0.35, 0.5, 0.65, 0.8, 0.9)
     features = [
         *describe_task(task, context),
         *describe_quantity(task, quantity),
-        *(f"screening>{limit}" for limit in limits if context.probabilities[task] > limit),
     ]
-    return Candidate(task, write_description(task, actions, context), trade, quantity, features)
+    return Candidate(task, write_scope_line(task, actions, context), trade, quantity, features)

@@ -19,6 +19,7 @@ from drafting.lexicon.tables import (
     DETERMINERS,
     OBJECTS,
     PRONOUNS,
+    VERB_INTRODUCERS,
 )
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import Term, get_term
@@ -30,7 +31,7 @@ LIST_CONNECTORS = frozenset([",", "and", "plus", "or"])
 PARTICLES = frozenset(["in", "out", "up", "down", "off", "back", "on", "you", "yourself", "of"])
 ADVERBS = frozenset(["just", "all", "also", "not", "probably", "really", "then", "already"])
 POSSESSIVES = frozenset(["the", "a", "my", "your", "his", "our", "their"])
-REQUEST_WORDS = frozenset("be get gets getting need needs want wants wanted like have".split())
+REQUEST_WORDS = frozenset("be get gets getting need needs want wants wanted like".split())
 VERBS_BY_PARTICLE = {
     "out": "Remove",
     "off": "Remove",
@@ -71,12 +72,21 @@ def is_acting_verb(terms: Sequence[Term], index: int) -> bool:
     if form is None:
         return False
     previous = get_previous_word(terms, index)
+    if previous == "no":
+        return False
     if previous in POSSESSIVES:
         return form.action.family in NOMINAL_FAMILIES and form.inflection != "past"
-    if not form.action.verb or form.inflection == "base":
+    if not form.action.verb or terms[index].text.split()[0] in INTRANSITIVE_VERBS:
         return True
-    if terms[index].text.split()[0] in INTRANSITIVE_VERBS:
-        return True
+    if form.inflection == "base":
+        following = get_term(terms, index + 1)
+        has_object = following.text in DETERMINERS | PRONOUNS | {"new"} or bool(
+            following.measurement
+        )
+        is_nominal = form.action.family in NOMINAL_FAMILIES and bool(
+            get_term(terms, index - 1).object_name
+        )
+        return previous in VERB_INTRODUCERS | REQUEST_WORDS | {"", ","} or has_object or is_nominal
     if form.inflection == "past":
         is_requested = any(term.text in REQUEST_WORDS for term in terms[max(index - 6, 0) : index])
         return is_requested or previous in (",", "and", "")
@@ -279,7 +289,7 @@ def bind_verbs(
         if target or not actions[0].verb:
             return target
         target = read_area_object(sentence, last_index, actions)
-        if target is None and actions[-1].family != "other":
+        if target is None:
             target = read_unknown_object(sentence, last_index + 1, actions[-1])
         if target or any(term.text in PRONOUNS for term in terms[first_index + 1 : last_index + 2]):
             return target

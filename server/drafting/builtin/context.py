@@ -55,8 +55,15 @@ def get_offset(task: Task) -> int:
 class Context:
     """`probabilities` holds each task's chance of being an item. Unlikely tasks are no topic."""
 
-    def __init__(self, sentences: Sequence[Sentence], probabilities: Mapping[Task, float]) -> None:
+    def __init__(
+        self,
+        sentences: Sequence[Sentence],
+        speakers: Sequence[str],
+        probabilities: Mapping[Task, float],
+    ) -> None:
         self.sentences = sentences
+        self.speakers = speakers
+        self.relations: dict[tuple[Task, int], Relation] = {}
         self.probabilities = probabilities
         tasks = list(probabilities)
         self.tasks_by_name: dict[str, list[Task]] = {}
@@ -156,6 +163,11 @@ class Context:
     def relate(self, task: Task, sentence: Sentence, position: int) -> Relation:
         """Relate the term at `position` to the mention of `task` that it most likely goes with."""
         offset = sentence.offset + position
+        if (task, offset) not in self.relations:
+            self.relations[task, offset] = self.find_relation(task, sentence, offset)
+        return self.relations[task, offset]
+
+    def find_relation(self, task: Task, sentence: Sentence, offset: int) -> Relation:
         mention = min(
             get_main_mentions(task),
             key=lambda mention: (

@@ -1,154 +1,191 @@
 """Writes a task as one line of a scope of work."""
 
+import re
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.mentions import Mention
-from drafting.builtin.tasks import Task
-from drafting.lexicon.entries import Action, Modifier
-from drafting.lexicon.tables import ACTIONS
-
-MAX_WORD_COUNT = 14
-MAX_VERB_COUNT = 3
-MODIFIER_ORDER = (
-    "condition", "size", "dimensions", "color", "finish", "style", "material", "position", "area", "noun"
-)  # fmt: skip
-SELECTION_KINDS = frozenset(["size", "dimensions", "color", "finish", "style", "material"])
-EXISTING_DETERMINERS = frozenset(["this", "that", "these", "those"])
-PLACE_PREPOSITIONS = frozenset(
-    "at behind under over above around along on in by near between below with for".split()
+from drafting.builtin.modifiers import (
+    find_alternatives,
+    format_modifiers,
+    get_own_modifiers,
+    list_finishes,
+    list_loose_modifiers,
+    list_modifiers_of_existing,
+    list_modifiers_of_new,
 )
-SELF_DEMOLISHING_TRADES = frozenset(["Painting", "Drywall", "Roofing", "Landscaping", "General"])
+from drafting.builtin.tasks import Task
+from drafting.lexicon.entries import Action, Modifier, WorkObject
+
+MAX_WORD_COUNT = 15
+MAX_NOUN_COUNT = 3
+MAX_JOINED_TERM_DISTANCE = 60
+PLACE_PREPOSITIONS = frozenset(
+    [
+        "at",
+        "behind",
+        "under",
+        "over",
+        "above",
+        "around",
+        "along",
+        "on",
+        "in",
+        "by",
+        "near",
+        "between",
+        "below",
+        "with",
+        "for",
+    ]
+)
+SUPPLY_FAMILIES = frozenset(["install", "replace", "tile", "carpet", "drywall", "insulate"])
+
+
+@dataclass(frozen=True, slots=True)
+class ScopeLine:
+    """A line in parts: "Replace" + "outlet" + " behind refrigerator" + ", white"."""
+
+    verbs: str
+    noun_phrase: str
+    complement: str
+    suffix: str
+    family: str
+    work_object: WorkObject
+    offset: int
+    is_verb_spoken: bool
+
+    @property
+    def text(self) -> str:
+        return append_within_limit(
+            f"{self.verbs} {self.noun_phrase}", [self.complement, self.suffix]
+        )
+
+
+def append_within_limit(text: str, additions: Sequence[str]) -> str:
+    for addition in additions:
+        if len((text + addition).split()) <= MAX_WORD_COUNT:
+            text += addition
+    return text
 
 
 def join_words(words: Sequence[str]) -> str:
     return " and ".join(filter(None, [", ".join(words[:-1]), words[-1]]))
 
 
-def list_loose_modifiers(task: Task, context: Context) -> list[Modifier]:
-    """Return the selections that follow the task on their own: "New faucet. Brushed nickel."."""
-    anchor = task.anchor
-    modifiers = []
-    for sentence in context.sentences[anchor.sentence.index : anchor.sentence.index + 3]:
-        if sentence is not anchor.sentence and (
-            sentence.is_question or sentence.cue_categories & {"negation", "refusal"}
-        ):
-            break
-        for position, term in enumerate(sentence.terms):
-            offset = sentence.offset + position
-            if (
-                term.modifier
-                and term.modifier.kind in SELECTION_KINDS
-                and offset > anchor.offset
-                and offset not in context.noun_phrase_offsets
-                and context.relate(task, sentence, position).is_on_topic
-            ):
-                modifiers.append(term.modifier)
-    return modifiers
-
-
-def format_modifiers(modifiers: Sequence[Modifier], noun: str) -> list[str]:
-    """Order the modifiers as English does, with at most two of a kind and none repeated."""
-    texts: list[str] = []
-    for kind in MODIFIER_ORDER:
-        candidates = dict.fromkeys(modifier.text for modifier in modifiers if modifier.kind == kind)
-        limit = 2 if kind in ("style", "noun", "finish") else 1
-        spoken = f" {' '.join(texts)} {noun} ".lower()
-        texts += [text for text in candidates if f" {text.lower()} " not in spoken][:limit]
-    return texts
-
-
 def format_noun_phrase(mention: Mention, modifiers: Sequence[Modifier]) -> str:
     return " ".join([*format_modifiers(modifiers, mention.name.text), mention.name.text])
 
 
-def get_own_modifiers(mention: Mention) -> list[Modifier]:
-    """Return the modifiers without a repeat of the item's area or the size of a whole room."""
-    return [
-        modifier
-        for modifier in mention.modifiers
-        if not (modifier.kind == "area" and modifier.text.lower() in mention.area.lower())
-        or mention.name.text in ("door", "doors", "floor", "boards")
-    ]
-
-
 def find_complement(task: Task, context: Context) -> str:
     """Return the phrase that follows the noun in "outlet behind the fridge"."""
-    for mention in [task.anchor, *task.companions[-1:], *get_main_mentions(task)[:1]]:
+    for mention in [*task.companions[-1:], task.anchor, *get_main_mentions(task)[:1]]:
         following = context.get_next_mention(mention)
         if (
             following
             and following.preposition in PLACE_PREPOSITIONS
-            and following.start - mention.position == 2
+            and 2 <= following.start - mention.position <= 3
             and following.origin == "noun"
-            and following not in task.mentions
-            and not following.has_named_action
-            and following.sentence.terms[following.position].area is None
+            and following.name.work_object is not task.work_object
+            and not (following.has_named_action or following.name.text in ("house", "room"))
         ):
-            return f"{following.preposition} {format_noun_phrase(following, following.modifiers)}"
+            phrase = format_noun_phrase(following, get_own_modifiers(following))
+            return f" {following.preposition} {phrase}"
     return ""
 
 
 def get_named_mention(task: Task) -> Mention:
     """Return the mention that names the task's object best."""
-    mentions = [task.anchor, *task.mentions]
-    named = [mention for mention in mentions if mention.name.work_object is task.work_object]
+    named = [m for m in [task.anchor, *task.mentions] if m.name.work_object is task.work_object]
     return next(
         (mention for mention in named if mention.origin == "noun"), [*named, task.anchor][0]
     )
 
 
-def describe_object(task: Task, context: Context, action: Action) -> tuple[str, str]:
-    """Return the noun phrase and the suffix that holds the selections for new work."""
-    anchor, named = task.anchor, get_named_mention(task)
-    replacement = next((mention for mention in task.mentions if mention.replaces), None)
-    loose = list_loose_modifiers(task, context)
-    if replacement and replacement.replaces and replacement.replaces.name.text:
-        old = replacement.replaces.antecedent or replacement.replaces
-        new_phrase = format_noun_phrase(replacement, [*replacement.modifiers, *loose])
-        new_phrase = new_phrase.removesuffix(f" {old.name.work_object.name}")
-        return format_noun_phrase(old, get_own_modifiers(old)), f" with {new_phrase}"
-    earlier = [
-        m for m in get_main_mentions(task) if m.offset < anchor.offset or m is anchor.antecedent
-    ]
-    later = [
-        m
-        for m in get_main_mentions(task)
-        if 0 < m.sentence.index - anchor.sentence.index <= 4
-        or (m.sentence is anchor.sentence and m.offset > anchor.offset)
-    ]
-    own = [modifier for mention in (anchor, named) for modifier in get_own_modifiers(mention)]
-    following = [modifier for mention in later for modifier in get_own_modifiers(mention)]
-    preceding = [modifier for mention in earlier for modifier in get_own_modifiers(mention)]
-    if task.stage in ("install", "") and action.family != "finish":
-        is_old = named is not anchor and named.determiner in EXISTING_DETERMINERS
-        if is_old:
-            own = get_own_modifiers(anchor)
-        wanted = [
-            modifier
-            for mention in earlier
-            if mention.origin in ("material", "ellipsis")
-            and mention.determiner not in EXISTING_DETERMINERS
-            for modifier in mention.modifiers
-        ]
-        modifiers = [*own, *loose, *following, *wanted]
-        if action.family != "replace":
-            modifiers = [modifier for modifier in modifiers if modifier.kind != "condition"]
-        return format_noun_phrase(named, modifiers), ""
-    phrase = format_noun_phrase(named, [*own, *preceding])
-    if action.family not in ("finish", "seal"):
-        return phrase, ""
-    finishes = [m for m in loose if m.kind in ("color", "finish") or "coat" in m.text]
-    return phrase, "".join(f", {text}" for text in format_modifiers(finishes, phrase)[::-1])
+def describe_replacement(task: Task, context: Context) -> str | None:
+    """Return "laminate countertops with quartz" if both the old and the new thing were named."""
+    new = next((mention for mention in task.mentions if mention.replaces), None)
+    if new is None or new.replaces is None:
+        return None
+    old = next((m for m in task.mentions if m.offset == new.replaces.offset), task.mentions[0])
+    old = old.antecedent or old
+    new_phrase = format_noun_phrase(new, [*new.modifiers, *list_loose_modifiers(task, context)])
+    if new.origin != "noun" and new.name.work_object is old.name.work_object:
+        new_phrase = new_phrase.removesuffix(new.name.text).strip()
+    old_phrase = format_noun_phrase(old, get_own_modifiers(old))
+    return f"{old_phrase} with {new_phrase}" if new_phrase and new_phrase != old_phrase else None
 
 
-def write_description(task: Task, actions: Sequence[Action], context: Context) -> str:
-    phrase, suffix = describe_object(task, context, actions[-1])
-    nouns = dict.fromkeys([phrase, *(format_noun_phrase(m, m.modifiers) for m in task.companions)])
-    is_new = task.anchor.is_new and actions[-1].family == "install"
-    verbs = join_words([action.verb.lower() for action in actions]).capitalize()
-    description = f"{verbs}{' new' * is_new} {join_words(list(nouns)[:3])}"
-    for addition in (f" {find_complement(task, context)}".rstrip(), suffix):
-        if len((description + addition).split()) <= MAX_WORD_COUNT:
-            description += addition
-    return description
+def list_nouns(task: Task, phrase: str) -> list[str]:
+    """Return `phrase` and its companions, without repeating a word: "carpet and pad"."""
+    nouns = [phrase]
+    for companion in task.companions:
+        noun = format_noun_phrase(companion, get_own_modifiers(companion))
+        nouns.append(noun.removeprefix(f"{task.anchor.name.text} "))
+    return list(dict.fromkeys(nouns))[:MAX_NOUN_COUNT]
+
+
+def write_scope_line(task: Task, actions: Sequence[Action], context: Context) -> ScopeLine:
+    family, named = actions[-1].family, get_named_mention(task)
+    if family in SUPPLY_FAMILIES:
+        modifiers = list_modifiers_of_new(task, named, context, keeps_condition=family == "replace")
+    else:
+        modifiers = list_modifiers_of_existing(task, named)
+    alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
+    modifiers = [modifier for modifier in modifiers if modifier not in alternatives]
+    phrase = describe_replacement(task, context) or format_noun_phrase(named, modifiers)
+    if family == "install" and task.anchor.is_new:
+        phrase = f"new {phrase}"
+    finishes = list_finishes(task, context) if family in ("finish", "seal") else []
+    suffixes = [
+        " or ".join(item.text for item in alternatives),
+        *format_modifiers(finishes, phrase)[::-1],
+    ]
+    verbs = dict.fromkeys(verb for action in actions for verb in action.verb.lower().split(" and "))
+    return ScopeLine(
+        verbs=join_words(list(verbs)).capitalize(),
+        noun_phrase=join_words(list_nouns(task, phrase)),
+        complement=find_complement(task, context),
+        suffix="".join(f", {text}" for text in suffixes if text),
+        family=family,
+        work_object=task.work_object,
+        offset=task.anchor.offset,
+        is_verb_spoken=task.anchor.has_named_action,
+    )
+
+
+def combine_lines(main: ScopeLine, other: ScopeLine) -> str | None:
+    """Return one line that says what both lines say, or None if `other` adds nothing."""
+    first, second = sorted((main, other), key=lambda line: line.offset)
+    is_same_object = first.work_object.is_related_to(second.work_object)
+    if first.family == "remove" and second.family in ("install", "replace"):
+        old_phrase = "" if is_same_object else f"{first.noun_phrase} with "
+        return f"Replace {old_phrase}{second.noun_phrase.removeprefix('new ')}"
+    are_verbs_spoken = first.is_verb_spoken and second.is_verb_spoken
+    are_supplied = {first.family, second.family} <= {"install", "replace"}
+    if is_same_object:
+        adds_step = are_verbs_spoken and not are_supplied and first.family != second.family
+        verbs = dict.fromkeys(re.split(r", | and ", f"{first.verbs}, {second.verbs.lower()}"))
+        return f"{join_words(list(verbs))} {main.noun_phrase}" if adds_step else None
+    if other.noun_phrase.split()[-1] in main.text:
+        return None
+    if are_verbs_spoken and first.verbs != second.verbs and not are_supplied:
+        return f"{first.verbs} {first.noun_phrase} and {second.verbs.lower()} {second.noun_phrase}"
+    if are_supplied and other is second:
+        return f"{main.verbs} {main.noun_phrase} with {other.noun_phrase.removeprefix('new ')}"
+    if first.verbs == second.verbs:
+        return f"{main.verbs} {first.noun_phrase} and {second.noun_phrase}"
+    if other is first and not other.is_verb_spoken:
+        return f"{main.verbs} {main.noun_phrase} at {other.noun_phrase}"
+    return None
+
+
+def join_scope_lines(main: ScopeLine, lines: Sequence[ScopeLine]) -> str:
+    """Return `main`, extended by the adjacent one of `lines` that says something more."""
+    for line in lines:
+        if line is not main and abs(line.offset - main.offset) <= MAX_JOINED_TERM_DISTANCE:
+            text = combine_lines(main, line)
+            if text and len(text.split()) <= MAX_WORD_COUNT:
+                return append_within_limit(text, [main.suffix])
+    return main.text

@@ -1,6 +1,6 @@
 """Turns the candidates of a transcript into the items of a draft."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from drafting.builtin.candidates import (
     Candidate,
@@ -9,47 +9,87 @@ from drafting.builtin.candidates import (
     list_likely_tasks,
     screen_tasks,
 )
-from drafting.builtin.flags import find_flag_reason
+from drafting.builtin.context import Context
+from drafting.builtin.descriptions import join_scope_lines
+from drafting.builtin.flags import find_exclusion_doubt, find_flag_reason
+from drafting.builtin.merging import merge_candidates
 from drafting.builtin.model import Model, load_model
-from drafting.builtin.outcomes import decide_outcome
+from drafting.builtin.outcomes import Outcome, decide_outcome
+from drafting.builtin.readings import Reading
 from drafting.parsing.sentences import parse_sentences
 from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, DraftItem
 from transcription.schema import Segment
 
 
-def build_item(candidate: Candidate, is_excluded: bool, flag_reason: str | None) -> DraftItem:
+def get_reading(candidate: Candidate) -> Reading | None:
+    """Return the stated quantity, or the count of one that a singular object implies."""
     task, reading = candidate.task, candidate.quantity.reading
-    quantity, unit, expression = None, None, None
     if reading and reading.value <= MAX_QUANTITY:
-        quantity, unit, expression = reading.value, reading.unit, reading.expression
-    elif task.work_object.units[:1] == ("each",) and not task.anchor.name.is_plural:
-        quantity, unit = 1, "each"
+        return reading
+    is_single = task.work_object.units[:1] == ("each",) and not task.anchor.name.is_plural
+    return Reading(1, "each") if is_single else None
+
+
+def build_included_item(
+    group: Sequence[Candidate],
+    outcomes: Mapping[Candidate, Outcome],
+    context: Context,
+    model: Model,
+) -> DraftItem:
+    main = max(group, key=lambda item: outcomes[item].probability + 0.4 * bool(item.task.stage))
+    measured = max(
+        group,
+        key=lambda item: (
+            item.quantity.reading is not None,
+            item.quantity.probability + 0.2 * (item is main),
+        ),
+    )
+    reading = get_reading(measured if measured.quantity.reading else main)
+    reason = find_flag_reason(group, measured, outcomes[main], context, model["open"])
     return DraftItem(
-        area=task.area,
+        area=main.task.area,
+        trade=main.trade,
+        description=join_scope_lines(main.line, [candidate.line for candidate in group]),
+        quantity=reading.value if reading else None,
+        unit=reading.unit if reading else None,
+        quantity_expression=reading.expression[:MAX_LABEL_LENGTH]
+        if reading and reading.expression
+        else None,
+        flag="unclear" if reason else "none",
+        flag_reason=reason,
+        source_segment_idx=main.task.anchor.segment_index,
+    )
+
+
+def build_excluded_item(candidate: Candidate, outcome: Outcome) -> DraftItem:
+    reason = find_exclusion_doubt(outcome)
+    return DraftItem(
+        area=candidate.task.area,
         trade=candidate.trade,
-        description=candidate.description,
-        quantity=None if is_excluded else quantity,
-        unit=None if is_excluded else unit,
-        quantity_expression=None
-        if is_excluded or not expression
-        else expression[:MAX_LABEL_LENGTH],
-        flag="unclear" if flag_reason else "none",
-        flag_reason=flag_reason,
-        source_segment_idx=task.anchor.segment_index,
-        is_excluded=is_excluded,
+        description=candidate.line.text,
+        flag="unclear" if reason else "none",
+        flag_reason=reason,
+        source_segment_idx=candidate.task.anchor.segment_index,
+        is_excluded=True,
     )
 
 
 def draft_with_model(segments: Sequence[Segment], model: Model) -> list[DraftItem]:
     context = screen_tasks(find_tasks(parse_sentences(segments), model), model["screening"])
-    items = []
-    for task in list_likely_tasks(context):
-        candidate = build_candidate(task, context, model)
-        outcome = decide_outcome(candidate.features, model["outcome"])
-        if outcome.name != "dropped":
-            flag_reason = find_flag_reason(candidate, outcome, context, model["open"])
-            items.append(build_item(candidate, outcome.name == "excluded", flag_reason))
-    return items
+    candidates = [build_candidate(task, context, model) for task in list_likely_tasks(context)]
+    outcomes = {item: decide_outcome(item.features, model["outcome"]) for item in candidates}
+    included = [item for item in candidates if outcomes[item].name == "included"]
+    items = [
+        build_included_item(group, outcomes, context, model)
+        for group in merge_candidates(included, model["merge"])
+    ]
+    excluded = {
+        (item.task.area, item.task.work_object.name): item
+        for item in reversed(candidates)
+        if outcomes[item].name == "excluded"
+    }
+    items += [build_excluded_item(item, outcomes[item]) for item in excluded.values()]
+    return sorted(items, key=lambda item: item.source_segment_idx or 0)
 
 
 def draft_items(segments: Sequence[Segment], checklist: Sequence[ChecklistTask]) -> list[DraftItem]:

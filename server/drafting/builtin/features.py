@@ -6,27 +6,14 @@ from drafting.builtin.areas import is_same_area
 from drafting.builtin.context import Context, get_main_mentions, is_topic
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
+from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.tasks import Task
-from drafting.lexicon.tables import STOP_WORDS
-from drafting.parsing.terms import Term, get_term
+from drafting.parsing.terms import Term, get_symbol, get_term
 
 SENTENCES_AFTER = 6
-SELECTION_KINDS = ("material", "style", "color")
-
-
-def get_symbol(term: Term) -> str:
-    """Return the term's class, or the word itself if it is a common word."""
-    if term.measurement:
-        return "one" if term.text == "one" else f"<{term.measurement.kind}>"
-    if term.verb_form:
-        return "<verb>" if term.verb_form.action.verb else term.text
-    if term.object_name:
-        return "<object>"
-    if term.area:
-        return "<area>"
-    if term.modifier:
-        return "<modifier>"
-    return term.text if term.text in STOP_WORDS or len(term.text) < 3 else "<word>"
+MIN_RECAP_LENGTH = 3
+OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "completion"])
+VERDICT_CUES = OPPOSING_CUES | {"acceptance", "indecision", "option", "unknown"}
 
 
 def describe_phrase(mention: Mention) -> Iterator[str]:
@@ -164,6 +151,87 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
                 yield f"same_segment={compare_tasks(task, other, context)}&trade={other.work_object.trade == task.work_object.trade}"
 
 
+def list_verdicts(task: Task, context: Context) -> list[str]:
+    """Return the decisive cues of the task's discussion, in order, each with its speaker."""
+    return [
+        cue.category
+        for sentence in context.list_nearby_sentences(task, 0, SENTENCES_AFTER)
+        for cue in sorted(sentence.cues, key=lambda cue: cue.position)
+        if cue.category in VERDICT_CUES and context.relate(task, sentence, cue.position).is_on_topic
+    ]
+
+
+def is_in_recap(task: Task, context: Context) -> bool:
+    """Return whether the task stands in a list of things that were all discussed before."""
+    sentence = task.anchor.sentence
+    others = {context.task_by_mention[mention] for mention in context.list_mentions_in(sentence)}
+    if len(others) < MIN_RECAP_LENGTH:
+        return False
+    repeat_count = sum(
+        any(
+            earlier.anchor.offset < sentence.offset for earlier in context.list_related_tasks(other)
+        )
+        for other in others
+    )
+    return repeat_count >= max(MIN_RECAP_LENGTH, 0.6 * len(others))
+
+
+def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
+    """Describe the course of the talk: who said what about the task, and how it ended."""
+    anchor, mentions = task.anchor, get_main_mentions(task)
+    act = classify_speech_act(anchor)
+    speaker = context.speakers[anchor.sentence.index]
+    verdicts = list_verdicts(task, context)
+    opposing = [verdict for verdict in verdicts if verdict in OPPOSING_CUES]
+    verdict = verdicts[-1] if verdicts else "none"
+    is_specified = bool(
+        anchor.count or anchor.is_new or any(m.kind != "condition" for m in anchor.modifiers)
+    )
+    yield f"act={act}"
+    yield f"act={act}&speaker={speaker}"
+    yield f"act={act}&named={anchor.has_named_action}"
+    yield f"act={act}&opposed={bool(opposing)}"
+    yield f"act={act}&specified={is_specified}"
+    yield f"act={act}&origin={anchor.origin == 'noun'}"
+    yield f"speaker={speaker}"
+    yield f"speaker={speaker}&named={anchor.has_named_action}"
+    yield f"verdict={verdict}"
+    yield f"verdict={verdict}&speaker={speaker}"
+    yield f"opposed={min(len(opposing), 2)}"
+    yield f"first_act={classify_speech_act(mentions[0])}"
+    yield f"last_act={classify_speech_act(mentions[-1])}"
+    yield f"speakers={sorted({context.speakers[m.sentence.index] for m in mentions})}"
+    yield f"recap={is_in_recap(task, context)}"
+    yield from (f"any_act={classify_speech_act(mention)}" for mention in mentions)
+    for revisit in context.list_revisits(task):
+        if revisit.work_object is task.work_object:
+            yield f"revisit_act={classify_speech_act(revisit.anchor)}&recap={is_in_recap(revisit, context)}"
+    for sentence in context.sentences[anchor.sentence.index + 1 : anchor.sentence.index + 4]:
+        if sentence.terms[0].segment_index != anchor.segment_index:
+            reply_speaker = context.speakers[sentence.index]
+            yield f"reply={sentence.terms[0].text}&asked={act in ('question', 'proposal')}"
+            yield f"reply_speaker={reply_speaker}&speaker={speaker}"
+            break
+    for sentence in context.list_nearby_sentences(task, 0, 3):
+        if (
+            any(map(is_price, sentence.terms))
+            and context.relate(task, sentence, 0).intervening_count == 0
+        ):
+            yield f"priced&speaker={speaker}"
+
+
+def is_price(term: Term) -> bool:
+    measurement = term.measurement
+    if measurement is None or measurement.unit not in (None, "price"):
+        return False
+    is_round = (
+        bool(measurement.values)
+        and measurement.values[-1] >= 300
+        and measurement.values[-1] % 50 == 0
+    )
+    return measurement.unit == "price" or term.text.startswith("$") or is_round
+
+
 def describe_task(task: Task, context: Context) -> list[str]:
     mentions = get_main_mentions(task)
     anchor, work_object = task.anchor, task.work_object
@@ -189,6 +257,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
         *(f"anchor_{feature}" for feature in describe_phrase(anchor)),
         *(f"any_{feature}" for mention in mentions for feature in describe_phrase(mention)),
+        *(f"summary:{feature}" for feature in summarize_discussion(task, context)),
         *describe_cues(task, context),
         *describe_discussion(task, context),
         *describe_neighbors(task, context),

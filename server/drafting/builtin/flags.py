@@ -1,5 +1,7 @@
 """Decides whether an item needs the contractor's review, and says what to confirm."""
 
+from collections.abc import Sequence
+
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.context import Context
 from drafting.builtin.model import Weights, compute_probabilities
@@ -54,16 +56,21 @@ def find_quantity_doubt(candidate: Candidate, context: Context) -> str | None:
 
 
 def find_flag_reason(
-    candidate: Candidate, outcome: Outcome, context: Context, weights: Weights
+    group: Sequence[Candidate],
+    measured: Candidate,
+    outcome: Outcome,
+    context: Context,
+    weights: Weights,
 ) -> str | None:
-    if outcome.name == "excluded":
-        is_certain = outcome.probability >= MIN_CERTAIN_EXCLUSION_PROBABILITY
-        return (
-            None if is_certain else "This seemed to be left out. Confirm that it is not included."
-        )
-    reason = find_open_question(candidate, context, weights) or find_quantity_doubt(
-        candidate, context
-    )
+    """Return what to confirm about the item made of `group`, whose quantity is from `measured`."""
+    questions = (find_open_question(candidate, context, weights) for candidate in group)
+    reason = next(filter(None, questions), None) or find_quantity_doubt(measured, context)
     if reason is None and outcome.probability < MIN_CERTAIN_OUTCOME_PROBABILITY:
         return "This came up but was not clearly agreed. Confirm that it is part of the job."
     return reason
+
+
+def find_exclusion_doubt(outcome: Outcome) -> str | None:
+    if outcome.probability < MIN_CERTAIN_EXCLUSION_PROBABILITY:
+        return "This seemed to be left out. Confirm that it is not included."
+    return None

@@ -2,6 +2,7 @@
 
 import json
 import math
+from bisect import bisect_left
 from collections.abc import Mapping, Sequence
 from functools import cache
 from pathlib import Path
@@ -36,4 +37,5 @@ def choose_option(weights: Weights, options: Sequence[Features]) -> int:
 
 def get_bucket(value: float, limits: Sequence[float] = (0, 1, 2, 4, 8)) -> str:
     """Return a feature value that names the first of `limits` that `value` does not exceed."""
-    return next((str(limit) for limit in limits if value <= limit), "more")
+    index = bisect_left(limits, value)
+    return str(limits[index]) if index < len(limits) else "more"

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 
 from drafting.builtin.areas import is_same_area
 from drafting.builtin.context import Context, Relation
-from drafting.builtin.features import get_symbol
 from drafting.builtin.model import Features, Weights, compute_probabilities, get_bucket
 from drafting.builtin.readings import (
     Reading,
@@ -19,7 +18,7 @@ from drafting.builtin.readings import (
 from drafting.builtin.tasks import Task
 from drafting.parsing.measurements import Measurement
 from drafting.parsing.sentences import Sentence
-from drafting.parsing.terms import get_term
+from drafting.parsing.terms import get_symbol, get_term
 
 SENTENCES_BEFORE = 5
 SENTENCES_AFTER = 8
@@ -204,6 +203,7 @@ def describe_measurement(task: Task, context: Context, spoken: SpokenMeasurement
         f"next={symbols[2]}",
         f"next_two={symbols[2]} {symbols[3]}",
         f"question={sentence.is_question}",
+        f"speaker={context.speakers[sentence.index]}",
         f"length={get_bucket(len(terms), (2, 4, 8))}&on_topic={relation.is_on_topic}&kind={kind}",
         f"other_topics={any(context.task_by_mention[m] is not task and not m.is_location for m in mentions)}&same={relation.sentence_distance == 0}",
     ]

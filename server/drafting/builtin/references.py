@@ -16,6 +16,9 @@ MAX_ANTECEDENT_COUNT = 8
 MAX_SENTENCE_DISTANCE = 10
 MAX_REPEATED_MENTION_COUNT = 30
 MAX_IDLE_PROBABILITY = 0.7
+UNPAINTED_TRADES = frozenset(
+    ["Plumbing", "Electrical", "Appliances", "Countertops", "Insulation", "Landscaping", "General"]
+)
 PLURAL_PRONOUNS = frozenset(["them", "these", "those", "they", "both", "ones"])
 
 
@@ -102,7 +105,20 @@ def list_antecedents(reference: Reference, history: Sequence[Mention]) -> list[M
     following = [
         mention for mention in recent if mention.offset > offset and mention.origin == "noun"
     ]
-    return [*preceding[:MAX_ANTECEDENT_COUNT], *following[:1]]
+    antecedents = [*preceding[:MAX_ANTECEDENT_COUNT], *following[:1]]
+    return [mention for mention in antecedents if can_refer_to(reference, mention)]
+
+
+def can_refer_to(reference: Reference, antecedent: Mention) -> bool:
+    distance = reference.sentence.index - antecedent.sentence.index
+    action = get_action(reference)
+    if antecedent.is_location and distance > 1:
+        return False
+    if distance > 2 and action.implied_object_name and not reference.pronoun:
+        implied = OBJECTS[action.implied_object_name]
+        return implied.is_related_to(antecedent.name.work_object)
+    is_unpainted = antecedent.name.work_object.trade in UNPAINTED_TRADES
+    return not (distance and action.trade == "Painting" and is_unpainted)
 
 
 def list_antecedent_options(

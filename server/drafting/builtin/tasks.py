@@ -24,7 +24,6 @@ STAGES = {
     "cut": "repair",
     "level": "repair",
     "haul": "remove",
-    "other": "repair",
 }
 STAGE_PRIORITY = ("finish", "skim", "caulk", "grout", "install", "repair")
 

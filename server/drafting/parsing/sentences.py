@@ -10,7 +10,7 @@ from drafting.parsing.mishearings import repair_numbers, repair_trade_words
 from drafting.parsing.numbers import merge_numbers
 from drafting.parsing.senses import choose_senses
 from drafting.parsing.terms import Term, find_terms
-from drafting.parsing.words import split_sentences, split_words, Word
+from drafting.parsing.words import Word, split_sentences, split_words
 from transcription.schema import Segment
 
 

@@ -67,6 +67,21 @@ def get_term(terms: Sequence[Term], index: int) -> Term:
     return terms[index] if 0 <= index < len(terms) else NO_TERM
 
 
+def get_symbol(term: Term) -> str:
+    """Return the term's class, or the word itself if it is a common word."""
+    if term.measurement:
+        return "one" if term.text == "one" else f"<{term.measurement.kind}>"
+    if term.verb_form:
+        return "<verb>" if term.verb_form.action.verb else term.text
+    if term.object_name:
+        return "<object>"
+    if term.area:
+        return "<area>"
+    if term.modifier:
+        return "<modifier>"
+    return term.text if term.text in STOP_WORDS or len(term.text) < 3 else "<word>"
+
+
 def is_word_part(text: str) -> bool:
     return text in PREFIX_WORDS or not (text in STOP_WORDS or text in PUNCTUATION)
 
@@ -174,7 +189,7 @@ def choose_part_of_speech(terms: Sequence[Term], index: int) -> Term:
         )
         if not is_unlisted_verb:
             return term
-        action = Action(term.text.capitalize(), "other")
+        action = Action("", "generic")
         return Term(term.text, term.segment_index, verb_form=VerbForm(action, "base"))
     if not (term.object_name or term.modifier):
         return term

@@ -1,0 +1,104 @@
+"""Merges the candidates that make one line of the scope, such as a task and its correction."""
+
+from collections.abc import Sequence
+
+from drafting.builtin.areas import is_same_area
+from drafting.builtin.candidates import Candidate
+from drafting.builtin.model import Features, Weights, choose_option, get_bucket
+from drafting.parsing.terms import get_symbol, get_term
+
+ADJACENT_CANDIDATE_COUNT = 3
+MAX_ADJACENT_SENTENCE_DISTANCE = 5
+MAX_SEARCHED_CANDIDATE_COUNT = 60
+
+
+def list_partners(candidate: Candidate, earlier: Sequence[Candidate]) -> list[Candidate]:
+    """Return the earlier candidates that are adjacent to `candidate` or on a related object."""
+    task = candidate.task
+    return [
+        other
+        for rank, other in enumerate(reversed(earlier[-MAX_SEARCHED_CANDIDATE_COUNT:]))
+        if other.task.work_object.is_related_to(task.work_object)
+        or (
+            rank < ADJACENT_CANDIDATE_COUNT
+            and task.anchor.sentence.index - other.task.mentions[-1].sentence.index
+            <= MAX_ADJACENT_SENTENCE_DISTANCE
+        )
+    ]
+
+
+def compare_quantities(first: Candidate, second: Candidate) -> str:
+    if first.quantity.source is None or second.quantity.source is None:
+        return f"{first.quantity.source is not None}_{second.quantity.source is not None}"
+    sources = {
+        (item.sentence.index, item.position)
+        for item in (first.quantity.source, second.quantity.source)
+    }
+    return "same_source" if len(sources) == 1 else "different"
+
+
+def describe_pair(earlier: Candidate, later: Candidate) -> Features:
+    first, second = earlier.task, later.task
+    anchor, terms = second.anchor, second.anchor.sentence.terms
+    distance = get_bucket(anchor.sentence.index - first.anchor.sentence.index, (0, 1, 3, 8))
+    if first.work_object is second.work_object:
+        kinship = "same"
+    elif first.work_object.is_related_to(second.work_object):
+        kinship = "related"
+    else:
+        kinship = f"trade_{first.work_object.trade == second.work_object.trade}"
+    stages = (
+        "same" if first.stage == second.stage != "" else f"{bool(first.stage)}_{bool(second.stage)}"
+    )
+    start = min(
+        anchor.start, anchor.start if anchor.verb_position is None else anchor.verb_position
+    )
+    quantities = compare_quantities(earlier, later)
+    features = [
+        f"distance={distance}",
+        f"kinship={kinship}",
+        f"kinship={kinship}&distance={distance}",
+        f"kinship={kinship}&stages={stages}",
+        f"kinship={kinship}&same_area={is_same_area(first.area, second.area)}",
+        f"kinship={kinship}&quantities={quantities}",
+        f"kinship={kinship}&determiner={anchor.determiner}",
+        f"stages={stages}&distance={distance}",
+        f"stages={first.stage}_{second.stage}",
+        f"stages={first.stage}_{second.stage}&unit={first.work_object.units[:1]}",
+        f"quantities={quantities}",
+        f"same_segment={first.anchor.segment_index == anchor.segment_index}&kinship={kinship}",
+        f"same_trade={earlier.trade == later.trade}",
+        f"same_unit={first.work_object.units[:1] == second.work_object.units[:1]}",
+        f"first_object={first.work_object.name}",
+        f"second_object={second.work_object.name}",
+        f"origins={first.anchor.origin}_{anchor.origin}",
+        f"refers_back={any(mention.antecedent in first.mentions for mention in second.mentions)}",
+        f"lead={get_symbol(get_term(terms, start - 1))}&same_sentence={distance == '0'}",
+        f"preposition={anchor.preposition}",
+        f"count={anchor.count is not None}&kinship={kinship}",
+        f"conjunct={anchor.conjunct_of in first.mentions}",
+        f"alternatives={'alternatives' in earlier.features and 'alternatives' in later.features}",
+    ]
+    if kinship in ("same", "related"):
+        features += [f"revisit_cue={category}" for category in anchor.sentence.cue_categories]
+    return features
+
+
+def list_merge_options(candidate: Candidate, partners: Sequence[Candidate]) -> list[Features]:
+    """Return the option of a new line, and then that of joining each of `partners`."""
+    return [["new"], *(describe_pair(partner, candidate) for partner in partners)]
+
+
+def merge_candidates(candidates: Sequence[Candidate], weights: Weights) -> list[list[Candidate]]:
+    groups: list[list[Candidate]] = []
+    group_by_candidate: dict[Candidate, list[Candidate]] = {}
+    for index, candidate in enumerate(candidates):
+        earlier = candidates[max(index - MAX_SEARCHED_CANDIDATE_COUNT, 0) : index]
+        partners = list_partners(candidate, earlier)
+        choice = choose_option(weights, list_merge_options(candidate, partners))
+        if choice == 0:
+            groups.append([])
+        group = group_by_candidate[partners[choice - 1]] if choice else groups[-1]
+        group.append(candidate)
+        group_by_candidate[candidate] = group
+    return groups

@@ -1,0 +1,126 @@
+"""Collects the materials, sizes and finishes that a scope line keeps."""
+
+from collections.abc import Sequence
+
+from drafting.builtin.context import Context, get_main_mentions
+from drafting.builtin.mentions import SELECTION_KINDS, Mention
+from drafting.builtin.tasks import Task
+from drafting.lexicon.entries import Modifier
+from drafting.parsing.terms import get_term
+
+MODIFIER_ORDER = (
+    "condition", "size", "dimensions", "color", "finish", "style", "material", "position", "area", "noun",
+)  # fmt: skip
+REPEATABLE_KINDS = frozenset(["style", "noun", "finish"])
+EXISTING_DETERMINERS = frozenset(["this", "that", "these", "those"])
+NEGATIONS = frozenset(["no", "not", "than", "like", "of"])
+MAX_SENTENCE_DISTANCE = 4
+
+
+def format_modifiers(modifiers: Sequence[Modifier], noun: str) -> list[str]:
+    """Order the modifiers as English does, with at most two of a kind and none repeated."""
+    texts: list[str] = []
+    for kind in MODIFIER_ORDER:
+        candidates = dict.fromkeys(modifier.text for modifier in modifiers if modifier.kind == kind)
+        spoken = f" {' '.join(texts)} {noun} ".lower()
+        unspoken = [text for text in candidates if f" {text.lower()} " not in spoken]
+        texts += unspoken[: 2 if kind in REPEATABLE_KINDS else 1]
+    return texts
+
+
+def get_own_modifiers(mention: Mention) -> list[Modifier]:
+    """Return the mention's modifiers, without a repeat of the item's area."""
+    return [
+        modifier
+        for modifier in mention.modifiers
+        if modifier.kind != "area"
+        or modifier.text.lower() not in mention.area.lower()
+        or mention.name.text in ("door", "doors", "floor", "boards")
+    ]
+
+
+def list_loose_modifiers(task: Task, context: Context) -> list[Modifier]:
+    """Return the selections that follow the task on their own: "New faucet. Brushed nickel."."""
+    anchor = task.anchor
+    modifiers = []
+    for sentence in context.sentences[anchor.sentence.index : anchor.sentence.index + 3]:
+        is_aside = sentence.is_question or sentence.cue_categories & {"negation", "refusal"}
+        if is_aside and sentence is not anchor.sentence:
+            continue
+        for position, term in enumerate(sentence.terms):
+            offset = sentence.offset + position
+            if (
+                term.modifier
+                and term.modifier.kind in SELECTION_KINDS
+                and offset > anchor.offset
+                and offset not in context.noun_phrase_offsets
+                and get_term(sentence.terms, position - 1).text not in NEGATIONS
+                and context.relate(task, sentence, position).is_on_topic
+            ):
+                modifiers.append(term.modifier)
+    return modifiers
+
+
+def is_existing(mention: Mention) -> bool:
+    has_condition = any(modifier.kind == "condition" for modifier in mention.modifiers)
+    return has_condition or mention.determiner in EXISTING_DETERMINERS
+
+
+def list_modifiers_of_new(
+    task: Task, named: Mention, context: Context, keeps_condition: bool
+) -> list[Modifier]:
+    """Return what describes the thing to be installed, and not the one that it replaces."""
+    anchor = task.anchor
+    others = [
+        mention
+        for mention in get_main_mentions(task)
+        if abs(mention.sentence.index - anchor.sentence.index) <= MAX_SENTENCE_DISTANCE
+        and not is_existing(mention)
+        and (mention.offset > anchor.offset or mention.origin != "noun" or mention is named)
+    ]
+    modifiers = [
+        *get_own_modifiers(anchor),
+        *(modifier for modifier in named.modifiers if modifier.kind in ("noun", "position")),
+        *list_loose_modifiers(task, context),
+        *(modifier for mention in others for modifier in get_own_modifiers(mention)),
+    ]
+    return [
+        modifier
+        for modifier in modifiers
+        if "coat" not in modifier.text and (keeps_condition or modifier.kind != "condition")
+    ]
+
+
+def list_modifiers_of_existing(task: Task, named: Mention) -> list[Modifier]:
+    earlier = [
+        mention for mention in get_main_mentions(task) if mention.offset < task.anchor.offset
+    ]
+    mentions = [task.anchor, named, *earlier[-2:]]
+    return [modifier for mention in mentions for modifier in get_own_modifiers(mention)]
+
+
+def list_finishes(task: Task, context: Context) -> list[Modifier]:
+    return [
+        modifier
+        for modifier in list_loose_modifiers(task, context)
+        if modifier.kind in ("color", "finish") or "coat" in modifier.text
+    ]
+
+
+def find_alternatives(task: Task, context: Context) -> list[Modifier]:
+    """Return the two selections of "quartz or granite", if the talk about the task has them."""
+    for sentence in context.list_nearby_sentences(task, 0, 2):
+        for position, term in enumerate(sentence.terms):
+            if term.text != "or" or not context.relate(task, sentence, position).is_on_topic:
+                continue
+            before = [other.modifier for other in sentence.terms[max(position - 2, 0) : position]]
+            after = [other.modifier for other in sentence.terms[position + 1 : position + 5]]
+            first, second = next(filter(None, before[::-1]), None), next(filter(None, after), None)
+            if (
+                first
+                and second
+                and first != second
+                and {first.kind, second.kind} <= SELECTION_KINDS
+            ):
+                return [first, second]
+    return []
