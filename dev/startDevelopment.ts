@@ -46,10 +46,7 @@ Ctrl-C stops the API, the worker and Metro.
 
 const { result } = concurrently(
   [
-    {
-      command: `${MANAGE_COMMAND} runserver 0.0.0.0:${API_PORT}`,
-      env: { PUBLIC_URL: process.env.PUBLIC_URL ?? apiUrl },
-    },
+    { command: `${MANAGE_COMMAND} runserver 0.0.0.0:${API_PORT}` },
     { command: `${MANAGE_COMMAND} run_worker` },
     {
       command: `expo start --port ${METRO_PORT}`,

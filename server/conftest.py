@@ -1,12 +1,16 @@
 """Fixtures for every test: a fixed owner, another account, and a client for each."""
 
 from importlib import import_module
+from threading import Thread
+from wsgiref.simple_server import make_server
 
 import pytest
 from django.apps import apps
+from django.core.handlers.wsgi import WSGIHandler
 from rest_framework.test import APIClient
 
 from billing.models import Plan
+from dev.fake_stripe.state import store_fake_prices
 from test_support.factories import create_client, create_job, create_user
 
 
@@ -56,3 +60,15 @@ def anonymous_client(db):
 @pytest.fixture
 def job(user):
     return create_job(user)
+
+
+@pytest.fixture
+def stripe(db, settings):
+    """Enables payments against the fake Stripe, served over HTTP on a local port."""
+    with make_server("127.0.0.1", 0, WSGIHandler()) as server:
+        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        settings.STRIPE_API_URL = f"http://127.0.0.1:{server.server_port}/dev/stripe"
+        settings.STRIPE_SECRET_KEY = "sk_test_fake"
+        store_fake_prices()
+        yield server
+        server.shutdown()

@@ -24,6 +24,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/login:
     post:
       operationId: signIn
@@ -62,6 +83,50 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthTokens'
+          description: ''
         4XX:
           description: A refusal. `code` is stable, and `message` is fit to show.
           content:
@@ -109,6 +174,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AuthTokens'
+          description: ''
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /billing/checkout:
+    post:
+      operationId: createCheckout
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckoutRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingPage'
+          description: ''
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /billing/portal:
+    post:
+      operationId: createBillingPortal
+      tags:
+      - billing
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillingPage'
           description: ''
         4XX:
           description: A refusal. `code` is stable, and `message` is fit to show.
@@ -704,6 +815,26 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        4XX:
+          description: A refusal. `code` is stable, and `message` is fit to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans:
+    get:
+      operationId: getPlans
+      tags:
+      - plans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanList'
           description: ''
         4XX:
           description: A refusal. `code` is stable, and `message` is fit to show.
@@ -1431,6 +1562,14 @@ components:
       required:
       - accessToken
       - refreshToken
+    BillingPage:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     Changes:
       type: object
       properties:
@@ -1489,6 +1628,13 @@ components:
       - templates
       - tombstones
       - transcripts
+    CheckoutRequest:
+      type: object
+      properties:
+        planId:
+          $ref: '#/components/schemas/PlanId'
+      required:
+      - planId
     CredentialsRequest:
       type: object
       properties:
@@ -1510,6 +1656,16 @@ components:
       - sent
       - failed
       type: string
+    EmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Error:
       type: object
       properties:
@@ -1819,12 +1975,81 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Job'
+    PasswordRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - email
+      - password
+    Plan:
+      type: object
+      properties:
+        id:
+          $ref: '#/components/schemas/PlanId'
+        name:
+          type: string
+          maxLength: 50
+        monthlyJobLimit:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: 0
+        monthlyPriceCents:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: 0
+        isPurchasable:
+          type: boolean
+      required:
+      - id
+      - isPurchasable
+      - monthlyJobLimit
+      - monthlyPriceCents
+      - name
     PlanId:
       enum:
       - free
       - pro
       - unlimited
       type: string
+    PlanList:
+      type: object
+      properties:
+        plans:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plan'
+        hasSubscription:
+          type: boolean
+      required:
+      - hasSubscription
+      - plans
     PreviewProposalRequest:
       type: object
       properties:

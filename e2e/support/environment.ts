@@ -22,7 +22,7 @@ export const SERVER_ENVIRONMENT = {
   DATABASE_URL: databaseUrl.href,
   MEDIA_ROOT: path.join(DATA_DIRECTORY, 'media'),
   EMAIL_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
-  PUBLIC_URL: API_URL,
+  STRIPE_API_URL: `${API_URL}/dev/stripe`,
   SPEECH_PROCESS_COUNT: '1',
   LOG_LEVEL: 'ERROR',
 };

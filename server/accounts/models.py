@@ -44,6 +44,15 @@ class Session(models.Model):
     expires_at = models.DateTimeField()
 
 
+class PasswordResetCode(models.Model):
+    """An account's one valid reset code, stored as a keyed hash."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True)
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+
+
 class BusinessProfile(SyncedRecord):
     """An account's one profile. Its id is the user's id."""
 

@@ -12,9 +12,20 @@ from config.serializers import OptionalEmailField, RecordSerializer, TimestampFi
 NAME_REQUIRED_MESSAGE = "Business name required"
 
 
-class CredentialsSerializer(serializers.Serializer[Any]):
-    email = serializers.EmailField(max_length=254)
+class PasswordSerializer(serializers.Serializer[Any]):
     password = serializers.CharField(max_length=256, trim_whitespace=False)
+
+
+class EmailSerializer(serializers.Serializer[Any]):
+    email = serializers.EmailField(max_length=254)
+
+
+class CredentialsSerializer(EmailSerializer, PasswordSerializer):
+    pass
+
+
+class PasswordResetSerializer(CredentialsSerializer):
+    code = serializers.CharField(max_length=32)
 
 
 class RefreshTokenSerializer(serializers.Serializer[Any]):

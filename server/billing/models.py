@@ -13,7 +13,20 @@ class Plan(models.Model):
     name = models.CharField(max_length=50)
     # Null means no limit.
     monthly_job_limit = models.PositiveIntegerField(null=True)
+    # The rest is copied from Stripe by `set_plan_price`. Subscriptions are matched by product, so
+    # a subscriber on an earlier price keeps the plan.
     stripe_price_id = models.CharField(max_length=255, null=True, unique=True)
+    stripe_product_id = models.CharField(max_length=255, null=True, unique=True)
+    monthly_price_cents = models.PositiveIntegerField(null=True)
+
+
+class BillingCustomer(models.Model):
+    """An account's customer at Stripe, created by its first checkout."""
+
+    user = models.OneToOneField(settings.AUTH_USER_MODEL, models.CASCADE, primary_key=True)
+    stripe_customer_id = models.CharField(max_length=255, unique=True)
+    has_subscription = models.BooleanField(default=False)
+    last_checkout_session_id = models.CharField(max_length=255, null=True)
 
 
 class UsageRecord(models.Model):

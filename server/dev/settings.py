@@ -16,6 +16,9 @@ for name, value in {
     "EMAIL_URL": "filemail://",
     "EMAIL_FROM_ADDRESS": "proposals@scopewright.test",
     "SPEECH_MODEL": "tiny",
+    "STRIPE_API_URL": "http://127.0.0.1:8000/dev/stripe",
+    "STRIPE_SECRET_KEY": "sk_test_fake",
+    "STRIPE_WEBHOOK_SECRET": "whsec_fake",
 }.items():
     os.environ.setdefault(name, value)
 
@@ -29,6 +32,7 @@ CSRF_COOKIE_SECURE = False
 DATABASES["default"]["CONN_MAX_AGE"] = 0
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+ROOT_URLCONF = "dev.urls"
 
 # The browser preview is served from another origin.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -17,6 +17,7 @@ from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from accounts.models import User
+from throttling.models import ThrottleWindow
 
 if TYPE_CHECKING:
     # rest_framework.views imports this module to build its defaults.
@@ -48,7 +49,7 @@ class WindowThrottle(BaseThrottle):
             return True
         limit_name = f"{scope}_{self.kind}"
         max_request_count, window = settings.THROTTLE_LIMITS[limit_name]
-        key = salted_hmac(limit_name, ascii(subject), algorithm="sha256").hexdigest()
+        key = _compute_key(limit_name, subject)
         now = timezone.now()
         with connection.cursor() as cursor:
             cursor.execute(COUNT_REQUEST_SQL, {"key": key, "now": now, "expires_at": now + window})
@@ -81,3 +82,12 @@ class AccountThrottle(WindowThrottle):
             return request.user.email
         email = request.data.get("email") if isinstance(request.data, Mapping) else None
         return email.strip().lower() if isinstance(email, str) else None
+
+
+def delete_account_windows(email: str) -> None:
+    keys = [_compute_key(limit_name, email) for limit_name in settings.THROTTLE_LIMITS]
+    ThrottleWindow.objects.filter(key__in=keys).delete()
+
+
+def _compute_key(limit_name: str, subject: str) -> str:
+    return salted_hmac(limit_name, ascii(subject), algorithm="sha256").hexdigest()

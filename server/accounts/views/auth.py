@@ -2,10 +2,12 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts import services, sessions
+from accounts import password_reset, services, sessions
 from accounts.serializers import (
     AuthTokensSerializer,
     CredentialsSerializer,
+    EmailSerializer,
+    PasswordResetSerializer,
     RefreshTokenSerializer,
 )
 from config.views import PublicView, validate_data
@@ -41,3 +43,21 @@ class SignOutView(PublicView):
     def post(self, request: Request) -> Response:
         sessions.revoke_session(**validate_data(RefreshTokenSerializer, request.data))
         return Response(status=204)
+
+
+class PasswordResetRequestView(PublicView):
+    throttle_scope = "password_reset"
+
+    @extend_schema("requestPasswordReset", request=EmailSerializer, responses={204: None})
+    def post(self, request: Request) -> Response:
+        password_reset.send_reset_code(**validate_data(EmailSerializer, request.data))
+        return Response(status=204)
+
+
+class PasswordResetView(PublicView):
+    throttle_scope = "reset_code"
+
+    @extend_schema("resetPassword", request=PasswordResetSerializer, responses=AuthTokensSerializer)
+    def post(self, request: Request) -> Response:
+        user = password_reset.reset_password(**validate_data(PasswordResetSerializer, request.data))
+        return Response(AuthTokensSerializer(sessions.start_session(user)).data)

@@ -102,6 +102,10 @@ THROTTLE_LIMITS = {
     "sign_up_address": (20, timedelta(hours=1)),
     "password_reset_account": (5, timedelta(hours=1)),
     "password_reset_address": (30, timedelta(hours=1)),
+    "reset_code_account": (20, timedelta(hours=1)),
+    "reset_code_address": (60, timedelta(hours=1)),
+    "billing_account": (30, timedelta(hours=1)),
+    "billing_address": (120, timedelta(hours=1)),
     "send_account": (30, timedelta(hours=1)),
     "send_address": (120, timedelta(hours=1)),
 }

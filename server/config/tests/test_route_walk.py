@@ -19,7 +19,14 @@ from test_support.openapi import (
 
 OWNER_TEXT = "confidential"
 # Every other operation must refuse a request with no access token.
-PUBLIC_OPERATION_IDS = {"refreshTokens", "signIn", "signOut", "signUp"}
+PUBLIC_OPERATION_IDS = {
+    "refreshTokens",
+    "requestPasswordReset",
+    "resetPassword",
+    "signIn",
+    "signOut",
+    "signUp",
+}
 SIGNED_URL_OPERATION_IDS = {"getLogo", "getProposalPage", "getProposalPdf"}
 
 

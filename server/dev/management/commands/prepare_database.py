@@ -7,6 +7,8 @@ from django.core.management import BaseCommand, CommandError, call_command
 from django.db import connection
 from psycopg import sql
 
+from dev.fake_stripe.state import store_fake_prices
+
 CONNECT_TIMEOUT_SEC = 5
 
 
@@ -26,6 +28,7 @@ class Command(BaseCommand):
                 "DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE."
             ) from error
         call_command("migrate", verbosity=0)
+        store_fake_prices()
         Path(settings.MEDIA_ROOT).mkdir(parents=True, exist_ok=True)
 
 
