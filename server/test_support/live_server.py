@@ -17,6 +17,7 @@ from test_support.waiting import wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 REQUEST_TIMEOUT_SEC = 300
+PASSWORD = "plumb-level-square"
 
 
 class LiveServer:
@@ -82,7 +83,7 @@ class LiveJob:
             limits=httpx.Limits(max_keepalive_connections=0),
             trust_env=False,
         )
-        credentials = {"email": f"{uuid4().hex}@example.com", "password": uuid4().hex}
+        credentials = {"email": f"{uuid4().hex}@example.com", "password": PASSWORD}
         tokens = self.client.post("/auth/signup", json=credentials).raise_for_status().json()
         self.client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
         self.path = f"/jobs/{uuid4()}"
