@@ -22,7 +22,7 @@ export function JobsScreen(): ReactElement {
   const navigation = useNavigation();
   const profile = useProfile();
   const hasJobs = Object.keys(useJobs()).length > 0;
-  const isEmptyAccount = useIsFirstSyncComplete() && !hasJobs;
+  const isFirstSyncComplete = useIsFirstSyncComplete();
   const runWithinLimit = usePlanLimitGuard();
   const recordAction = {
     label: 'Record now',
@@ -46,13 +46,16 @@ export function JobsScreen(): ReactElement {
           />
         }
       />
-      <SyncIndicator />
+      {(hasJobs || isFirstSyncComplete) && <SyncIndicator />}
       {hasJobs ? (
-        <JobList />
+        <JobList recordAction={recordAction} />
       ) : (
-        <ScrollContent hasFloatingAction={!isEmptyAccount} refreshControl={<SyncRefreshControl />}>
+        <ScrollContent
+          hasFloatingAction={!isFirstSyncComplete}
+          refreshControl={<SyncRefreshControl />}
+        >
           <JobNotices />
-          {isEmptyAccount ? (
+          {isFirstSyncComplete ? (
             <EmptyState
               illustration="jobs"
               title="Record your first walkthrough"
@@ -64,7 +67,7 @@ export function JobsScreen(): ReactElement {
           )}
         </ScrollContent>
       )}
-      {!isEmptyAccount && <FloatingAction {...recordAction} />}
+      {!hasJobs && !isFirstSyncComplete && <FloatingAction {...recordAction} />}
     </Screen>
   );
 }

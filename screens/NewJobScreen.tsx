@@ -1,11 +1,11 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { JobDetailsFields } from '@/components/jobs/JobDetailsFields';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Header } from '@/components/ui/Header';
@@ -45,18 +45,15 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>): ReactElemen
   return (
     <FormScreen
       header={<Header title="New job" onBack={navigation.goBack} />}
-      footer={
-        <ButtonRow>
-          <Button
-            label="Write scope myself"
-            variant="secondary"
-            onPress={() => submitForm('ScopeReview')}
-          />
-          <Button label="Start" icon={Mic01Icon} onPress={() => submitForm('Recorder')} />
-        </ButtonRow>
-      }
+      footer={<Button label="Start" icon={Mic01Icon} onPress={() => submitForm('Recorder')} />}
     >
       <JobDetailsFields form={form} isNameRequired hasJobType />
+      <Button
+        label="Write scope myself"
+        icon={PencilEdit02Icon}
+        variant="text"
+        onPress={() => submitForm('ScopeReview')}
+      />
       <DiscardDialog {...dialogProps} />
     </FormScreen>
   );

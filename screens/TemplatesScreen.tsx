@@ -19,7 +19,7 @@ export function TemplatesScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Templates" subtitle="Checklists that catch forgotten work" />
-      <SyncIndicator />
+      {hasTemplates && <SyncIndicator />}
       <ScrollContent hasFloatingAction refreshControl={<SyncRefreshControl />}>
         {hasTemplates ? <TemplateSections /> : <FirstSyncState recordName="templates" />}
       </ScrollContent>

@@ -64,7 +64,7 @@ export function filterJobs(jobs: readonly Job[], filter: JobFilter): readonly Jo
   return filter === 'all' ? jobs : jobs.filter((job) => FILTERS_BY_STATUS[job.status] === filter);
 }
 
-/** Returns the filters that match any of `jobs`, and `selectedFilter` even if it matches none. */
+/** Returns the filters that match any of `jobs`, and always "All" and `selectedFilter`. */
 export function listFilterOptions(
   jobs: readonly Job[],
   selectedFilter: JobFilter,
@@ -72,5 +72,5 @@ export function listFilterOptions(
   const filters = Object.keys(FILTER_LABELS) as JobFilter[];
   return filters
     .map((value) => ({ value, label: FILTER_LABELS[value], count: filterJobs(jobs, value).length }))
-    .filter(({ value, count }) => count > 0 || value === selectedFilter);
+    .filter(({ value, count }) => count > 0 || value === 'all' || value === selectedFilter);
 }

@@ -22,7 +22,8 @@ const createWarning = (text: string): NextStep => ({ text, needsAttention: true 
 
 const OVER_LIMIT_WARNING = createWarning('On hold: over your plan’s monthly limit');
 
-function describeProcessing(job: Job): NextStep {
+function describeProcessing(job: Job, hasUnfinishedRecording: boolean): NextStep {
+  if (hasUnfinishedRecording) return createWarning('Recording not finished');
   if (job.status === 'draft_recording') return createNotice('Ready to record');
   if (job.status === 'failed') return createWarning(job.failureReason ?? 'Tap to try again');
   if (job.isOverLimit) return OVER_LIMIT_WARNING;
@@ -50,8 +51,13 @@ function describeApproval(job: Job, documents: ScopeDocuments, hasStaleQuote: bo
   return createNotice('Ready to send');
 }
 
-export function summarizeJob(job: Job, documents: ScopeDocuments): JobSummary {
-  if (!hasScope(job)) return { ...describeProcessing(job), quoteTotal: null };
+export function summarizeJob(
+  job: Job,
+  documents: ScopeDocuments,
+  hasUnfinishedRecording = false,
+): JobSummary {
+  if (!hasScope(job))
+    return { ...describeProcessing(job, hasUnfinishedRecording), quoteTotal: null };
   const { quote, items } = documents;
   const hasStaleQuote = quote !== null && !isQuoteCurrent(quote, items);
   const nextStep =

@@ -28,16 +28,18 @@ export interface TextSpan {
 
 const MAX_LEADING_WORD_COUNT = 5;
 
-/**
- * Splits `text` into words, marking those that hold a term of `query`. It starts a few words before
- * the first match, so that the match is visible when the text is cut to two lines.
- */
-export function buildExcerpt(text: string, query: string): TextSpan[] {
+/** Splits `text` into words, marking those that hold a term of `query`. */
+export function markMatches(text: string, query: string): TextSpan[] {
   const terms = splitSearchTerms(query);
-  const spans = (text.match(/\S+\s*/g) ?? []).map((word) => ({
+  return (text.match(/\S+\s*/g) ?? []).map((word) => ({
     text: word,
     isMatch: terms.some((term) => normalizeSearchText(word).includes(term)),
   }));
+}
+
+/** Starts a few words before the first match, which then stays visible in a truncated text. */
+export function buildExcerpt(text: string, query: string): TextSpan[] {
+  const spans = markMatches(text, query);
   const startIndex = spans.findIndex((span) => span.isMatch) - MAX_LEADING_WORD_COUNT;
   return startIndex > 0 ? [{ text: '… ', isMatch: false }, ...spans.slice(startIndex)] : spans;
 }

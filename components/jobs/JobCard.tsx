@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { ICON_SIZES } from '@/constants/theme';
 import { useItems, useQuote } from '@/hooks/useLocalData';
+import { useJobRecording } from '@/hooks/useRecording';
 import type { Job } from '@/types/records';
 import { formatDay } from '@/utils/formatTime';
 import { getJobTitle } from '@/utils/jobDetails';
@@ -26,13 +27,16 @@ interface JobCardProps {
 
 function JobCardFooter({ job }: { job: Job }): ReactElement {
   const documents = { items: useItems(job.id), quote: useQuote(job.id) };
-  const { text, needsAttention, quoteTotal } = summarizeJob(job, documents);
+  const hasUnfinishedRecording = useJobRecording(job.id)?.status === 'unfinished';
+  const { text, needsAttention, quoteTotal } = summarizeJob(job, documents, hasUnfinishedRecording);
   const attentionColor = job.status === 'failed' ? 'danger' : 'warning';
 
   if (job.status === 'transcribing' || job.status === 'drafting') {
     return (
       <View className="flex-1 gap-2">
-        <Text color="muted">{text}</Text>
+        <Text variant="label" color="muted">
+          {text}
+        </Text>
         <ProgressBar label="Progress" progress={job.progressPct / 100} tone="info" height={4} />
       </View>
     );

@@ -3,8 +3,10 @@ import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
+import type { ButtonAction } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterPills } from '@/components/ui/FilterPills';
+import { FloatingAction } from '@/components/ui/FloatingAction';
 import { SearchField } from '@/components/ui/SearchField';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { MAX_QUERY_LENGTH, useContentSearch } from '@/hooks/useContentSearch';
@@ -14,7 +16,7 @@ import { useOpenJob } from '@/hooks/useOpenJob';
 import { useSubjectSheet } from '@/hooks/useSubjectSheet';
 import type { JobFilter } from '@/utils/jobList';
 
-import { ContentSearchStatus } from './ContentSearchStatus';
+import { ContentSearchNotice, ContentSearchProgress } from './ContentSearchStatus';
 import { JobActionSheet } from './JobActionSheet';
 import { JobCard } from './JobCard';
 import { JobMatchesCard } from './JobMatchesCard';
@@ -24,7 +26,7 @@ import { JobNotices } from './JobNotices';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** The searchable, filterable list of an account that has jobs. */
-export function JobList(): ReactElement {
+export function JobList({ recordAction }: { recordAction: Required<ButtonAction> }): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('all');
   const contentSearch = useContentSearch(query);
@@ -62,10 +64,12 @@ export function JobList(): ReactElement {
 
   const header = (
     <View className="gap-2 pb-2">
-      {!isSearching && <JobNotices />}
-      <View className="-mx-4">
-        <FilterPills options={filterOptions} value={filter} onChange={setFilter} />
-      </View>
+      {isSearching ? <ContentSearchNotice search={contentSearch} /> : <JobNotices />}
+      {filterOptions.length > 1 && (
+        <View className="-mx-4">
+          <FilterPills options={filterOptions} value={filter} onChange={setFilter} />
+        </View>
+      )}
     </View>
   );
   const emptyState = (
@@ -85,11 +89,10 @@ export function JobList(): ReactElement {
     <>
       <SearchField
         label="Search jobs"
-        placeholder="Search jobs and transcripts"
         value={query}
         onChangeText={changeQuery}
         maxLength={MAX_QUERY_LENGTH}
-        className="mx-4 mb-1"
+        className="mx-4 my-1"
       />
       <FlashList
         ref={listRef}
@@ -104,8 +107,9 @@ export function JobList(): ReactElement {
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={header}
         ListEmptyComponent={contentSearch.status === 'loading' ? null : emptyState}
-        ListFooterComponent={<ContentSearchStatus search={contentSearch} />}
+        ListFooterComponent={contentSearch.status === 'loading' ? <ContentSearchProgress /> : null}
       />
+      {!isSearching && <FloatingAction {...recordAction} />}
       {menuJob && <JobActionSheet job={menuJob} isVisible={menu.isVisible} onClose={menu.close} />}
     </>
   );

@@ -22,7 +22,7 @@ export function JobTypeField({ templateId, onChange }: JobTypeFieldProps): React
   return (
     <SelectField
       label="Job type"
-      hint="Template tasks that don’t come up are flagged for you to check."
+      hint="Checklist tasks that don’t come up get flagged."
       placeholder={NO_TEMPLATE_OPTION.label}
       options={[NO_TEMPLATE_OPTION, ...templateOptions]}
       value={templateId ?? NO_TEMPLATE_OPTION.value}

@@ -35,7 +35,7 @@ export function UsageBanner(): ReactElement | null {
         <Text variant="label">{countText}</Text>
         <View className="-mr-1 flex-row items-center">
           <Text variant="chip" color={tone}>
-            {isLimitReached ? 'Upgrade' : account.planName}
+            {isLimitReached ? 'Upgrade' : `${account.planName} plan`}
           </Text>
           <Icon icon={ArrowRight01Icon} color={tone} size={16} strokeWidth={2} />
         </View>

@@ -21,6 +21,7 @@ interface TaskListEditorProps {
   header: ReactNode;
   error?: string;
   onEdit: (entry: TaskEntry) => void;
+  onContentSizeChange: (width: number, height: number) => void;
   ref: Ref<FlatList<TaskEntry>>;
 }
 
@@ -29,6 +30,7 @@ export function TaskListEditor({
   header,
   error,
   onEdit,
+  onContentSizeChange,
   ref,
 }: TaskListEditorProps): ReactElement {
   const { entries } = taskList;
@@ -79,6 +81,7 @@ export function TaskListEditor({
           />
         )}
         onReorder={({ from, to }) => taskList.moveTask(from, to)}
+        onContentSizeChange={onContentSizeChange}
         panGesture={panGesture}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -44,6 +44,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
   const taskSheet = useSubjectSheet<TaskEntry | null>();
   const editedEntry = taskSheet.subject;
   const listRef = useRef<FlatList<TaskEntry>>(null);
+  const shouldRevealLastTask = useRef(false);
   const { dialogProps, allowRemoval } = useDiscardConfirmation(isDirty || taskList.isDirty);
 
   function openNewTask(): void {
@@ -61,8 +62,13 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
       taskList.replaceTask(editedEntry.key, task);
     } else {
       taskList.insertTask(tasks.length, task);
-      listRef.current?.scrollToEnd();
+      shouldRevealLastTask.current = true;
     }
+  }
+
+  function revealAddedTask(_contentWidth: number, contentHeight: number): void {
+    if (shouldRevealLastTask.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    shouldRevealLastTask.current = false;
   }
 
   function saveTemplate(details: TemplateDetails): void {
@@ -87,6 +93,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
         header={<TemplateDetailsFields form={form} />}
         error={isSubmitted ? 'Add at least one task' : undefined}
         onEdit={taskSheet.open}
+        onContentSizeChange={revealAddedTask}
       />
       <StickyFooter>
         <ButtonRow>
