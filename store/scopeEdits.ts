@@ -4,7 +4,8 @@ import type { FlagDecision } from '@/utils/flags';
 import { formatCount } from '@/utils/formatCount';
 import { isJobApproved } from '@/utils/jobStatus';
 import { findArea, type ItemContent, listAreas, RESOLVED_FLAG } from '@/utils/scopeItem';
-import type { Drop } from '@/utils/scopeOrder';
+import { type Drop, type MoveDirection, moveRow } from '@/utils/scopeOrder';
+import { buildIncludedRows } from '@/utils/scopeRows';
 
 import type { ItemActions } from './actions/itemActions';
 
@@ -24,7 +25,7 @@ export interface ScopeEdits {
   settleItems(items: readonly ScopeItem[], decision: FlagDecision): EditResult | null;
   /** Merges the two areas when `name` is another of the job's areas. */
   renameArea(area: string, name: string): EditResult | null;
-  reorderItems(includedItems: readonly ScopeItem[]): void;
+  moveRow(rowKey: string, direction: MoveDirection): void;
   dropItem(item: ScopeItem, drop: Drop): EditResult | null;
 }
 
@@ -90,7 +91,9 @@ export function createScopeEdits(
 
   return {
     addItem,
-    reorderItems,
+
+    moveRow: (rowKey, direction) =>
+      reorderItems(moveRow(buildIncludedRows(getItems()), rowKey, direction)),
 
     saveItem(itemId, content) {
       if (!getItems().some(({ id }) => id === itemId)) return addItem(content);

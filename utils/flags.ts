@@ -5,7 +5,7 @@ import { buildScopeRows, getRowItems } from './scopeRows';
 
 export type FlagDecision = 'keep' | 'exclude' | 'remove';
 
-/** The items that one decision settles: a single item, or all of the assumed tasks. */
+/** What the flag review shows at a time: a single item, or all of the assumed tasks. */
 export type FlagStep = readonly [ScopeItem, ...ScopeItem[]];
 
 export function countOpenFlags(items: readonly ScopeItem[]): number {
@@ -18,17 +18,11 @@ function isAssumedTask(item: ScopeItem): boolean {
 }
 
 /** Returns the open flags in display order, with the assumed tasks last. */
-export function listFlagSteps(
-  items: readonly ScopeItem[],
-  shouldGroupAssumedTasks: boolean,
-): FlagStep[] {
+export function listFlagSteps(items: readonly ScopeItem[]): FlagStep[] {
   const flaggedItems = getRowItems(buildScopeRows(items)).filter((item) => item.flag !== 'none');
   const steps = flaggedItems.filter((item) => !isAssumedTask(item)).map((item): FlagStep => [item]);
-  const tasks = flaggedItems.filter(isAssumedTask);
-  const [firstTask, ...otherTasks] = tasks;
-  return firstTask && shouldGroupAssumedTasks
-    ? [...steps, [firstTask, ...otherTasks]]
-    : [...steps, ...tasks.map((task): FlagStep => [task])];
+  const [firstTask, ...otherTasks] = flaggedItems.filter(isAssumedTask);
+  return firstTask ? [...steps, [firstTask, ...otherTasks]] : steps;
 }
 
 /** Returns why the scope cannot be approved, in the contractor's words, or null when it can. */

@@ -8,7 +8,9 @@ const FRACTION_CHARACTER = /[¼-¾⅐-⅞]/;
 
 /** Reads "1,200", "2.5", "2 1/2", "2-1/2" or "2½". */
 function parseFactor(text: string): number | null {
-  const plainText = text.replace(FRACTION_CHARACTER, ' $&').normalize('NFKC').trim();
+  const plainText = text
+    .replace(FRACTION_CHARACTER, (character) => ` ${character.normalize('NFKC')}`)
+    .trim();
   const [, integer = '0', numerator, denominator] = FRACTION.exec(plainText) ?? [];
   if (numerator === undefined) return parseDecimal(plainText);
   if (Number(denominator) === 0) return null;

@@ -14,7 +14,7 @@ export const RESOLVED_FLAG = { flag: 'none', flagReason: null } as const;
 const MAX_LABEL_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 2_000;
 const MAX_QUANTITY_TEXT_LENGTH = 50;
-const QUANTITY_FORMAT_MESSAGE = 'Enter a number, such as 1,200 or 2 1/2 or 12x14';
+const QUANTITY_FORMAT_MESSAGE = 'Enter a number, like 40 or 12x14';
 const MEASURED_UNITS: readonly string[] = UNITS.filter(
   (unit) => unit !== 'each' && unit !== 'lump sum',
 );

@@ -21,11 +21,7 @@ function getGroupKey(item: ScopeItem, target: ScopeItem): (other: ScopeItem) => 
  * Moves `item` past `target` in `items`, which are in display order. Groups stay whole: passing
  * another trade moves the item's whole trade, and passing another area moves its whole area.
  */
-export function movePast(
-  items: readonly ScopeItem[],
-  item: ScopeItem,
-  target: ScopeItem,
-): ScopeItem[] {
+function movePast(items: readonly ScopeItem[], item: ScopeItem, target: ScopeItem): ScopeItem[] {
   if (item === target) return [...items];
   const getKey = getGroupKey(item, target);
   const movedItems = items.filter((other) => getKey(other) === getKey(item));
@@ -38,14 +34,14 @@ export function movePast(
   return [...otherItems.slice(0, index), ...movedItems, ...otherItems.slice(index)];
 }
 
-/** Moves the item or the area at `rowIndex` past its neighbor. */
+/** Moves the item or the area with `rowKey` past its neighbor. */
 export function moveRow(
   rows: readonly IncludedRow[],
-  rowIndex: number,
+  rowKey: string,
   direction: MoveDirection,
 ): ScopeItem[] {
   const items = getRowItems(rows);
-  const row = rows[rowIndex];
+  const row = rows.find(({ key }) => key === rowKey);
   const rowItems = items.filter((item) =>
     row?.type === 'area' ? item.area === row.area : item === row?.item,
   );

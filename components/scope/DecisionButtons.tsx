@@ -15,19 +15,28 @@ const BUTTON_STYLES = [
   { decision: 'keep', icon: Tick02Icon, color: 'onFill', fill: 'bg-primary-fill' },
 ] as const;
 
-function getLabels(step: FlagStep): Record<FlagDecision, string> {
-  if (step.length > 1) return { remove: 'Remove all', exclude: 'Not included', keep: 'Keep all' };
-  const keep = step[0].isExcluded ? 'Include' : 'Keep';
-  return { remove: 'Remove', exclude: 'Not included', keep };
+function getLabels(step: FlagStep, selectedCount: number): Record<FlagDecision, string> {
+  const exclude = 'Not included';
+  if (step.length === 1) {
+    return { remove: 'Remove', exclude, keep: step[0].isExcluded ? 'Include' : 'Keep' };
+  }
+  const amount = selectedCount || 'all';
+  return { remove: `Remove ${amount}`, exclude, keep: `Keep ${amount}` };
 }
 
 interface DecisionButtonsProps {
   step: FlagStep;
+  /** Zero when the decision applies to the whole step. */
+  selectedCount: number;
   onDecide: (decision: FlagDecision) => void;
 }
 
-export function DecisionButtons({ step, onDecide }: DecisionButtonsProps): ReactElement {
-  const labels = getLabels(step);
+export function DecisionButtons({
+  step,
+  selectedCount,
+  onDecide,
+}: DecisionButtonsProps): ReactElement {
+  const labels = getLabels(step, selectedCount);
   return (
     <View className="flex-row gap-2">
       {BUTTON_STYLES.map(({ decision, icon, color, fill }) => (

@@ -1,3 +1,6 @@
+import ArrowRight02Icon from '@hugeicons/core-free-icons/ArrowRight02Icon';
+import ArrowTurnBackwardIcon from '@hugeicons/core-free-icons/ArrowTurnBackwardIcon';
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -11,18 +14,20 @@ import type { Job, ScopeItem } from '@/types/records';
 import { countOpenFlags, type FlagDecision, listFlagSteps } from '@/utils/flags';
 import { formatCount } from '@/utils/formatCount';
 
+import { AssumedTaskList } from './AssumedTaskList';
 import { DecisionButtons } from './DecisionButtons';
-import { FlagStepDetails } from './FlagStepDetails';
+import { FlaggedItemDetails } from './FlaggedItemDetails';
 import { showEditResult } from './showEditResult';
 
 interface ReviewState {
   stepIndex: number;
-  shouldGroupAssumedTasks: boolean;
+  /** The ticked assumed tasks. With none, a decision applies to all of them. */
+  selectedIds: readonly string[];
   /** The last decision. Null when it could not be stored. */
   lastResult?: EditResult | null;
 }
 
-const INITIAL_STATE: ReviewState = { stepIndex: 0, shouldGroupAssumedTasks: true };
+const INITIAL_STATE: ReviewState = { stepIndex: 0, selectedIds: [] };
 
 interface FlagReviewSheetProps {
   job: Job;
@@ -46,81 +51,68 @@ export function FlagReviewSheet({
 }: FlagReviewSheetProps): ReactElement | null {
   const isFocused = useIsFocused();
   const [state, setState] = useState(INITIAL_STATE);
-  const steps = useMemo(
-    () => listFlagSteps(items, state.shouldGroupAssumedTasks),
-    [items, state.shouldGroupAssumedTasks],
-  );
+  const steps = useMemo(() => listFlagSteps(items), [items]);
   const stepIndex = state.stepIndex < steps.length ? state.stepIndex : 0;
   const openStep = steps[stepIndex];
+  const flagCount = countOpenFlags(items);
 
   // The last step stays on the sheet while it leaves the screen.
   const [step, setStep] = useState(openStep);
   if (openStep && openStep !== step) setStep(openStep);
   if (!step) return null;
+  const isSingleItem = step.length === 1;
+  const selectedItems = step.filter(({ id }) => state.selectedIds.includes(id));
 
-  function updateState(changes: Partial<ReviewState>): void {
+  function advanceState(changes: Partial<ReviewState>): void {
     playback.pause();
-    setState({ ...state, stepIndex, lastResult: undefined, ...changes });
+    setState({ stepIndex, selectedIds: [], ...changes });
   }
 
   function closeSheet(): void {
-    updateState(INITIAL_STATE);
+    advanceState(INITIAL_STATE);
     onClose();
   }
 
   function decide(decision: FlagDecision): void {
     if (!openStep) return;
-    const result = edits.settleItems(openStep, decision);
-    if (result && steps.length === 1) {
+    const settledItems = selectedItems.length > 0 ? selectedItems : openStep;
+    const result = edits.settleItems(settledItems, decision);
+    if (result && settledItems.length === flagCount) {
       closeSheet();
       showEditResult(result);
     } else {
-      updateState({ lastResult: result });
+      advanceState({ lastResult: result });
     }
   }
 
   function undoDecision(): void {
     state.lastResult?.onUndo?.();
-    updateState({ stepIndex: state.stepIndex });
+    advanceState({ stepIndex: state.stepIndex });
   }
+
+  const links = [
+    isSingleItem && { label: 'Edit', icon: PencilEdit02Icon, onPress: () => onEditItem(step[0]) },
+    state.lastResult && { label: 'Undo', icon: ArrowTurnBackwardIcon, onPress: undoDecision },
+    steps.length > 1 && {
+      label: 'Skip',
+      icon: ArrowRight02Icon,
+      onPress: () => advanceState({ stepIndex: stepIndex + 1 }),
+    },
+  ].filter((link) => !!link);
 
   const footer = (
     <>
       {state.lastResult === null && (
         <Banner variant="error" title="Not saved. Free up space on this phone and try again." />
       )}
-      <View className="-mt-2 flex-row flex-wrap justify-between">
-        {step.length > 1 ? (
-          <Button
-            label="One by one"
-            variant="text"
-            size="compact"
-            onPress={() => updateState({ shouldGroupAssumedTasks: false })}
-          />
-        ) : (
-          <Button label="Edit" variant="text" size="compact" onPress={() => onEditItem(step[0])} />
-        )}
-        <View className="flex-row">
-          {state.lastResult && (
-            <Button
-              label="Undo"
-              accessibilityHint={`${state.lastResult.title}: ${state.lastResult.detail}`}
-              variant="text"
-              size="compact"
-              onPress={undoDecision}
-            />
-          )}
-          {steps.length > 1 && (
-            <Button
-              label="Skip"
-              variant="text"
-              size="compact"
-              onPress={() => updateState({ stepIndex: stepIndex + 1 })}
-            />
-          )}
+      {links.length > 0 && (
+        <View className="-mx-4 -mb-1 -mt-3 flex-row flex-wrap justify-between border-t border-divider px-2 pt-1">
+          {links.map((link) => (
+            <Button key={link.label} variant="text" size="compact" {...link} />
+          ))}
         </View>
-      </View>
-      <DecisionButtons step={step} onDecide={decide} />
+      )}
+      <DecisionButtons step={step} selectedCount={selectedItems.length} onDecide={decide} />
     </>
   );
 
@@ -128,10 +120,20 @@ export function FlagReviewSheet({
     <BottomSheet
       isVisible={isVisible && isFocused}
       onClose={closeSheet}
-      title={`${formatCount(countOpenFlags(items) || step.length, 'flag')} to settle`}
+      title={`${formatCount(flagCount || step.length, 'flag')} to settle`}
       footer={footer}
+      isScrollable={isSingleItem}
     >
-      <FlagStepDetails job={job} step={step} playback={playback} />
+      {isSingleItem ? (
+        <FlaggedItemDetails job={job} item={step[0]} playback={playback} />
+      ) : (
+        <AssumedTaskList
+          tasks={step}
+          hasRecording={job.recording !== null}
+          selectedIds={state.selectedIds}
+          onSelect={(selectedIds) => setState({ ...state, selectedIds })}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -8,7 +8,13 @@ export function GroupLabel({ label }: { label: string | null }): ReactElement | 
   if (label === null) return null;
   return (
     <View className="-mb-2 bg-card px-4 pb-2 pt-3">
-      <Text variant="chip" color="primary" role="heading" numberOfLines={1}>
+      <Text
+        variant="chip"
+        color="muted"
+        role="heading"
+        numberOfLines={2}
+        className="uppercase tracking-wider"
+      >
         {label}
       </Text>
     </View>

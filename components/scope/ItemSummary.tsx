@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -15,12 +15,14 @@ interface ItemSummaryProps {
   item: ScopeItem;
   /** Omit it to show the whole description. */
   maxLineCount?: number;
+  /** Follows the quantity on its line. */
+  children?: ReactNode;
 }
 
-export function ItemSummary({ item, maxLineCount }: ItemSummaryProps): ReactElement {
+export function ItemSummary({ item, maxLineCount, children }: ItemSummaryProps): ReactElement {
   const quantity = describeQuantity(item);
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-2">
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
       <Text variant="subheading" numberOfLines={maxLineCount} className="shrink">
         {item.description}
       </Text>
@@ -29,6 +31,7 @@ export function ItemSummary({ item, maxLineCount }: ItemSummaryProps): ReactElem
           {quantity}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }

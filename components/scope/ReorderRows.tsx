@@ -1,7 +1,7 @@
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon';
 import DragDropVerticalIcon from '@hugeicons/core-free-icons/DragDropVerticalIcon';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -10,20 +10,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ICON_SIZES } from '@/constants/theme';
 import type { MoveDirection } from '@/utils/scopeOrder';
-import type { AreaRow, ItemRow } from '@/utils/scopeRows';
 
-interface MoveProps {
+interface RowProps {
+  rowKey: string;
+  name: string;
   canMoveUp: boolean;
   canMoveDown: boolean;
-  onMove: (direction: MoveDirection) => void;
+  onMove: (rowKey: string, direction: MoveDirection) => void;
 }
 
-function MoveButtons({
-  name,
-  canMoveUp,
-  canMoveDown,
-  onMove,
-}: MoveProps & { name: string }): ReactElement {
+function MoveButtons({ rowKey, name, canMoveUp, canMoveDown, onMove }: RowProps): ReactElement {
   return (
     <>
       <IconButton
@@ -31,43 +27,45 @@ function MoveButtons({
         label={`Move ${name} up`}
         color="primary"
         isDisabled={!canMoveUp}
-        onPress={() => onMove(-1)}
+        onPress={() => onMove(rowKey, -1)}
       />
       <IconButton
         icon={ArrowDown01Icon}
         label={`Move ${name} down`}
         color="primary"
         isDisabled={!canMoveDown}
-        onPress={() => onMove(1)}
+        onPress={() => onMove(rowKey, 1)}
       />
     </>
   );
 }
 
-export function ReorderAreaRow({ row, ...moveProps }: MoveProps & { row: AreaRow }): ReactElement {
+export const ReorderAreaRow = memo(function ReorderAreaRow(props: RowProps): ReactElement {
   return (
     <View className="pt-3">
-      <GroupHeading title={row.area} action={<MoveButtons name={row.area} {...moveProps} />} />
+      <GroupHeading title={props.name} action={<MoveButtons {...props} />} />
     </View>
   );
-}
+});
 
-export function ReorderItemRow({ row, ...moveProps }: MoveProps & { row: ItemRow }): ReactElement {
+export const ReorderItemRow = memo(function ReorderItemRow({
+  trade,
+  ...props
+}: RowProps & { trade: string }): ReactElement {
   const startDrag = useReorderableDrag();
-  const { description, trade } = row.item;
   return (
-    <GroupRow isLast={row.isLast} action={<MoveButtons name={description} {...moveProps} />}>
+    <GroupRow isLast={!props.canMoveDown} action={<MoveButtons {...props} />}>
       <View className="-my-1 -ml-3 flex-row items-center">
         <IconButton
           icon={DragDropVerticalIcon}
-          label={`Drag ${description}`}
+          label={`Drag ${props.name}`}
           color="muted"
           size={ICON_SIZES.row}
           onPressIn={startDrag}
         />
         <View className="flex-1">
           <Text variant="subheading" numberOfLines={2}>
-            {description}
+            {props.name}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {trade}
@@ -76,4 +74,4 @@ export function ReorderItemRow({ row, ...moveProps }: MoveProps & { row: ItemRow
       </View>
     </GroupRow>
   );
-}
+});

@@ -40,43 +40,55 @@ function ReviewActions({
   const actions = useActions();
   const flagCount = countOpenFlags(items);
   const blocker = getApprovalBlocker(items);
+  const missedLabel = `${missedLineCount} possibly missed`;
+  const hasMissedLines = missedLineCount > 0;
   return (
     <>
-      {(blocker !== null || missedLineCount > 0) && (
+      {blocker !== null && (
         <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3">
           <Text variant="caption" color="muted" aria-live="polite">
-            {blocker ?? 'No open flags'}
+            {blocker}
           </Text>
-          {missedLineCount > 0 && (
+          {hasMissedLines && flagCount > 0 && (
             <Pressable
               role="button"
               onPress={onShowMissedLines}
-              className="-mb-2 -mt-3 min-h-touch flex-row items-center active:opacity-60"
+              className="-mb-2 -mt-3 min-h-touch flex-row items-center pt-1 active:opacity-60"
             >
               <Text variant="chip" color="warning">
-                {`${missedLineCount} possibly missed`}
+                {missedLabel}
               </Text>
               <Icon icon={ArrowRight01Icon} color="warning" size={ICON_SIZES.chip} />
             </Pressable>
           )}
         </View>
       )}
-      <ButtonRow>
+      <View className="flex-row flex-wrap gap-2">
         {flagCount > 0 && (
           <Button
             label={formatCount(flagCount, 'open flag')}
             icon={Flag02Icon}
             accessibilityHint="Steps through the flags"
+            className="grow"
             onPress={onReviewFlags}
+          />
+        )}
+        {hasMissedLines && flagCount === 0 && (
+          <Button
+            label={missedLabel}
+            variant="secondary"
+            className="grow"
+            onPress={onShowMissedLines}
           />
         )}
         <Button
           label="Approve"
           isDisabled={blocker !== null}
           accessibilityHint={blocker ?? undefined}
+          className="grow"
           onPress={() => actions.approveJob(job.id)}
         />
-      </ButtonRow>
+      </View>
     </>
   );
 }

@@ -57,24 +57,18 @@ export const ScopeItemRow = memo(function ScopeItemRow({
           />
         }
       >
-        <ItemSummary item={item} maxLineCount={4} />
+        <ItemSummary item={item} maxLineCount={4}>
+          <FlagChip flag={item.flag} />
+        </ItemSummary>
+        {item.flag !== 'none' && item.flagReason ? (
+          <Text variant="caption" color={FLAG_STYLES[item.flag].tone} numberOfLines={4}>
+            {item.flagReason}
+          </Text>
+        ) : null}
         {source && (
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {`${formatDuration(source.startSec)}  “${source.text}”`}
+            {`${formatDuration(source.startSec)} · “${source.text}”`}
           </Text>
-        )}
-        {item.flag !== 'none' && (
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
-            <FlagChip flag={item.flag} />
-            <Text
-              variant="caption"
-              color={FLAG_STYLES[item.flag].tone}
-              numberOfLines={4}
-              className="grow basis-36"
-            >
-              {item.flagReason}
-            </Text>
-          </View>
         )}
       </GroupRow>
     </View>

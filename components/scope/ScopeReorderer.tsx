@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SCREEN_PADDING } from '@/constants/theme';
 import type { ScopeEdits } from '@/store/scopeEdits';
 import type { ScopeItem } from '@/types/records';
-import { dropRow, type MoveDirection, moveRow } from '@/utils/scopeOrder';
+import { dropRow } from '@/utils/scopeOrder';
 import { buildIncludedRows, type IncludedRow } from '@/utils/scopeRows';
 
 import { ReorderAreaRow, ReorderItemRow } from './ReorderRows';
@@ -38,20 +38,22 @@ export function ScopeReorderer({ items, edits, onDone }: ScopeReordererProps): R
   }
 
   function renderRow({ item: row, index }: { item: IncludedRow; index: number }): ReactElement {
-    const move = (direction: MoveDirection) => edits.reorderItems(moveRow(rows, index, direction));
     return row.type === 'area' ? (
       <ReorderAreaRow
-        row={row}
+        rowKey={row.key}
+        name={row.area}
         canMoveUp={index > 0}
         canMoveDown={index + row.itemCount < rows.length - 1}
-        onMove={move}
+        onMove={edits.moveRow}
       />
     ) : (
       <ReorderItemRow
-        row={row}
+        rowKey={row.key}
+        name={row.item.description}
+        trade={row.item.trade}
         canMoveUp={rows[index - 1]?.type === 'item'}
         canMoveDown={!row.isLast}
-        onMove={move}
+        onMove={edits.moveRow}
       />
     );
   }

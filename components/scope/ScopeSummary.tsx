@@ -23,7 +23,7 @@ export function ScopeSummary({ job, items, onReorder }: ScopeSummaryProps): Reac
   const includedCount = items.filter((item) => !item.isExcluded).length;
   return (
     <View className="-mb-2 gap-1 pt-1">
-      <View className="min-h-touch flex-row flex-wrap items-center gap-x-2">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center gap-x-2">
         <View>
           <JobStatusChip status={job.status} />
         </View>
@@ -45,7 +45,8 @@ export function ScopeSummary({ job, items, onReorder }: ScopeSummaryProps): Reac
       {job.sentAt !== null && job.status === 'sent' && (
         <Banner
           variant="success"
-          title={`Sent ${formatDateTime(job.sentAt)}`}
+          title="Proposal sent"
+          message={formatDateTime(job.sentAt)}
           action={{
             label: 'See revisions',
             onPress: () => navigation.navigate('ProposalPreview', { jobId: job.id }),

@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { normalizeSearchText, splitSearchTerms } from '@/utils/searchText';
+import { markMatches } from '@/utils/searchText';
 
 /** Emphasizes the words of `text` that hold a term of `query`. */
 export function HighlightedText({ text, query }: { text: string; query: string }): ReactElement {
   if (query === '') return <Text>{text}</Text>;
-  const terms = splitSearchTerms(query);
   return (
     <Text>
-      {(text.match(/\S+\s*/g) ?? []).map((word, index) =>
-        terms.some((term) => normalizeSearchText(word).includes(term)) ? (
+      {markMatches(text, query).map((span, index) =>
+        span.isMatch ? (
           <Text key={index} variant="label" color="primary">
-            {word}
+            {span.text}
           </Text>
         ) : (
-          word
+          span.text
         ),
       )}
     </Text>

@@ -13,6 +13,7 @@ import { PlaybackNotice } from './PlaybackNotice';
 import { PlayButton } from './PlayButton';
 
 const SPEEDS = [1, 1.25, 1.5, 2];
+const STEP_SEC = 10;
 const SLIDER_HEIGHT = 44;
 /** Playback does not start this close to the end, where there is nothing to hear. */
 const END_MARGIN_SEC = 1;
@@ -47,10 +48,20 @@ function Scrubber({ playback, durationSec }: PlayerBarProps): ReactElement {
   }
 
   return (
-    <View className="flex-1">
+    // The slider reports no completed slide for a screen reader's adjustment, so this view takes it.
+    <View
+      accessible
+      role="slider"
+      aria-label="Audio position"
+      aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        seekTo(positionSec + (nativeEvent.actionName === 'increment' ? STEP_SEC : -STEP_SEC))
+      }
+      className="flex-1"
+    >
       <Slider
-        aria-label="Audio position"
-        aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
+        aria-hidden
         // A changing value would pull the thumb from under the finger.
         value={drag?.startSec ?? positionSec}
         maximumValue={durationSec}
@@ -64,7 +75,7 @@ function Scrubber({ playback, durationSec }: PlayerBarProps): ReactElement {
         style={{ height: SLIDER_HEIGHT }}
       />
       <View pointerEvents="none" className="-mt-2.5 flex-row justify-between">
-        <Text variant="amountSmall" role="timer" maxFontSizeMultiplier={1.5}>
+        <Text variant="amountSmall" maxFontSizeMultiplier={1.5}>
           {formatDuration(drag?.positionSec ?? positionSec)}
         </Text>
         <Text variant="amountSmall" color="muted" maxFontSizeMultiplier={1.5}>

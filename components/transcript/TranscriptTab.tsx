@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -59,7 +59,7 @@ function SearchableTranscript({
   const items = useItems(job.id);
   const [filter, setFilter] = useState(initialFilter);
   const [queryText, setQueryText] = useState('');
-  const query = useDeferredValue(queryText.trim());
+  const query = queryText.trim();
 
   const searchSegments = useMemo(() => createSegmentSearch(segments), [segments]);
   const matchIndexes = useMemo(

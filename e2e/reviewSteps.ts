@@ -1,0 +1,36 @@
+import type { Locator, Page } from '@playwright/test';
+
+import starterTemplates from '@/server/job_templates/starter_templates.json';
+
+import { expect, openApp } from './support/fixtures';
+import type { TestAccount } from './support/testAccount';
+
+const PROCESSING_TIMEOUT_MS = 100_000;
+
+export const KITCHEN_TEMPLATE_ID = starterTemplates.find(({ name }) => /kitchen/i.test(name))?.id;
+
+/** A string matches the whole name. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function draftFromAudio(
+  account: TestAccount,
+  jobId: string,
+  audio: string | Blob,
+): Promise<void> {
+  await account.uploadRecording(jobId, audio);
+  await expect
+    .poll(async () => (await account.getJob(jobId)).status, { timeout: PROCESSING_TIMEOUT_MS })
+    .toBe('review');
+}
+
+export async function openScope(
+  page: Page,
+  account: TestAccount,
+  customerName = 'Dana Ortiz',
+): Promise<void> {
+  await openApp(page, account);
+  await page.getByText(customerName).click();
+  await expect(page.getByRole('tab', { name: 'Scope' })).toBeVisible();
+}
