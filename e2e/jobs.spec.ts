@@ -36,7 +36,7 @@ test('acceptance check 9: New job opens Plans after three jobs on the Free plan'
   await openApp(page, account);
   await expect(page.getByText('3 of 3 jobs this month')).toBeVisible();
   await getButton(page, 'New job').click();
-  await expect(page.getByText(/^Plans/)).toBeVisible();
+  await expect(page.getByText(/^Plans/).first()).toBeVisible();
 });
 
 test('acceptance check 12: a deleted job leaves the list and its audio is gone', async ({

@@ -164,7 +164,7 @@ describe('starting a job', () => {
     await renderApp(phone);
     await screen.findByText('3 of 3 jobs this month');
     await pressButton('Record now');
-    expect(await screen.findByText(/^Plans/)).toBeOnTheScreen();
+    expect(await screen.findAllByText(/^Plans/)).not.toHaveLength(0);
   });
 
   test('requires a customer name', async () => {

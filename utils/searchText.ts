@@ -6,11 +6,12 @@ const BASE_LETTERS: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', æ: 'a
 
 /** Returns `text` in lower case, without accents or apostrophes, for comparing with a query. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase().replace(APOSTROPHES, '');
+  // Most text is ASCII, and `normalize` is the slowest step.
+  if (lowerCaseText.search(NON_ASCII) === -1) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
-    .replace(APOSTROPHES, '')
     .replace(NON_ASCII, (character) => BASE_LETTERS[character] ?? character);
 }
 
@@ -38,8 +39,10 @@ export function markMatches(text: string, query: string): TextSpan[] {
 }
 
 /** Starts a few words before the first match, which then stays visible in a truncated text. */
-export function buildExcerpt(text: string, query: string): TextSpan[] {
+export function buildExcerpt(text: string, query: string): string {
   const spans = markMatches(text, query);
   const startIndex = spans.findIndex((span) => span.isMatch) - MAX_LEADING_WORD_COUNT;
-  return startIndex > 0 ? [{ text: '… ', isMatch: false }, ...spans.slice(startIndex)] : spans;
+  if (startIndex <= 0) return text;
+  const words = spans.slice(startIndex).map((span) => span.text);
+  return `… ${words.join('')}`;
 }

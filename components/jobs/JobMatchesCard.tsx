@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HighlightedText } from '@/components/transcript/HighlightedText';
 import { GroupedCard, GroupRow } from '@/components/ui/GroupedCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -21,22 +22,6 @@ interface JobMatchesCardProps {
   matches: readonly SearchResult[];
   query: string;
   onOpen: (job: Job) => void;
-}
-
-function Excerpt({ text, query }: { text: string; query: string }): ReactElement {
-  return (
-    <Text numberOfLines={2} className="flex-1">
-      {buildExcerpt(text, query).map((span, index) =>
-        span.isMatch ? (
-          <Text key={index} variant="label" color="primary">
-            {span.text}
-          </Text>
-        ) : (
-          span.text
-        ),
-      )}
-    </Text>
-  );
 }
 
 /** A job with its transcript lines and items that match the search. */
@@ -89,7 +74,9 @@ export function JobMatchesCard({ job, matches, query, onOpen }: JobMatchesCardPr
                 </Text>
               )}
             </View>
-            <Excerpt text={match.text} query={query} />
+            <Text numberOfLines={2} className="flex-1">
+              <HighlightedText text={buildExcerpt(match.text, query)} query={query} />
+            </Text>
           </View>
         </GroupRow>
       ))}
