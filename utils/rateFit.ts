@@ -29,21 +29,19 @@ function namesSameObjects(item: WorkName, rate: WorkName): boolean {
   );
 }
 
-function getActionKey({ actions }: WorkName, impliedAction: WorkAction): string {
-  if (actions.length === 0) return impliedAction;
-  return actions.map((action) => (action === 'replace' ? 'install' : action)).join();
+function hasCompatibleAction(item: ItemWork, rate: WorkName): boolean {
+  const { impliedAction } = item;
+  return (item.actionFamilyKey || impliedAction) === (rate.actionFamilyKey || impliedAction);
 }
 
 /** Without a known verb, a first word that the other name lacks may be a verb: "Rebuild toilet". */
 function mayHaveUnknownVerb(name: WorkName, unsharedWords: readonly string[]): boolean {
-  return name.actions.length === 0 && unsharedWords.includes(name.words[0] ?? '');
+  return name.actionKey === '' && unsharedWords.includes(name.words[0] ?? '');
 }
 
 /** Returns null unless `rate` names the item's object and a compatible action. */
 export function measureRateFit(item: ItemWork, rate: WorkName): RateFit | null {
-  if (!namesSameObjects(item, rate)) return null;
-  if (getActionKey(item, item.impliedAction) !== getActionKey(rate, item.impliedAction))
-    return null;
+  if (!hasCompatibleAction(item, rate) || !namesSameObjects(item, rate)) return null;
 
   const rateOnlyWords = rate.words.filter(
     (word) => !item.words.includes(word) && !item.areaWords.includes(word),
@@ -60,7 +58,7 @@ export function measureRateFit(item: ItemWork, rate: WorkName): RateFit | null {
   return {
     sharedWordCount: rate.words.length - rateOnlyWords.length,
     hasExtraWords: rateOnlyWords.length > 0,
-    hasSameVerb: item.actions.join() === rate.actions.join(),
+    hasSameVerb: item.actionKey === rate.actionKey,
   };
 }
 

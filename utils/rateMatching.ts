@@ -1,7 +1,7 @@
 import { TRADE_SYNONYMS } from '@/constants/workVocabulary';
 import type { Rate, RecordsById, ScopeItem } from '@/types/records';
 
-import { isCloserFit, type ItemWork, measureRateFit, parseItemWork } from './rateFit';
+import { isCloserFit, measureRateFit, parseItemWork, type RateFit } from './rateFit';
 import { normalizeUnit } from './units';
 import { parseWorkName, type WorkName } from './workName';
 
@@ -21,11 +21,19 @@ export interface RateMatcher {
   matchItem(item: ItemToPrice & Pick<ScopeItem, 'rateId'>): RateMatch;
 }
 
+interface NamedRate {
+  rate: Rate;
+  name: WorkName;
+}
+
 interface CandidateGroup {
   rates: Rate[];
   /** Built when an item first needs it. */
-  ratesByHeadNoun?: Map<string, { rate: Rate; name: WorkName }[]>;
+  ratesByHeadNoun?: Map<string, NamedRate[]>;
 }
+
+/** The index key of a name such as "Demolition". */
+const NO_OBJECT = '';
 
 /** An item without a unit is one piece of work, so it never takes a rate per measure. */
 const UNITS_OF_UNMEASURED_ITEM = ['each', 'lump sum'];
@@ -63,31 +71,35 @@ function groupByTradeAndUnit(rates: readonly Rate[]): Map<string, CandidateGroup
   return groups;
 }
 
-function findRatesForObject(
-  group: CandidateGroup,
-  work: ItemWork,
-): { rate: Rate; name: WorkName }[] {
-  if (!group.ratesByHeadNoun) {
-    group.ratesByHeadNoun = new Map();
-    for (const rate of group.rates) {
-      const name = parseWorkName(rate.name);
-      getOrCreate(group.ratesByHeadNoun, name.headNouns[0] ?? '', () => []).push({ rate, name });
+function indexByHeadNoun(rates: readonly Rate[]): Map<string, NamedRate[]> {
+  const ratesByHeadNoun = new Map<string, NamedRate[]>();
+  for (const rate of rates) {
+    const name = parseWorkName(rate.name);
+    getOrCreate(ratesByHeadNoun, name.headNouns[0] ?? NO_OBJECT, () => []).push({ rate, name });
+  }
+  return ratesByHeadNoun;
+}
+
+function findFittingRates(
+  groups: readonly CandidateGroup[],
+  item: ItemToPrice,
+): { rate: Rate; fit: RateFit }[] {
+  const work = parseItemWork(item.description, item.area, getTradeKey(item.trade));
+  const fittingRates = [];
+  for (const group of groups) {
+    group.ratesByHeadNoun ??= indexByHeadNoun(group.rates);
+    for (const word of new Set([NO_OBJECT, ...work.objectWords])) {
+      for (const { rate, name } of group.ratesByHeadNoun.get(word) ?? []) {
+        const fit = measureRateFit(work, name);
+        if (fit) fittingRates.push({ rate, fit });
+      }
     }
   }
-  // A name such as "Demolition" has no object.
-  return [...new Set(['', ...work.objectWords])].flatMap(
-    (word) => group.ratesByHeadNoun?.get(word) ?? [],
-  );
+  return fittingRates;
 }
 
 function findRateByName(groups: readonly CandidateGroup[], item: ItemToPrice): Rate | null {
-  const work = parseItemWork(item.description, item.area, getTradeKey(item.trade));
-  const fittingRates = groups
-    .flatMap((group) => findRatesForObject(group, work))
-    .flatMap(({ rate, name }) => {
-      const fit = measureRateFit(work, name);
-      return fit ? [{ rate, fit }] : [];
-    });
+  const fittingRates = findFittingRates(groups, item);
   if (fittingRates.length <= 1) return fittingRates[0]?.rate ?? null;
 
   const best = fittingRates.reduce((leader, entry) =>

@@ -10,8 +10,10 @@ import {
 
 /** The parts of a rate's name or an item's description. */
 export interface WorkName {
-  /** Sorted. Empty when the name has no known verb. */
-  actions: readonly WorkAction[];
+  /** The known verbs' actions, such as "paint,repair". Empty when there is none. */
+  actionKey: string;
+  /** Equal for compatible actions: replacing counts as installing. */
+  actionFamilyKey: string;
   /** The head noun of each object: "seat" for "Replace toilet seat". */
   headNouns: readonly string[];
   /** The words of the objects, without the detail that follows them. */
@@ -22,6 +24,8 @@ export interface WorkName {
 
 const TOKEN_PATTERN = /\d+(?:[./]\d+)?|[\p{L}¼-¾]+|[,(&/+]/gu;
 const CONJUNCTIONS: ReadonlySet<string> = new Set(['and', '&', '/', '+']);
+
+const COMPOUND_ENDINGS = new Set([...COMPOUND_WORDS.keys()].map((pair) => pair.split(' ')[1]));
 
 const ACTIONS_BY_WORD = new Map(
   Object.entries(ACTION_WORDS).flatMap(([action, words]) =>
@@ -39,7 +43,7 @@ export function splitWords(text: string): string[] {
   const words: string[] = [];
   for (const token of text.toLowerCase().match(TOKEN_PATTERN) ?? []) {
     const word = getSingular(token);
-    const compound = COMPOUND_WORDS.get(`${words.at(-1)} ${word}`);
+    const compound = COMPOUND_ENDINGS.has(word) && COMPOUND_WORDS.get(`${words.at(-1)} ${word}`);
     if (compound) words[words.length - 1] = compound;
     else if (!IGNORED_WORDS.has(word)) words.push(WORD_SYNONYMS.get(word) ?? word);
   }
@@ -69,12 +73,14 @@ function extractActions(tokens: readonly string[]): [WorkAction[], string[]] {
 
 export function parseWorkName(text: string): WorkName {
   const [actions, tokens] = extractActions(splitWords(text));
+  const actionKey = actions.join();
+  const actionFamilyKey = actionKey.replace('replace', 'install');
   const headNouns: string[] = [];
   const objectWords: string[] = [];
   let isNewObject = true;
   for (const token of tokens) {
-    // "Replace tub with shower" names two objects.
-    if (CONJUNCTIONS.has(token) || (token === 'with' && actions.includes('replace'))) {
+    // "Replace tub with shower" and "Install sink with faucet" name two objects.
+    if (CONJUNCTIONS.has(token) || (token === 'with' && actionFamilyKey === 'install')) {
       isNewObject = true;
     } else if (DETAIL_MARKERS.has(token)) {
       if (objectWords.length > 0) break;
@@ -86,5 +92,5 @@ export function parseWorkName(text: string): WorkName {
     }
   }
   const words = tokens.filter((token) => !CONJUNCTIONS.has(token) && !DETAIL_MARKERS.has(token));
-  return { actions, headNouns, objectWords, words };
+  return { actionKey, actionFamilyKey, headNouns, objectWords, words };
 }

@@ -1,15 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { ThemedTextInput, type ThemedTextInputProps } from '@/components/ui/ThemedTextInput';
 import { TEXT_STYLES } from '@/constants/theme';
 
-const MIN_WIDTH = 108;
-const CHARACTER_WIDTH = 10;
-const PADDING_WIDTH = 40;
-const MAX_FONT_SCALE = 1.5;
 const MAX_LENGTH = 16;
+const { fontFamily, fontVariant } = TEXT_STYLES.amount;
 
 interface AmountInputProps extends ThemedTextInputProps {
   label: string;
@@ -30,29 +27,27 @@ export function AmountInput({
   ...inputProps
 }: AmountInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const textWidth = PADDING_WIDTH + inputProps.value.length * CHARACTER_WIDTH;
   const validClasses = `bg-background ${isFocused ? 'border-primary' : 'border-divider'}`;
-  const { fontFamily, fontVariant } = TEXT_STYLES.amount;
   return (
     <View
-      className={`min-h-touch max-w-full flex-row items-center rounded-button border ${isInvalid ? 'border-danger bg-invalid' : validClasses}`}
-      style={{ width: Math.max(MIN_WIDTH, textWidth) * fontScale }}
+      className={`min-h-touch min-w-28 max-w-full flex-row items-center justify-between rounded-button border px-3 py-2 ${isInvalid ? 'border-danger bg-invalid' : validClasses}`}
     >
-      {prefix ? (
-        <Text variant="amount" color="muted" className="pl-3">
-          {prefix}
-        </Text>
-      ) : null}
+      <Text variant="amount" color="muted" aria-hidden>
+        {prefix}
+      </Text>
+      {/* This invisible copy of the text sizes the box, which the input covers. */}
+      <Text variant="amount" numberOfLines={1} aria-hidden className="shrink px-1 opacity-0">
+        {inputProps.value || inputProps.placeholder}
+      </Text>
       <ThemedTextInput
         aria-label={label}
         keyboardType="decimal-pad"
         returnKeyType="done"
         autoComplete="off"
-        selectTextOnFocus
+        // Android selects the text again when the box widens, so the next digit would replace it.
+        selectTextOnFocus={Platform.OS === 'ios'}
         maxLength={MAX_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className={`min-w-0 flex-1 self-stretch py-2 pl-1 ${suffix ? 'pr-1' : 'pr-3'}`}
+        className={`absolute inset-0 h-full w-full rounded-button py-0 pl-3 ${suffix ? 'pr-9' : 'pr-3'}`}
         style={{ fontFamily, fontVariant, textAlign: 'right' }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
@@ -62,7 +57,7 @@ export function AmountInput({
         {...inputProps}
       />
       {suffix ? (
-        <Text variant="amount" color="muted" className="pr-3">
+        <Text variant="amount" color="muted" maxFontSizeMultiplier={1.5} aria-hidden>
           {suffix}
         </Text>
       ) : null}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -27,5 +28,9 @@ export function QuoteFilterPills({ store, onChange }: QuoteFilterPillsProps): Re
   const [lineCount = 0] = counts;
   if (filter === 'all' && lineCount <= MAX_LINE_COUNT_WITHOUT_FILTERS) return null;
   const options = FILTERS.map((option, index) => ({ ...option, count: counts[index] }));
-  return <FilterPills options={options} value={filter} onChange={onChange} />;
+  return (
+    <View className="pb-1">
+      <FilterPills options={options} value={filter} onChange={onChange} />
+    </View>
+  );
 }

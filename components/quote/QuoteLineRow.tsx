@@ -70,7 +70,9 @@ export const QuoteLineRow = memo(function QuoteLineRow({
               {item.description}
             </Text>
             <Text variant="caption" color="muted">
-              {`${item.trade} · ${formatQuantity(line.quantity, item.unit)}`}
+              {[item.trade, formatQuantity(item.quantity, item.unit) || item.unit]
+                .filter(Boolean)
+                .join(' · ')}
             </Text>
           </View>
           {lineTotal !== null && (

@@ -32,7 +32,7 @@ export function QuoteNotices({
     filter !== 'all' && filteredItemIds?.size === 0 ? EMPTY_FILTER_MESSAGES[filter] : null,
   );
   const keepAction = {
-    label: `Keep all ${changedLineCount} prices`,
+    label: 'Keep these prices',
     onPress: store.getState().confirmChangedLines,
   };
   return (

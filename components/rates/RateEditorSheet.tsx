@@ -40,7 +40,6 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
       form.setError('name', { message: `You have this rate: ${formatUnitPrice(sameRate)}` });
     } else if (actions.saveRate(fields, storedRate?.id)) {
       onClose();
-      showToast({ title: 'Rate saved', detail: `${fields.name}, ${formatUnitPrice(fields)}` });
     } else {
       form.setError('root', { type: 'storage' });
     }
@@ -81,7 +80,6 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
         keyboardType="decimal-pad"
         autoComplete="off"
         returnKeyType="done"
-        selectTextOnFocus
       />
       {rate.id ? (
         <Button

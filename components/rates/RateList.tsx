@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
@@ -10,7 +10,12 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import type { Rate, RecordsById } from '@/types/records';
 import { formatCount } from '@/utils/formatCount';
-import { buildRateListEntries, formatUnitPrice, groupRatesByTrade } from '@/utils/rateList';
+import {
+  buildRateListEntries,
+  formatUnitPrice,
+  groupRatesByTrade,
+  type RateListEntry,
+} from '@/utils/rateList';
 
 import { RateSummary } from './RateSummary';
 
@@ -44,13 +49,19 @@ export function RateList({ rates, onEdit }: RateListProps): ReactElement {
   const appliedQuery = useDeferredValue(query.trim());
   const groups = useMemo(() => groupRatesByTrade(Object.values(rates)), [rates]);
   const entries = useMemo(() => buildRateListEntries(groups, appliedQuery), [groups, appliedQuery]);
+  const listRef = useRef<FlashListRef<RateListEntry>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop({ animated: false });
+  }
 
   return (
     <>
       <SearchField
         label="Search rates"
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         className="mx-4 mb-2"
       />
       {entries.length === 0 ? (
@@ -67,8 +78,7 @@ export function RateList({ rates, onEdit }: RateListProps): ReactElement {
         </ScrollContent>
       ) : (
         <FlashList
-          // Each search starts at the top.
-          key={appliedQuery}
+          ref={listRef}
           data={entries}
           keyExtractor={(entry) => entry.key}
           getItemType={(entry) => entry.type}
