@@ -1,6 +1,5 @@
 import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { JobDetailsSheet } from '@/components/jobs/JobDetailsSheet';
 import { JobMenu } from '@/components/jobs/JobMenu';
@@ -12,9 +11,9 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { useJob } from '@/hooks/useLocalData';
 import { useRecorderCommands } from '@/hooks/useRecorderCommands';
-import { useJobRecording, useRecorderState, useRecordingService } from '@/hooks/useRecording';
+import { useRecorderExit } from '@/hooks/useRecorderExit';
+import { useJobRecording, useRecorderState } from '@/hooks/useRecording';
 import { useWriteScope } from '@/hooks/useWriteScope';
-import { canRecordJob } from '@/lib/recording/localRecording';
 import type { ScreenProps } from '@/types/navigation';
 
 export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>): ReactElement {
@@ -24,26 +23,9 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>): 
   const activeJobId = useRecorderState((state) => state.activeJobId);
   const commands = useRecorderCommands(jobId);
   const writeScope = useWriteScope();
-  const { uploads } = useRecordingService();
-  const isFocused = useIsFocused();
-  const [hasClosedDetails, setHasClosedDetails] = useState(false);
-
+  const { isAskingForDetails, closeDetails } = useRecorderExit(jobId);
   const isUnfinished = recording?.status === 'unfinished';
   const isQueued = recording?.status === 'queued';
-  const needsDetails = job?.customerName === '' && !hasClosedDetails;
-  const isAskingForDetails = isQueued && needsDetails;
-  const isDone = !canRecordJob(job, recording) && Boolean(job ?? recording) && !isAskingForDetails;
-
-  // The job type must reach the server before the audio, or the drafter would miss its checklist.
-  useEffect(() => {
-    if (jobId && needsDetails) return uploads.holdJob(jobId);
-  }, [jobId, needsDetails, uploads]);
-
-  useEffect(() => {
-    if (jobId && isDone && isFocused && navigation.isFocused()) {
-      navigation.replace('Processing', { jobId });
-    }
-  }, [isDone, isFocused, jobId, navigation]);
 
   if (jobId && !job && !recording) return <MissingJobScreen />;
 
@@ -92,7 +74,7 @@ export function RecorderScreen({ navigation, route }: ScreenProps<'Recorder'>): 
           cancelLabel="Skip"
           isNameRequired={false}
           hasJobType
-          onClose={() => setHasClosedDetails(true)}
+          onClose={closeDetails}
         />
       )}
     </Screen>

@@ -31,7 +31,7 @@ export function OrphanedRecordingState({
       <EmptyState
         illustration="microphone"
         title="This recording needs a job"
-        message={`${recording.failureReason} All ${duration} of it is safe on this phone.`}
+        message={`${recording.failureReason} The audio (${duration}) is safe on this phone.`}
         action={{ label: 'Save as a new job', onPress: saveAsNewJob }}
         secondaryAction={{ label: 'Discard recording', onPress: onDiscard }}
       />

@@ -29,7 +29,7 @@ export function ProcessingPanel({ jobId, state }: ProcessingPanelProps): ReactEl
         <RejectedChanges jobId={jobId} />
         <View className="grow items-center justify-center gap-4">
           {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={illustration} width={220} />}
-          <View aria-live="polite" className="max-w-[340px] gap-1.5">
+          <View aria-live="polite" className="max-w-[350px] gap-1.5">
             <Text variant="title" role="heading" className="text-center">
               {title}
             </Text>

@@ -7,7 +7,6 @@ import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import type { IconSource } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -33,10 +32,11 @@ interface StepRowProps {
   icon?: IconSource;
   /** Shown at the right of the label. */
   status?: string;
+  isUpcoming?: boolean;
   children?: ReactNode;
 }
 
-function StepRow({ step, tone, icon, status, children }: StepRowProps): ReactElement {
+function StepRow({ step, tone, icon, status, isUpcoming, children }: StepRowProps): ReactElement {
   const isLast = step === PROCESSING_STEPS.at(-1);
   return (
     <View className="flex-row gap-3">
@@ -44,13 +44,13 @@ function StepRow({ step, tone, icon, status, children }: StepRowProps): ReactEle
         <IconDisc icon={icon ?? STEPS[step].icon} tone={tone} size={DISC_SIZE} />
         {!isLast && (
           <View
-            className={`my-1 min-h-2 w-0.5 grow rounded-full ${tone === 'success' ? 'bg-success' : 'bg-divider'}`}
+            className={`my-1 min-h-3 w-0.5 grow rounded-full ${tone === 'success' ? 'bg-success' : 'bg-divider'}`}
           />
         )}
       </View>
       <View className={`flex-1 gap-1.5 pt-1.5 ${isLast ? '' : 'pb-4'}`}>
         <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="subheading" color={tone === 'neutral' ? 'muted' : 'foreground'}>
+          <Text variant="subheading" color={isUpcoming ? 'muted' : 'foreground'}>
             {STEPS[step].label}
           </Text>
           {status ? (
@@ -77,13 +77,13 @@ function CurrentStep({ state, stepDetail }: ProcessingStepsProps): ReactElement 
     const { progress } = state;
     const status = progress === undefined ? 'Starting' : `${Math.round(progress * 100)}%`;
     return (
-      <StepRow step={step} tone="primary" status={status}>
-        <ProgressBar label={STEPS[step].label} progress={progress} />
+      <StepRow step={step} tone="info" status={status}>
+        <ProgressBar label={STEPS[step].label} progress={progress} tone="info" />
       </StepRow>
     );
   }
   const hasFailed = state.type === 'failed' || state.type === 'refused';
-  const tone = hasFailed ? 'danger' : 'warning';
+  const tone = hasFailed ? 'danger' : 'neutral';
   return (
     <StepRow step={step} tone={tone} icon={hasFailed ? AlertCircleIcon : Clock01Icon}>
       <Text variant="caption" color="muted" className="-mt-1.5">
@@ -96,15 +96,15 @@ function CurrentStep({ state, stepDetail }: ProcessingStepsProps): ReactElement 
 export function ProcessingSteps(props: ProcessingStepsProps): ReactElement {
   const currentIndex = PROCESSING_STEPS.indexOf(props.state.step);
   return (
-    <Card>
+    <View className="rounded-card border border-divider p-4">
       {PROCESSING_STEPS.map((step, index) => {
         if (index === currentIndex) return <CurrentStep key={step} {...props} />;
         return index < currentIndex ? (
           <StepRow key={step} step={step} tone="success" icon={Tick02Icon} status="Done" />
         ) : (
-          <StepRow key={step} step={step} tone="neutral" />
+          <StepRow key={step} step={step} tone="neutral" isUpcoming />
         );
       })}
-    </Card>
+    </View>
   );
 }

@@ -32,13 +32,13 @@ export function describeProcessing(state: ProcessingState): ProcessingText {
       return {
         illustration: 'scope',
         title: 'Building your scope',
-        message: 'You can leave this screen. The job carries on.',
+        message: 'It carries on if you leave this screen.',
       };
     case 'queuedOffline':
       return {
         illustration: 'offline',
         title: 'Queued – will process when online',
-        message: 'Your recording is safe. It goes ahead once the app has a connection.',
+        message: 'Your recording is safe. Processing starts by itself once you have a signal.',
         stepDetail: 'Waiting for a connection',
       };
     case 'runningOffline':

@@ -29,7 +29,7 @@ export function DiscardRecordingDialog({
     <ConfirmDialog
       isVisible={isVisible}
       title="Discard this recording?"
-      message="This phone has the only copy. It can’t be brought back."
+      message="This phone has the only copy. This can’t be undone."
       cancelLabel="Keep it"
       confirmLabel="Discard audio"
       onConfirm={discardRecording}

@@ -49,7 +49,7 @@ export function LevelMeter({ isLive }: { isLive: boolean }): ReactElement {
   const animatedProps = useAnimatedProps(() => {
     const maxLength = Math.max(height - 2 * VERTICAL_MARGIN - BAR_WIDTH, 0);
     const bars = levels.get().map((level, index) => {
-      const x = cursorX - (index + slide.get()) * BAR_PITCH;
+      const x = cursorX - BAR_WIDTH / 2 - (index + slide.get()) * BAR_PITCH;
       const growth = index === 0 ? slide.get() : 1;
       // A path of zero length draws no round cap on Android.
       const length = Math.max(level * growth * maxLength, 0.1);

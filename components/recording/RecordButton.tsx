@@ -1,4 +1,5 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -9,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
 import { useAudioLevel } from '@/hooks/useAudioLevel';
 import { useThemeColors } from '@/hooks/useThemeColors';
+
+import type { RecorderPhase } from './RecorderDisplay';
 
 export const RECORD_BUTTON_SIZE = 88;
 /** The room around the button for its halos. */
@@ -42,48 +45,58 @@ function Halo({ level, restingScale, loudScale, opacity }: HaloProps): ReactElem
   return <Animated.View style={[discStyle, scaleStyle]} />;
 }
 
+const LABELS: Record<RecorderPhase, string> = {
+  ready: 'Record',
+  recording: 'Stop',
+  paused: 'Finish',
+};
+
+function ButtonSymbol({ phase }: { phase: RecorderPhase }): ReactElement {
+  if (phase === 'recording') return <View className="h-7 w-7 rounded-lg bg-on-fill" />;
+  if (phase === 'paused')
+    return <Icon icon={Tick02Icon} size={38} color="primary" strokeWidth={2} />;
+  return <Icon icon={Mic01Icon} size={38} color="onFill" strokeWidth={1.9} />;
+}
+
 interface RecordButtonProps {
-  label: string;
-  symbol: 'microphone' | 'stop';
+  phase: RecorderPhase;
   isLoading: boolean;
   onPress: () => void;
 }
 
-/** The large button that starts and stops. Its halos swell with the microphone's level. */
-export function RecordButton({
-  label,
-  symbol,
-  isLoading,
-  onPress,
-}: RecordButtonProps): ReactElement {
+/**
+ * The large button that starts and stops. Its halos swell with the microphone's level, and it
+ * loses them and its fill during a pause, so that a glance tells the two apart.
+ */
+export function RecordButton({ phase, isLoading, onPress }: RecordButtonProps): ReactElement {
   const colors = useThemeColors();
   const level = useAudioLevel();
+  const isFilled = phase !== 'paused';
+  const size = { width: RECORD_BUTTON_SIZE, height: RECORD_BUTTON_SIZE };
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={LABELS[phase]}
       aria-busy={isLoading}
       onPress={() => onPress()}
       className="items-center active:opacity-70"
     >
       <View className="items-center justify-center" style={{ padding: HALO_MARGIN }}>
-        {HALOS.map((halo) => (
-          <Halo key={halo.restingScale} level={level} {...halo} />
-        ))}
+        {isFilled && HALOS.map((halo) => <Halo key={halo.restingScale} level={level} {...halo} />)}
         <View
-          className="items-center justify-center rounded-full bg-primary-fill"
-          style={{ width: RECORD_BUTTON_SIZE, height: RECORD_BUTTON_SIZE, boxShadow: SHADOWS.glow }}
+          className="items-center justify-center rounded-full bg-primary-soft"
+          style={[size, isFilled && { boxShadow: SHADOWS.glow }]}
         >
-          <PrimaryGradient borderRadius={RECORD_BUTTON_SIZE / 2} />
-          {isLoading && <ActivityIndicator aria-hidden color={colors.onFill} />}
-          {!isLoading && symbol === 'stop' && <View className="h-7 w-7 rounded-lg bg-on-fill" />}
-          {!isLoading && symbol === 'microphone' && (
-            <Icon icon={Mic01Icon} size={38} color="onFill" strokeWidth={1.9} />
+          {isFilled && <PrimaryGradient borderRadius={RECORD_BUTTON_SIZE / 2} />}
+          {isLoading ? (
+            <ActivityIndicator aria-hidden color={isFilled ? colors.onFill : colors.primary} />
+          ) : (
+            <ButtonSymbol phase={phase} />
           )}
         </View>
       </View>
       <Text variant="label" maxFontSizeMultiplier={1.3}>
-        {label}
+        {LABELS[phase]}
       </Text>
     </Pressable>
   );

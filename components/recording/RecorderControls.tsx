@@ -4,10 +4,10 @@ import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { IconSource } from '@/components/ui/Icon';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { Icon, type IconSource } from '@/components/ui/Icon';
+import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
 import { Text } from '@/components/ui/Text';
-import type { Tone } from '@/constants/theme';
+import { SHADOWS } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { RecorderCommands } from '@/hooks/useRecorderCommands';
 
@@ -20,11 +20,12 @@ const BOTTOM_PADDING = 16;
 interface SideButtonProps {
   label: string;
   icon: IconSource;
-  tone: Tone;
+  isProminent?: boolean;
   onPress: () => void;
 }
 
-function SideButton({ label, icon, tone, onPress }: SideButtonProps): ReactElement {
+function SideButton({ label, icon, isProminent = false, onPress }: SideButtonProps): ReactElement {
+  const size = { width: SIDE_BUTTON_SIZE, height: SIDE_BUTTON_SIZE };
   return (
     <Pressable
       role="button"
@@ -33,19 +34,19 @@ function SideButton({ label, icon, tone, onPress }: SideButtonProps): ReactEleme
       className="items-center gap-1.5 active:opacity-60"
       style={{ marginTop: HALO_MARGIN + (RECORD_BUTTON_SIZE - SIDE_BUTTON_SIZE) / 2 }}
     >
-      <IconDisc icon={icon} tone={tone} size={SIDE_BUTTON_SIZE} />
-      <Text variant="chip" color={tone} maxFontSizeMultiplier={1.3}>
+      <View
+        className="items-center justify-center rounded-full bg-card-strong"
+        style={[size, isProminent && { boxShadow: SHADOWS.glow }]}
+      >
+        {isProminent && <PrimaryGradient borderRadius={SIDE_BUTTON_SIZE / 2} />}
+        <Icon icon={icon} size={26} color={isProminent ? 'onFill' : 'foreground'} />
+      </View>
+      <Text variant="chip" color={isProminent ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Pressable>
   );
 }
-
-const MAIN_LABELS: Record<RecorderPhase, string> = {
-  ready: 'Record',
-  recording: 'Stop',
-  paused: 'Finish',
-};
 
 interface RecorderControlsProps {
   phase: RecorderPhase;
@@ -61,25 +62,24 @@ export function RecorderControls({
 }: RecorderControlsProps): ReactElement {
   const bottomInset = useBottomInset();
   const isReady = phase === 'ready';
+  const isPaused = phase === 'paused';
   return (
     <View className="flex-row px-4" style={{ paddingBottom: bottomInset + BOTTOM_PADDING }}>
       <View className="flex-1">
-        {!isReady && (
-          <SideButton label="Discard" icon={Delete02Icon} tone="neutral" onPress={onDiscard} />
-        )}
+        {!isReady && <SideButton label="Discard" icon={Delete02Icon} onPress={onDiscard} />}
       </View>
       <RecordButton
-        label={MAIN_LABELS[phase]}
-        symbol={isReady ? 'microphone' : 'stop'}
+        phase={phase}
         isLoading={commands.pendingCommand === (isReady ? 'start' : 'finish')}
         onPress={isReady ? commands.start : commands.finish}
       />
       <View className="flex-1">
         {!isReady && (
           <SideButton
-            {...(phase === 'recording'
-              ? { label: 'Pause', icon: PauseIcon, tone: 'neutral', onPress: commands.pause }
-              : { label: 'Resume', icon: Mic01Icon, tone: 'primary', onPress: commands.start })}
+            label={isPaused ? 'Resume' : 'Pause'}
+            icon={isPaused ? Mic01Icon : PauseIcon}
+            isProminent={isPaused}
+            onPress={isPaused ? commands.start : commands.pause}
           />
         )}
       </View>

@@ -1,6 +1,5 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
-import RecordIcon from '@hugeicons/core-free-icons/RecordIcon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,18 +10,19 @@ import { formatCount } from '@/utils/formatCount';
 import { formatDuration } from '@/utils/formatTime';
 
 import { LevelMeter } from './LevelMeter';
+import { LIVE_ICON } from './liveIcon';
 
 export type RecorderPhase = 'ready' | 'recording' | 'paused';
 
 const CHIPS: Record<RecorderPhase, StatusChipProps> = {
   ready: { tone: 'primary', icon: Mic01Icon, label: 'Ready' },
-  recording: { tone: 'danger', icon: RecordIcon, label: 'Recording' },
+  recording: { tone: 'danger', icon: LIVE_ICON, label: 'Recording' },
   paused: { tone: 'warning', icon: PauseIcon, label: 'Paused' },
 };
 
 const HINTS: Record<RecorderPhase, string> = {
-  ready: 'Name each room, the work and the measurements.',
-  recording: 'You can lock your phone. It keeps recording.',
+  ready: 'Name each room, the work and the sizes.',
+  recording: 'It keeps recording if you lock your phone.',
   paused: 'Saved on this phone.',
 };
 
@@ -53,10 +53,10 @@ export function RecorderDisplay({ phase, savedDurationMs }: RecorderDisplayProps
           {formatDuration(durationSec)}
         </Text>
       </View>
-      <View className="max-h-44 min-h-14 grow">
+      <View className="max-h-56 min-h-14 grow">
         <LevelMeter key={phase === 'ready' ? 'empty' : 'started'} isLive={isLive} />
       </View>
-      <Text variant="caption" color="muted" className="px-4 text-center">
+      <Text variant="caption" color="muted" className="px-3 text-center">
         {HINTS[phase]}
       </Text>
     </View>

@@ -1,5 +1,4 @@
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
-import RecordIcon from '@hugeicons/core-free-icons/RecordIcon';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -13,6 +12,8 @@ import {
   type LocalRecording,
 } from '@/lib/recording/localRecording';
 import { formatDuration } from '@/utils/formatTime';
+
+import { LIVE_ICON } from './liveIcon';
 
 interface NoticeProps {
   recording: LocalRecording;
@@ -48,7 +49,7 @@ function RecordingNotice({ recording, className }: NoticeProps): ReactElement {
     return (
       <Banner
         variant="info"
-        icon={RecordIcon}
+        icon={LIVE_ICON}
         title="Recording in progress"
         action={{ label: `Open · ${duration}`, onPress: openRecorder }}
         className={className}

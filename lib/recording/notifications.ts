@@ -20,6 +20,6 @@ export const NOTIFICATIONS = {
   },
   sessionEnded: {
     title: 'Recording paused',
-    body: 'What you recorded is saved. Open Scopewright and sign in to continue.',
+    body: 'What you recorded is saved. Open Scopewright to continue.',
   },
 } satisfies Record<string, RecordingNotification>;

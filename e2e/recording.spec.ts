@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+
+import { getTranscript, listJobs } from '@/lib/api/generated';
+
+import { getLaunchOptions } from './support/browser';
+import { expect, openApp, test } from './support/fixtures';
+import {
+  chooseJobType,
+  readTimerSec,
+  simulateCall,
+  tapButton,
+  waitForTimer,
+} from './support/recorder';
+import type { TestAccount } from './support/testAccount';
+
+/** The fixture's length. The microphone plays it again each time that it opens. */
+const SPEECH_DURATION_SEC = 8;
+const PROCESSING = { timeout: 60_000 };
+
+test.use({ launchOptions: getLaunchOptions('kitchen-short.wav') });
+
+async function openRecorder(page: Page, account: TestAccount): Promise<string> {
+  const jobId = await account.createJob({ customerName: 'Dana Ortiz' });
+  await openApp(page, account);
+  await page
+    .getByRole('button', { name: /Dana Ortiz/ })
+    .first()
+    .click();
+  return jobId;
+}
+
+async function waitForReview(account: TestAccount, jobId: string): Promise<void> {
+  await expect.poll(async () => (await account.getJob(jobId)).status, PROCESSING).toBe('review');
+}
+
+async function countSinkMentions(account: TestAccount, jobId: string): Promise<number> {
+  const { segments } = (await getTranscript(account.forId(jobId))).data;
+  return segments.flatMap(({ text }) => text.match(/sink/gi) ?? []).length;
+}
+
+test.describe('without the microphone permission', () => {
+  test.use({ permissions: [] });
+
+  test('acceptance check 3: Record explains the denial, offers settings and queues no job', async ({
+    page,
+    account,
+  }) => {
+    const jobId = await openRecorder(page, account);
+    await tapButton(page, 'Record');
+
+    await expect(page.getByRole('heading', { name: 'Allow the microphone' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+    await tapButton(page, 'Back');
+    await expect(
+      page.getByRole('button', { name: /Dana Ortiz.*Not recorded|Not recorded.*Dana Ortiz/ }),
+    ).toBeVisible();
+    expect((await account.getJob(jobId)).status).toBe('draft_recording');
+  });
+});
+
+test('acceptance check 4: a recording made offline is queued, and reaches review when back online', async ({
+  page,
+  context,
+  account,
+}) => {
+  const jobId = await openRecorder(page, account);
+  await context.setOffline(true);
+  await tapButton(page, 'Record');
+  await waitForTimer(page, SPEECH_DURATION_SEC);
+  await tapButton(page, 'Stop');
+  await expect(
+    page.getByRole('heading', { name: 'Queued – will process when online' }),
+  ).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByRole('button', { name: /^Approve/ })).toBeVisible(PROCESSING);
+  await expect(page.getByText(/dishwasher/i).first()).toBeVisible();
+  expect((await account.getJob(jobId)).status).toBe('review');
+});
+
+test('the parts before and after a call are both transcribed', async ({ page, account }) => {
+  const jobId = await openRecorder(page, account);
+  await tapButton(page, 'Record');
+  await waitForTimer(page, SPEECH_DURATION_SEC);
+  await simulateCall(page);
+  await expect(page.getByText('Paused by a call or another app')).toBeVisible();
+  const pausedSec = await readTimerSec(page);
+  await tapButton(page, 'Resume');
+  await waitForTimer(page, pausedSec + SPEECH_DURATION_SEC);
+  await tapButton(page, 'Stop');
+
+  await waitForReview(account, jobId);
+  expect(await countSinkMentions(account, jobId)).toBe(2);
+});
+
+test('a recording that was cut off by a kill is recovered and transcribed', async ({
+  page,
+  account,
+}) => {
+  const jobId = await openRecorder(page, account);
+  await tapButton(page, 'Record');
+  await waitForTimer(page, SPEECH_DURATION_SEC + 2);
+  await page.reload();
+  await tapButton(page, 'Resume or finish');
+  await tapButton(page, 'Finish');
+
+  await waitForReview(account, jobId);
+  expect(await countSinkMentions(account, jobId)).toBe(1);
+});
+
+test('the job type chosen after Record now reaches the drafter', async ({ page, account }) => {
+  await openApp(page, account);
+  await tapButton(page, 'Record now');
+  await waitForTimer(page, SPEECH_DURATION_SEC);
+  await tapButton(page, 'Stop');
+  await page.getByRole('textbox', { name: /Customer name/ }).fill('Priya Nair');
+  await chooseJobType(page, 'Kitchen');
+  await tapButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^Approve/ })).toBeVisible(PROCESSING);
+  const [job] = (await listJobs({ client: account.client })).data.results;
+  expect(job?.customerName).toBe('Priya Nair');
+  expect(await account.listItems(job?.id ?? '')).toContainEqual(
+    expect.objectContaining({ description: expect.stringMatching(/backsplash/i), flag: 'assumed' }),
+  );
+});

@@ -1,0 +1,140 @@
+import type { Page } from '@playwright/test';
+
+import { deleteJob, type Changes, type Job } from '@/lib/api/generated';
+
+import { getLaunchOptions } from '../support/browser';
+import { captureScreen } from '../support/captureScreen';
+import { expect, openApp, test } from '../support/fixtures';
+import { simulateCall, tapButton, waitForTimer } from '../support/recorder';
+import type { TestAccount } from '../support/testAccount';
+
+const CUSTOMER = { customerName: 'Dana Whitfield', siteAddress: '418 Alder Lane, Portland' };
+const UPLOAD_URL = '**/jobs/*/recording';
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
+test.use({ launchOptions: getLaunchOptions('two-rooms.wav') });
+
+async function captureState(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function openJob(page: Page, account: TestAccount): Promise<void> {
+  await openApp(page, account);
+  await page
+    .getByRole('button', { name: /Dana Whitfield/ })
+    .first()
+    .click();
+}
+
+async function recordBriefly(page: Page): Promise<void> {
+  await tapButton(page, 'Record');
+  await waitForTimer(page, 2);
+  await tapButton(page, 'Stop');
+}
+
+test('recorder', async ({ page, account }) => {
+  await account.createJob(CUSTOMER);
+  await openJob(page, account);
+  await captureState(page, 'Ready', 'recorder-ready');
+  await tapButton(page, 'Record');
+  await waitForTimer(page, 5);
+  await captureScreen(page, 'recorder-recording');
+  await simulateCall(page);
+  await captureState(page, 'Paused by a call', 'recorder-interrupted');
+  await tapButton(page, 'Discard');
+  await captureState(page, 'Discard this recording?', 'recorder-discard');
+  await tapButton(page, 'Keep it');
+  await tapButton(page, 'Resume');
+  await tapButton(page, 'Back');
+  await captureState(page, 'Recording in progress', 'jobs-recording');
+  await page.reload();
+  await captureState(page, 'Recording recovered', 'jobs-recovered');
+  await tapButton(page, 'Resume or finish');
+  await captureState(page, 'Your recording was recovered', 'recorder-recovered');
+});
+
+test('recorder near the time limit', async ({ page, account }) => {
+  await openApp(page, account);
+  await tapButton(page, 'Record now');
+  await waitForTimer(page, 1);
+  await tapButton(page, 'Pause');
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+  await page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) => name.endsWith('recordings.json')) ?? '';
+    const state = localStorage.getItem(key) ?? '';
+    localStorage.setItem(key, state.replace(/"durationMs":[\d.]+/, '"durationMs":5160000'));
+  });
+  await page.reload();
+  await tapButton(page, 'Resume or finish');
+  await tapButton(page, 'Resume');
+  await captureState(page, 'minutes left', 'recorder-near-limit');
+  await tapButton(page, 'Stop');
+  await captureState(page, 'Who is this job for?', 'recorder-details');
+});
+
+test('recorder start problems', async ({ page, context, account }) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openApp(page, account);
+  await tapButton(page, 'Record now');
+  await captureState(page, 'Allow the microphone', 'recorder-denied');
+  await context.grantPermissions(['microphone']);
+  await page.evaluate(() => {
+    navigator.storage.estimate = async () => ({ quota: 50_000_000, usage: 0 });
+  });
+  await tapButton(page, 'Try again');
+  await captureState(page, 'almost full', 'recorder-low-storage');
+});
+
+test('upload', async ({ page, context, account }) => {
+  const jobId = await account.createJob(CUSTOMER);
+  await openJob(page, account);
+  await context.setOffline(true);
+  await recordBriefly(page);
+  await captureState(page, 'will process when online', 'processing-queued');
+
+  await page.route(UPLOAD_URL, (route) => route.abort());
+  await context.setOffline(false);
+  await captureState(page, 'didn’t go through', 'processing-delayed');
+
+  const json = { code: 'invalid_audio', message: 'The recording couldn’t be read as audio.' };
+  await page.route(UPLOAD_URL, (route) =>
+    route.fulfill({ status: 422, json, headers: CORS_HEADERS }),
+  );
+  await tapButton(page, 'Retry');
+  await captureState(page, 'The recording wasn’t accepted', 'processing-refused');
+
+  await deleteJob(account.forId(jobId));
+  await tapButton(page, 'Retry');
+  await captureState(page, 'This recording needs a job', 'processing-orphaned');
+  await tapButton(page, 'Back');
+  await context.setOffline(true);
+  await captureState(page, 'A recording needs a job', 'jobs-orphaned-offline');
+});
+
+const SERVER_STATES: [name: string, text: string, fields: Partial<Job>][] = [
+  ['transcribing', '42%', { status: 'transcribing', progressPct: 42 }],
+  ['over-limit', 'Over your monthly limit', { status: 'queued', isOverLimit: true }],
+  ['no-speech', 'Record again', { status: 'failed', failureReason: 'No speech detected' }],
+  [
+    'failed',
+    'Your recording is safe',
+    { status: 'failed', failureReason: 'Draft could not be built' },
+  ],
+];
+
+for (const [name, text, fields] of SERVER_STATES) {
+  test(`processing: ${name}`, async ({ page, account }) => {
+    await account.createJob(CUSTOMER);
+    // The worker leaves these states too quickly to be captured.
+    await page.route('**/changes?cursor=0', async (route) => {
+      const response = await route.fetch();
+      const changes = (await response.json()) as Changes;
+      const jobs = changes.jobs.map((job) => ({ ...job, ...fields }));
+      await route.fulfill({ response, json: { ...changes, jobs } });
+    });
+    await openJob(page, account);
+    await captureState(page, text, `processing-${name}`);
+  });
+}
