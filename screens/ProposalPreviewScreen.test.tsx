@@ -249,6 +249,35 @@ describe('checks', () => {
     expect(await screen.findByText('Approve the scope first')).toBeOnTheScreen();
   });
 
+  test('a scope with no open flag can be approved from the preview', async () => {
+    const { account, job } = await openPreview();
+    await screen.findByRole('button', FIRST_PAGE);
+    account.updateJob(job.id, { status: 'review' });
+    await pressButton('Send');
+
+    await pressButton('Approve now');
+
+    expect(await screen.findByRole('button', { name: 'Send', disabled: false })).toBeOnTheScreen();
+  });
+
+  test('a missing price opens the quote', async () => {
+    await openPreview({ line: { unitPrice: null, lineTotal: null } });
+    await pressButton('Send');
+
+    await pressButton('Enter 1 missing price');
+
+    expect(await screen.findByText('No rate – enter price')).toBeOnTheScreen();
+  });
+
+  test('a missing quantity opens its item', async () => {
+    await openPreview({ line: { isQuantityDefaulted: true } });
+    await pressButton('Send');
+
+    await pressButton('Enter 1 missing quantity');
+
+    expect(await screen.findByRole('heading', { name: 'Edit item' })).toBeOnTheScreen();
+  });
+
   test.each([
     [{ unitPrice: null, lineTotal: null }, 'Enter 1 missing price'],
     [{ isQuantityDefaulted: true }, 'Enter 1 missing quantity'],

@@ -3,13 +3,34 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { showToast } from '@/components/ui/Toast';
-import { useQuote } from '@/hooks/useLocalData';
+import { useItems, useQuote } from '@/hooks/useLocalData';
 import { useActions } from '@/hooks/useWorkspace';
+import { getApprovalBlocker } from '@/utils/flags';
 import type { PreviewBlocker } from '@/utils/proposalChecks';
 
 interface BlockedPreviewProps {
   jobId: string;
   blocker: PreviewBlocker;
+}
+
+function UnapprovedScope({ jobId }: { jobId: string }): ReactElement {
+  const navigation = useNavigation();
+  const actions = useActions();
+  const canApprove = getApprovalBlocker(useItems(jobId)) === null;
+  return (
+    <EmptyState
+      illustration="scope"
+      title="Approve the scope first"
+      message="Your customer only gets a scope that you’ve approved."
+      action={{
+        label: 'Review scope',
+        onPress: () => navigation.dispatch(StackActions.popTo('ScopeReview', { jobId })),
+      }}
+      secondaryAction={
+        canApprove ? { label: 'Approve now', onPress: () => actions.approveJob(jobId) } : undefined
+      }
+    />
+  );
 }
 
 /** Says why there is no PDF, and offers the fix. */
@@ -26,17 +47,7 @@ export function BlockedPreview({ jobId, blocker }: BlockedPreviewProps): ReactEl
 
   switch (blocker) {
     case 'unapproved':
-      return (
-        <EmptyState
-          illustration="scope"
-          title="Approve the scope first"
-          message="Your customer only ever gets a scope that you’ve approved."
-          action={{
-            label: 'Review scope',
-            onPress: () => navigation.dispatch(StackActions.popTo('ScopeReview', { jobId })),
-          }}
-        />
-      );
+      return <UnapprovedScope jobId={jobId} />;
     case 'missingBusinessName':
       return (
         <EmptyState

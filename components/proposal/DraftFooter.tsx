@@ -1,9 +1,10 @@
 import SentIcon from '@hugeicons/core-free-icons/SentIcon';
-import WifiOff01Icon from '@hugeicons/core-free-icons/WifiOff01Icon';
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import type { Proposal } from '@/types/records';
 import type { SendBlocker } from '@/utils/proposalChecks';
@@ -32,11 +33,13 @@ interface DraftFooterProps {
 export function DraftFooter(props: DraftFooterProps): ReactElement {
   const { blocker, draft, sending, hasPages, onPress } = props;
   const isOnline = useIsOnline();
+  // On a small phone, the keyboard and a banner would leave no room for the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   if (blocker) {
     return (
       <>
-        <Banner variant="warning" title={BLOCKER_TEXTS[blocker].title} />
+        {!isKeyboardVisible && <Banner variant="warning" title={BLOCKER_TEXTS[blocker].title} />}
         <Button label={BLOCKER_TEXTS[blocker].fixLabel} onPress={onPress} />
       </>
     );
@@ -46,9 +49,11 @@ export function DraftFooter(props: DraftFooterProps): ReactElement {
   const failure = describeSendFailure(sending.outcome, draft);
   return (
     <>
-      {failure && <Banner {...failure} />}
-      {!failure && !isOnline && (
-        <Banner variant="neutral" icon={WifiOff01Icon} title="Sending needs a connection" />
+      {failure && !isKeyboardVisible && <Banner {...failure} />}
+      {!isOnline && !isKeyboardVisible && (
+        <Text color="muted" className="text-center">
+          You can send it once you’re online.
+        </Text>
       )}
       <Button
         label={failure ? 'Retry' : 'Send'}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { JobDetailsSheet } from '@/components/jobs/JobDetailsSheet';
@@ -53,6 +53,12 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
   const [questionedAction, setQuestionedAction] = useState<DeliveryAction>('send');
   const [confirmedQuoteTime, setConfirmedQuoteTime] = useState<string | null>(null);
   const sendBlocker = findSendBlocker(job);
+  const isBlocked = previewBlocker !== null || sendBlocker !== null;
+
+  // A blocker replaces the refusal that revealed it, which must not return once it is fixed.
+  useEffect(() => {
+    if (isBlocked && sending.outcome?.type === 'refused') sending.clearOutcome();
+  }, [isBlocked, sending]);
 
   async function sendEmail(email: ProposalEmail): Promise<void> {
     const proposal = filesState.files?.proposal;
@@ -122,7 +128,7 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
         <BlockedPreview jobId={job.id} blocker={previewBlocker} />
       ) : (
         <>
-          <ProposalPages state={filesState} heightRatio={0.4} />
+          <ProposalPages state={filesState} heightRatio={0.38} />
           <EmailFields emailForm={emailForm} isEditable={!isSending} />
           <QuoteRow jobId={job.id} quote={quote} />
         </>

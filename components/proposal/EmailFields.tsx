@@ -39,7 +39,7 @@ export function EmailFields({ emailForm, isEditable }: EmailFieldsProps): ReactE
       />
       <SwitchRow
         label="Send me a copy"
-        description={contractorEmail && `Replies also go to ${contractorEmail}`}
+        description={contractorEmail && `To\u00a0${contractorEmail}`}
         value={shouldCopySelf}
         onChange={setShouldCopySelf}
       />

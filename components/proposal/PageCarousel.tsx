@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
 
 import { SCREEN_PADDING } from '@/constants/theme';
 
@@ -18,7 +18,7 @@ interface PageCarouselProps {
   onImageError: () => void;
 }
 
-/** A full-bleed row of pages, each of which opens the zoomable viewer. */
+/** A row of pages as wide as the screen's padded content, each of which opens the zoomable viewer. */
 export function PageCarousel({
   pageUrls,
   pageSize,
@@ -36,7 +36,7 @@ export function PageCarousel({
   }
 
   return (
-    <View style={{ marginHorizontal: -SCREEN_PADDING }}>
+    <>
       <ScrollView
         horizontal
         snapToInterval={pageInterval}
@@ -48,7 +48,7 @@ export function PageCarousel({
         }
         contentContainerStyle={{
           gap: PAGE_GAP,
-          paddingHorizontal: (windowWidth - pageSize.width) / 2,
+          paddingHorizontal: (windowWidth - pageSize.width) / 2 - SCREEN_PADDING,
         }}
       >
         {pageUrls.map((uri, index) => (
@@ -58,7 +58,7 @@ export function PageCarousel({
             aria-label={`Page ${index + 1} of ${pageUrls.length}`}
             accessibilityHint="Opens the page at full screen"
             onPress={() => openViewer(index)}
-            className="overflow-hidden rounded-lg border border-divider bg-on-fill active:opacity-70"
+            className="overflow-hidden rounded bg-on-fill active:opacity-70"
             style={pageSize}
           >
             {Math.abs(index - centeredIndex) <= PRELOADED_PAGE_COUNT && (
@@ -74,6 +74,6 @@ export function PageCarousel({
         onClose={() => setIsViewerVisible(false)}
         onImageError={onImageError}
       />
-    </View>
+    </>
   );
 }

@@ -4,7 +4,10 @@ import { ActivityIndicator, View, type ViewStyle } from 'react-native';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-interface PageImageProps extends Pick<ImageProps, 'alt' | 'allowDownscaling' | 'onError'> {
+interface PageImageProps extends Pick<
+  ImageProps,
+  'accessibilityLabel' | 'allowDownscaling' | 'onError'
+> {
   uri: string;
   style: ViewStyle;
 }

@@ -55,7 +55,7 @@ function ViewerContent(props: PageViewerProps): ReactElement {
             renderItem={(uri, index) => (
               <PageImage
                 uri={uri}
-                alt={`Page ${index + 1}`}
+                accessibilityLabel={`Page ${index + 1}`}
                 allowDownscaling={false}
                 onError={onImageError}
                 style={fitPage(layout.width - SCREEN_PADDING, layout.height)}

@@ -1,6 +1,6 @@
 import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import WifiOff01Icon from '@hugeicons/core-free-icons/WifiOff01Icon';
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -17,7 +17,7 @@ import { PageCarousel } from './PageCarousel';
 import { fitPage, type PageSize } from './pageSize';
 
 /** Leaves the edge of the next page in view. */
-const MAX_WIDTH_RATIO = 0.8;
+const MAX_WIDTH_RATIO = 0.72;
 
 interface ProposalPagesProps {
   state: ProposalFilesState;
@@ -25,10 +25,21 @@ interface ProposalPagesProps {
   heightRatio: number;
 }
 
+function PageBand({ caption, children }: PropsWithChildren<{ caption: string }>): ReactElement {
+  return (
+    <View className="gap-2 overflow-hidden rounded-card bg-card-strong pb-2 pt-3">
+      {children}
+      <Text variant="caption" color="neutral" className="text-center">
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
 function PageSkeleton({ pageSize }: { pageSize: PageSize }): ReactElement {
   return (
-    <Skeleton label="Preparing the pages">
-      <View className="gap-3 self-center overflow-hidden rounded-lg bg-card p-6" style={pageSize}>
+    <Skeleton label="Loading pages">
+      <View className="gap-3 self-center overflow-hidden rounded bg-sheet p-6" style={pageSize}>
         <SkeletonBlock className="mb-2 h-5 w-2/5" />
         <SkeletonBlock className="mb-2 h-3.5 w-3/5" />
         <SkeletonBlock className="h-2 w-full" />
@@ -51,27 +62,21 @@ export function ProposalPages({ state, heightRatio }: ProposalPagesProps): React
 
   if (files && !hasImageError) {
     return (
-      <View className="gap-2">
+      <PageBand caption={`${formatCount(files.pageUrls.length, 'page')} · Tap to zoom`}>
         <PageCarousel
           pageUrls={files.pageUrls}
           pageSize={pageSize}
           onImageError={() => setUnloadableFiles(files)}
         />
-        <Text variant="caption" color="muted" className="text-center">
-          {formatCount(files.pageUrls.length, 'page')} · Tap to zoom
-        </Text>
-      </View>
+      </PageBand>
     );
   }
 
   if (isOnline && !errorMessage && !hasImageError) {
     return (
-      <View className="gap-2">
+      <PageBand caption="Preparing the pages…">
         <PageSkeleton pageSize={pageSize} />
-        <Text aria-hidden variant="caption" color="muted" className="text-center">
-          Preparing the pages…
-        </Text>
-      </View>
+      </PageBand>
     );
   }
 

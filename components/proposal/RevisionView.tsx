@@ -43,7 +43,7 @@ export function RevisionView({ job, revision, footer, children }: RevisionViewPr
       />
       <ScrollContent>
         <RevisionSummary revision={revision} />
-        <ProposalPages state={filesState} heightRatio={0.48} />
+        <ProposalPages state={filesState} heightRatio={0.43} />
         {revision.message ? (
           <GroupedCard title="Your message">
             <GroupRow>

@@ -78,7 +78,9 @@ test('from preview to revisions', async ({ page, account }) => {
 
   await getButton(page, 'New revision').click();
   await waitForPages(page);
-  await getButton(page, /^Revision 1/).scrollIntoViewIfNeeded();
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Send anyway').click();
+  await page.getByText('Earlier revisions').scrollIntoViewIfNeeded();
   await captureScreen(page, 'proposal-revisions');
 
   await getButton(page, /^Revision 1/).click();
@@ -119,8 +121,8 @@ test('unconfirmed, with long names', async ({ page, account }) => {
   await failSending(page, { deliveryStatus: 'pending', failureReason });
   await openPreview(page, account, customerName);
   await getButton(page, 'Send').click();
-  await waitForPages(page);
   await expect(getButton(page, 'Send again')).toBeVisible();
+  await waitForPages(page);
   await captureScreen(page, 'proposal-unconfirmed');
 });
 
@@ -149,4 +151,15 @@ test('outdated quote', async ({ page, account }) => {
   await account.approveJob(jobId);
   await openPreview(page, account);
   await captureScreen(page, 'proposal-outdated-quote');
+});
+
+test('scope edited after the preview', async ({ page, account }) => {
+  const jobId = await createApprovedJob(account);
+  await openPreview(page, account);
+  await waitForPages(page);
+  const [item] = await account.listItems(jobId);
+  await deleteItem(account.forId(item?.id ?? ''));
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Review scope')).toBeVisible();
+  await captureScreen(page, 'proposal-unapproved');
 });

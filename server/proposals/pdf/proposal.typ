@@ -18,7 +18,7 @@
 // Lets a word of `max-word-length` characters or more break anywhere, so it stays in its column.
 #let wrap(value, max-word-length) = {
   if value.split().any(word => word.len() >= max-word-length) {
-    show regex("\\S{" + str(max-word-length) + ",}"): word => word.text.clusters().join(box())
+    show regex("[^\\s-]{" + str(max-word-length) + ",}"): word => word.text.clusters().join(box())
     value
   } else {
     value
@@ -27,9 +27,11 @@
 
 #let join-lines(..values) = values.pos().filter(value => value != "").join("\n", default: "")
 
+#let is-long(value) = value.len() > 500 or value.split("\n").len() > 8
+
 // A short row moves to the next page whole. A tall one has to split, as it may exceed a page.
 #let description-cell(description, note: none) = table.cell(
-  breakable: description.len() > 500 or description.split("\n").len() > 8,
+  breakable: is-long(description),
   if note == none { wrap(description, 30) } else [#wrap(description, 30) \ #note],
 )
 
@@ -247,9 +249,10 @@
   #exclusions-table
 ]
 
+// Short terms stay with the signatures, so that those are not alone on the last page.
 #if proposal.terms != "" [
   = Terms
-  #text(size: 8.6pt, wrap(proposal.terms, 60))
+  #block(sticky: not is-long(proposal.terms), text(size: 8.6pt, wrap(proposal.terms, 60)))
 ]
 
 #acceptance-block
