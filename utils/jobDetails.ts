@@ -3,24 +3,18 @@ import { z } from 'zod';
 import type { Job } from '@/types/records';
 
 import { optionalEmailSchema } from './email';
+import { createOptionalTextSchema, createTextSchema } from './textSchema';
 
 const MAX_NAME_LENGTH = 200;
 const MAX_ADDRESS_LENGTH = 500;
 
-const customerNameSchema = z
-  .string()
-  .trim()
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
+const customerNameSchema = createTextSchema(MAX_NAME_LENGTH);
 
 /** A job started with "Record now" may stay without a customer name until it is sent. */
 export const jobDetailsSchema = z.object({
   customerName: customerNameSchema,
   customerEmail: optionalEmailSchema,
-  siteAddress: z
-    .string()
-    .trim()
-    .max(MAX_ADDRESS_LENGTH, `Use ${MAX_ADDRESS_LENGTH} characters or fewer`)
-    .transform((text) => text || null),
+  siteAddress: createOptionalTextSchema(MAX_ADDRESS_LENGTH),
   templateId: z.string().nullable(),
 });
 

@@ -3,15 +3,12 @@ import { z } from 'zod';
 import type { RecordsById, ScopeItem, Template, TemplateTask } from '@/types/records';
 
 import { formatCount } from './formatCount';
+import { createTextSchema } from './textSchema';
 
 export const MAX_TASK_COUNT = 1000;
 const MAX_LABEL_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 2000;
 const COPY_SUFFIX = ' copy';
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
-}
 
 export const templateDetailsSchema = z.object({
   name: createTextSchema(MAX_LABEL_LENGTH).min(1, 'Template name required'),

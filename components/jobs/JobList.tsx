@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
@@ -29,10 +29,8 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 export function JobList({ recordAction }: { recordAction: Required<ButtonAction> }): ReactElement {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('all');
-  // The field shows each keystroke before the list renders its results.
-  const listQuery = useDeferredValue(query);
-  const contentSearch = useContentSearch(listQuery);
-  const { rows, filterOptions } = useJobList(listQuery, filter, contentSearch.results);
+  const contentSearch = useContentSearch(query);
+  const { rows, filterOptions } = useJobList(query, filter, contentSearch.results);
   const menu = useSubjectSheet<string>();
   const menuJob = useJob(menu.subject ?? '');
   const openJob = useOpenJob();
@@ -56,7 +54,7 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
     return (
       <View className="pb-3">
         {matches ? (
-          <JobMatchesCard job={job} matches={matches} query={listQuery} onOpen={openJob} />
+          <JobMatchesCard job={job} matches={matches} query={query} onOpen={openJob} />
         ) : (
           <JobCard job={job} onOpen={openJob} onOpenMenu={menu.open} />
         )}

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useLocalData';
 import { useUsage } from '@/hooks/useUsage';
-import { formatCount } from '@/utils/formatCount';
+import { formatUsage } from '@/utils/usage';
 
 export function UsageBanner(): ReactElement | null {
   const navigation = useNavigation();
@@ -19,10 +19,6 @@ export function UsageBanner(): ReactElement | null {
 
   const { jobCount, monthlyJobLimit, resetsAt, isLimitReached } = usage;
   const tone = isLimitReached ? 'warning' : 'primary';
-  const countText =
-    monthlyJobLimit === null
-      ? `${formatCount(jobCount, 'job')} this month`
-      : `${jobCount} of ${monthlyJobLimit} jobs this month`;
 
   return (
     <Pressable
@@ -32,7 +28,7 @@ export function UsageBanner(): ReactElement | null {
       className={`min-h-touch justify-center gap-2 rounded-card border px-4 py-3 active:opacity-70 ${isLimitReached ? 'border-warning-soft bg-warning-soft' : 'border-divider'}`}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="label">{countText}</Text>
+        <Text variant="label">{formatUsage(usage)}</Text>
         <View className="-mr-1 flex-row items-center">
           <Text variant="chip" color={tone}>
             {isLimitReached ? 'Upgrade' : `${account.planName} plan`}
