@@ -1,15 +1,15 @@
 """Decides what is done to a task's object, and which trade does it."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 
 from drafting.builtin.context import Context
-from drafting.builtin.model import Features, Weights, choose_option, get_bucket
+from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
 from drafting.builtin.references import UNPAINTED_TRADES
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action
 from drafting.lexicon.tables import ACTIONS
 
+SINGLE_VERB_FAMILIES = frozenset(["install", "remove"])
 MAX_VERB_COUNT = 3
 NEIGHBOR_COUNT = 6
 PHYSICAL_VERBS = frozenset(
@@ -29,16 +29,6 @@ PHYSICAL_VERBS = frozenset(
 UNSPOKEN_VERBS = ("Install", "Replace", "Remove", "Paint", "Repair")
 
 
-@dataclass(frozen=True, slots=True)
-class LabelOption:
-    label: str
-    features: Features
-
-
-def choose_label(options: Sequence[LabelOption], weights: Weights) -> str:
-    return options[choose_option(weights, [option.features for option in options])].label
-
-
 def get_spoken_actions(task: Task) -> list[Action]:
     """Return the actions of the sentence that states the task. Removing and installing replace."""
     actions = {
@@ -52,7 +42,11 @@ def get_spoken_actions(task: Task) -> list[Action]:
     is_renewed = "remove" in families and any(mention.is_new for mention in task.mentions)
     if "replace" in families or {"remove", "install"} <= families or is_renewed:
         return [next((a for a in actions if a.family == "replace"), ACTIONS["Replace"])]
-    return list(actions)[-MAX_VERB_COUNT:]
+    distinct = {
+        action.family if action.family in SINGLE_VERB_FAMILIES else action.verb: action
+        for action in actions
+    }
+    return list(distinct.values())[-MAX_VERB_COUNT:]
 
 
 def is_fixture_removal(task: Task) -> bool:

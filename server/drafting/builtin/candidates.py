@@ -3,12 +3,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from drafting.builtin.actions import choose_actions, choose_label, list_trade_options
-from drafting.builtin.areas import assign_areas
+from drafting.builtin.actions import choose_actions, list_trade_options
+from drafting.builtin.areas import AreaMap, assign_areas
 from drafting.builtin.context import Context
 from drafting.builtin.descriptions import ScopeLine, write_scope_line
 from drafting.builtin.features import describe_task
-from drafting.builtin.model import Features, Model, Weights, compute_probabilities, get_bucket
+from drafting.builtin.model import (
+    Features,
+    Model,
+    Weights,
+    choose_label,
+    compute_probabilities,
+    get_bucket,
+)
 from drafting.builtin.quantities import Quantity, choose_quantity, list_quantity_options
 from drafting.builtin.references import find_mentions
 from drafting.builtin.speakers import estimate_speakers
@@ -29,14 +36,10 @@ class Candidate:
 
 def find_tasks(sentences: Sequence[Sentence], model: Model) -> Context:
     """Return a context in which every task that the lexicon finds is a topic."""
-    mentions = find_mentions(sentences, model["antecedent"])
-    assign_areas(sentences, mentions, model["area"])
-    area_offsets = [
-        sentence.offset + position
-        for sentence in sentences
-        for position, term in enumerate(sentence.terms)
-        if term.area
-    ]
+    mentions = find_mentions(sentences)
+    area_map = AreaMap(sentences, mentions)
+    assign_areas(area_map, mentions, model["area"])
+    area_offsets = [area_mention.offset for area_mention in area_map.area_mentions]
     speakers = estimate_speakers(sentences, model["speaker"])
     return Context(sentences, speakers, dict.fromkeys(group_mentions(mentions, area_offsets), 1.0))
 

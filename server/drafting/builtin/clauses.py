@@ -30,6 +30,11 @@ CHAIN_CONNECTORS = frozenset([",", "and", "then", "it", "them", "or", "off", "ou
 LIST_CONNECTORS = frozenset([",", "and", "plus", "or"])
 PARTICLES = frozenset(["in", "out", "up", "down", "off", "back", "on", "you", "yourself", "of"])
 ADVERBS = frozenset(["just", "all", "also", "not", "probably", "really", "then", "already"])
+SUBORDINATORS = frozenset(["before", "until", "till", "when", "once", "after", "since", "because"])
+INFINITIVE_HEADS = frozenset(
+    "going have has had got need needs want wants wanted like love plan is 's be better best me us "
+    "decided try easier cheaper time ought how".split()
+)
 POSSESSIVES = frozenset(["the", "a", "my", "your", "his", "our", "their"])
 REQUEST_WORDS = frozenset("be get gets getting need needs want wants wanted like".split())
 VERBS_BY_PARTICLE = {
@@ -78,6 +83,14 @@ def is_acting_verb(terms: Sequence[Term], index: int) -> bool:
         return form.action.family in NOMINAL_FAMILIES and form.inflection != "past"
     if not form.action.verb or terms[index].text.split()[0] in INTRANSITIVE_VERBS:
         return True
+    lead = {term.text for term in terms[max(index - 3, 0) : index]}
+    if previous in ("they", "you") or not lead.isdisjoint(SUBORDINATORS):
+        return False
+    if previous == "to" and get_previous_word(terms, index - 1) not in INFINITIVE_HEADS:
+        return bool(get_term(terms, index - 2).object_name) and get_term(terms, index + 1).text in (
+            ",",
+            ".",
+        )
     if form.inflection == "base":
         following = get_term(terms, index + 1)
         has_object = following.text in DETERMINERS | PRONOUNS | {"new"} or bool(
@@ -132,7 +145,7 @@ def find_direct_object(mentions: Sequence[Mention], verb_index: int) -> Mention 
 
 def find_subject(mentions: Sequence[Mention], verb_index: int) -> Mention | None:
     """Return the noun phrase that leads up to the verb, as in "the tub is coming out"."""
-    preceding = [m for m in mentions if m.position < verb_index and m.origin != "ellipsis"]
+    preceding = [mention for mention in mentions if mention.position < verb_index]
     if not preceding:
         return None
     between = preceding[-1].sentence.terms[preceding[-1].position + 1 : verb_index]
@@ -210,6 +223,13 @@ def is_intransitive(terms: Sequence[Term], index: int) -> bool:
     return bool(form.action.verb) and (
         is_passive or terms[index].text.split()[0] in INTRANSITIVE_VERBS
     )
+
+
+def is_about_people(terms: Sequence[Term], index: int) -> bool:
+    """Return whether the verb is the "go down" of "let us go down", which moves no object."""
+    subjects = [term.text for term in terms[max(index - 5, 0) : index]]
+    is_motion = terms[index].text.split()[0] in INTRANSITIVE_VERBS
+    return is_motion and PRONOUNS.isdisjoint(subjects)
 
 
 def link_lists(mentions: Sequence[Mention]) -> None:
@@ -314,7 +334,7 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
                     index if target.verb_position is None else target.verb_position
                 )
                 added_mentions.append(target)
-            elif actions[0].verb and target is None:
+            elif actions[0].verb and target is None and not is_about_people(terms, last_index):
                 pronoun = find_pronoun(terms, index, last_index)
                 references.append(Reference(sentence, index, actions, pronoun))
         elif action := find_implicit_action(terms, index):

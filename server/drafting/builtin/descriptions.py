@@ -17,6 +17,7 @@ from drafting.builtin.modifiers import (
 )
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action, Modifier, WorkObject
+from drafting.lexicon.tables import ACTIONS
 
 MAX_WORD_COUNT = 15
 MAX_NOUN_COUNT = 3
@@ -135,6 +136,8 @@ def write_scope_line(task: Task, actions: Sequence[Action], context: Context) ->
     alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
     modifiers = [modifier for modifier in modifiers if modifier not in alternatives]
     phrase = describe_replacement(task, context) or format_noun_phrase(named, modifiers)
+    if phrase.split()[-1] == actions[-1].verb.lower():
+        actions = [ACTIONS["Install"]]
     if family == "install" and task.anchor.is_new:
         phrase = f"new {phrase}"
     finishes = list_finishes(task, context) if family in ("finish", "seal") else []

@@ -20,6 +20,8 @@ from drafting.parsing.sentences import parse_sentences
 from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, DraftItem
 from transcription.schema import Segment
 
+MIN_BORROWED_QUANTITY_PROBABILITY = 0.6
+
 
 def get_reading(candidate: Candidate) -> Reading | None:
     """Return the stated quantity, or the count of one that a singular object implies."""
@@ -30,6 +32,18 @@ def get_reading(candidate: Candidate) -> Reading | None:
     return Reading(1, "each") if is_single else None
 
 
+def find_measured(main: Candidate, group: Sequence[Candidate]) -> Candidate:
+    """Return the candidate whose quantity the item takes: the last that is sure of its own."""
+    measured = [
+        candidate
+        for candidate in group
+        if candidate.quantity.source
+        and candidate.quantity.probability >= MIN_BORROWED_QUANTITY_PROBABILITY
+        and (main.quantity.reading is None or candidate.task.work_object is main.task.work_object)
+    ]
+    return measured[-1] if measured else main
+
+
 def build_included_item(
     group: Sequence[Candidate],
     outcomes: Mapping[Candidate, Outcome],
@@ -37,13 +51,7 @@ def build_included_item(
     model: Model,
 ) -> DraftItem:
     main = max(group, key=lambda item: outcomes[item].probability + 0.4 * bool(item.task.stage))
-    measured = max(
-        group,
-        key=lambda item: (
-            item.quantity.reading is not None,
-            item.quantity.probability + 0.2 * (item is main),
-        ),
-    )
+    measured = find_measured(main, group)
     reading = get_reading(measured if measured.quantity.reading else main)
     reason = find_flag_reason(group, measured, outcomes[main], context, model["open"])
     return DraftItem(

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from drafting.builtin.areas import is_same_area
+from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context, get_main_mentions, is_topic
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
@@ -249,7 +249,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"location={anchor.is_location}",
         f"mention_count={get_bucket(len(mentions), (1, 2, 3))}&acted={bool(task.stage)}",
         f"companions={bool(task.companions)}",
-        f"reference_probability={get_bucket(anchor.probability, (0.3, 0.6, 0.99))}",
+        f"salience={get_bucket(anchor.salience, (-3, -2, -1))}",
         f"has_noun={any(mention.origin == 'noun' for mention in mentions)}",
         f"range={context.find_range(task) is not None}",
         f"is_early={anchor.sentence.index < 5}",

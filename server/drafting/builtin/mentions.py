@@ -45,7 +45,7 @@ class Mention:
     conjunct_of: "Mention | None" = None
     antecedent: "Mention | None" = None
     replaces: "Mention | None" = None
-    probability: float = 1.0
+    salience: float = 0.0
     area: str = ""
 
     @property

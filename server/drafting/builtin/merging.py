@@ -2,29 +2,34 @@
 
 from collections.abc import Sequence
 
-from drafting.builtin.areas import is_same_area
+from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.model import Features, Weights, choose_option, get_bucket
 from drafting.parsing.terms import get_symbol, get_term
 
-ADJACENT_CANDIDATE_COUNT = 3
-MAX_ADJACENT_SENTENCE_DISTANCE = 5
+MAX_ADJACENT_SENTENCE_DISTANCE = 3
 MAX_SEARCHED_CANDIDATE_COUNT = 60
+
+
+def can_merge(earlier: Candidate, later: Candidate) -> bool:
+    first, second = earlier.task, later.task
+    stages = {first.stage, second.stage}
+    if "remove" in stages and len(stages - {""}) > 1 and first.work_object.units[:1] != ("each",):
+        return False
+    distance = second.anchor.sentence.index - first.mentions[-1].sentence.index
+    if first.work_object.is_related_to(second.work_object):
+        return distance <= MAX_ADJACENT_SENTENCE_DISTANCE or len(stages - {""}) <= 1
+    are_both_measured = compare_quantities(earlier, later) == "different"
+    return (
+        distance <= (0 if "" not in stages else MAX_ADJACENT_SENTENCE_DISTANCE)
+        and not are_both_measured
+    )
 
 
 def list_partners(candidate: Candidate, earlier: Sequence[Candidate]) -> list[Candidate]:
     """Return the earlier candidates that are adjacent to `candidate` or on a related object."""
-    task = candidate.task
-    return [
-        other
-        for rank, other in enumerate(reversed(earlier[-MAX_SEARCHED_CANDIDATE_COUNT:]))
-        if other.task.work_object.is_related_to(task.work_object)
-        or (
-            rank < ADJACENT_CANDIDATE_COUNT
-            and task.anchor.sentence.index - other.task.mentions[-1].sentence.index
-            <= MAX_ADJACENT_SENTENCE_DISTANCE
-        )
-    ]
+    nearest = reversed(earlier[-MAX_SEARCHED_CANDIDATE_COUNT:])
+    return [other for other in nearest if can_merge(other, candidate)]
 
 
 def compare_quantities(first: Candidate, second: Candidate) -> str:

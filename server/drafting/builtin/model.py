@@ -4,6 +4,7 @@ import json
 import math
 from bisect import bisect_left
 from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
@@ -13,6 +14,12 @@ Model = Mapping[str, Weights]
 """The weights of each choice that the drafter makes, by the name of the choice."""
 
 MODEL_PATH = Path(__file__).with_name("weights.json")
+
+
+@dataclass(frozen=True, slots=True)
+class LabelOption:
+    label: str
+    features: Features
 
 
 @cache
@@ -33,6 +40,10 @@ def choose_option(weights: Weights, options: Sequence[Features]) -> int:
     """Return the index of the most probable option."""
     probabilities = compute_probabilities(weights, options)
     return probabilities.index(max(probabilities))
+
+
+def choose_label(options: Sequence[LabelOption], weights: Weights) -> str:
+    return options[choose_option(weights, [option.features for option in options])].label
 
 
 def get_bucket(value: float, limits: Sequence[float] = (0, 1, 2, 4, 8)) -> str:

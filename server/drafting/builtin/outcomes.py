@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from drafting.builtin.model import Features, Weights, compute_probabilities
 
 OUTCOMES = ("dropped", "included", "excluded")
-MIN_INCLUDED_PROBABILITY = 0.38
+MIN_INCLUDED_PROBABILITY = 0.45
 MIN_EXCLUDED_PROBABILITY = 0.25
 
 

@@ -1,10 +1,11 @@
 """Chooses a task's final quantity among the measurements that were spoken around it."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-from drafting.builtin.areas import is_same_area
+from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context, Relation
+from drafting.builtin.corrections import apply_corrections, is_restatement
 from drafting.builtin.model import Features, Weights, compute_probabilities, get_bucket
 from drafting.builtin.readings import (
     Reading,
@@ -131,16 +132,10 @@ def list_measurements(task: Task, context: Context) -> list[SpokenMeasurement]:
             )
             for sentence in earlier
             for position, term in enumerate(sentence.terms)
-            if term.measurement
-            and term.measurement.kind != "range"
-            and is_surface_size(term.measurement)
+            if term.measurement and term.measurement.is_surface
         ]
         spoken = [*sizes[-2:], *spoken]
     return spoken
-
-
-def is_surface_size(measurement: Measurement) -> bool:
-    return measurement.kind == "dimensions" or measurement.unit == "sq ft"
 
 
 def is_room_walls(task: Task) -> bool:
@@ -153,6 +148,9 @@ def list_readings(task: Task, context: Context, spoken: SpokenMeasurement) -> It
         yield from read_amount(measurement, task.work_object.units)
         yield from read_length_and_height(spoken.sentence, spoken.position)
         return
+    if measurement.unit == "face":
+        yield from read_dimensions(measurement.values, "wall")
+        return
     if is_room_walls(task) or task.work_object.name == "wallpaper":
         index = spoken.sentence.index
         nearby = context.sentences[max(index - 12, 0) : index + 4]
@@ -160,6 +158,16 @@ def list_readings(task: Task, context: Context, spoken: SpokenMeasurement) -> It
         yield from read_wall_area(measurement.values, height)
     if not is_room_walls(task):
         yield from read_dimensions(measurement.values, task.work_object.name)
+
+
+def can_measure(task: Task, spoken: SpokenMeasurement, reading: Reading) -> bool:
+    """Return whether the unit suits the task. An unusual one must be spoken right at the task."""
+    relation = spoken.relation
+    is_adjacent = 0 <= relation.sentence_distance <= 2 and relation.intervening_count <= 1
+    is_usual = reading.unit in task.work_object.units
+    return is_usual or (
+        is_adjacent and reading.unit not in ("day", "gal") and spoken.revisit is None
+    )
 
 
 def list_cues_near(spoken: SpokenMeasurement) -> set[str]:
@@ -182,6 +190,11 @@ def describe_measurement(task: Task, context: Context, spoken: SpokenMeasurement
         holder_role = (
             f"{'own' if is_own else 'other'}_{holder.count is measurement}_{holder.name.is_plural}"
         )
+        if not is_own and holder.count is measurement:
+            other = context.task_by_mention[holder]
+            holder_role += (
+                f"_{bool(other.stage)}_{get_bucket(abs(relation.sentence_distance), (0, 1))}"
+            )
     previous_task = context.get_topic_at(sentence.offset + position)
     is_same_room = previous_task is None or is_same_area(previous_task.area, task.area)
     symbols = [get_symbol(get_term(terms, position + step)) for step in (-2, -1, 1, 2)]
@@ -203,6 +216,8 @@ def describe_measurement(task: Task, context: Context, spoken: SpokenMeasurement
         f"next={symbols[2]}",
         f"next_two={symbols[2]} {symbols[3]}",
         f"question={sentence.is_question}",
+        f"restatement={is_restatement(sentence, position)}&revisit={spoken.revisit is not None}",
+        f"kind={measurement.kind}",
         f"speaker={context.speakers[sentence.index]}",
         f"length={get_bucket(len(terms), (2, 4, 8))}&on_topic={relation.is_on_topic}&kind={kind}",
         f"other_topics={any(context.task_by_mention[m] is not task and not m.is_location for m in mentions)}&same={relation.sentence_distance == 0}",
@@ -298,7 +313,17 @@ def list_combinations(
         for source, other in earlier
         if other.unit == "each" and spoken.sentence.index - source.sentence.index <= 2
     ]
-    if counts and "distribution" in cues:
+    is_length_of_each = (
+        spoken.measurement.kind == "size"
+        and get_term(spoken.sentence.terms, spoken.position - 1).measurement
+    )
+    is_per_item = get_term(spoken.sentence.terms, spoken.position + 1).text in (
+        "each",
+        "apiece",
+        "per",
+        "a",
+    )
+    if counts and (is_length_of_each or ("distribution" in cues and is_per_item)):
         product = combine_readings(counts[-1], reading, "product")
         yield product, "distribution"
 
@@ -319,6 +344,7 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
         (spoken, reading)
         for spoken in list_measurements(task, context)
         for reading in list_readings(task, context, spoken)
+        if can_measure(task, spoken, reading)
     ]
     described: dict[int, list[str]] = {}
     for index, (spoken, reading) in enumerate(readings):
@@ -380,7 +406,16 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
                 f"combined={source_name}",
             ]
             options.append(QuantityOption(combined, spoken, combined_features))
-    return options
+    return [options[0], *(correct_option(task, context, option) for option in options[1:])]
+
+
+def correct_option(task: Task, context: Context, option: QuantityOption) -> QuantityOption:
+    assert option.reading is not None and option.source is not None
+    source = option.source
+    return replace(
+        option,
+        reading=apply_corrections(task, context, option.reading, source.sentence, source.position),
+    )
 
 
 def choose_quantity(options: Sequence[QuantityOption], weights: Weights) -> Quantity:

@@ -1,83 +1,100 @@
-"""Resolves pronouns and "same in here" to the objects that were mentioned before."""
+"""Resolves pronouns, omitted nouns and "same in here" to the objects mentioned before."""
 
-from collections import Counter
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 from drafting.builtin.clauses import Reference, get_implied_name, parse_clauses
 from drafting.builtin.mentions import Mention
-from drafting.builtin.model import Features, Weights, compute_probabilities, get_bucket
-from drafting.lexicon.entries import Action, ObjectName, WorkObject
+from drafting.lexicon.entries import Action, Modifier, ObjectName, WorkObject
 from drafting.lexicon.tables import OBJECTS
 from drafting.parsing.sentences import Sentence
-from drafting.parsing.terms import get_term
 
-MAX_ANTECEDENT_COUNT = 8
-MAX_SENTENCE_DISTANCE = 10
-MAX_REPEATED_MENTION_COUNT = 30
-MAX_IDLE_PROBABILITY = 0.7
+MAX_HISTORY_LENGTH = 30
+MAX_SENTENCE_DISTANCE = 7
+REPEATED_TASK_COUNT = 2
+PLURAL_PRONOUNS = frozenset(["them", "these", "those", "they", "both", "ones"])
 UNPAINTED_TRADES = frozenset(
     ["Plumbing", "Electrical", "Appliances", "Countertops", "Insulation", "Landscaping", "General"]
 )
-PLURAL_PRONOUNS = frozenset(["them", "these", "those", "they", "both", "ones"])
+# An antecedent must score more than this to win over the object that the words imply.
+IMPLIED_OBJECT_SCORE = -1.6
 
 
-@dataclass(frozen=True, slots=True)
-class AntecedentOption:
-    """One reading of a reference. Without a `mention`, the verb is not about work."""
-
-    mention: Mention | None
-    features: Features
-
-
-def describe_antecedent(reference: Reference, antecedent: Mention, rank: int) -> Features:
-    action = get_action(reference)
-    work_object = antecedent.name.work_object
-    distance = get_bucket(reference.sentence.index - antecedent.sentence.index)
-    role = "location" if antecedent.is_location else antecedent.preposition and "other"
-    number = "plural" if reference.pronoun in PLURAL_PRONOUNS else reference.pronoun and "singular"
-    families = {previous.family for previous in antecedent.actions if previous.verb}
-    implied = get_implied_object(reference)
-    is_phrase = reference.phrase is not None
-    return [
-        "antecedent",
-        f"rank={rank}",
-        f"rank={min(rank, 2)}&phrase={is_phrase}",
-        f"distance={distance}",
-        f"follows={antecedent.position > reference.position and distance == '0'}",
-        f"role={role}",
-        f"role={role}&distance={distance}",
-        f"origin={antecedent.origin}",
-        f"determiner={antecedent.determiner}",
-        f"number={number}&plural={antecedent.name.is_plural}",
-        f"pronoun={reference.pronoun}&distance={distance}",
-        f"has_action={bool(families)}&distance={distance}",
-        f"same_family={action.family in families}",
-        f"family={action.family}&trade={work_object.trade}",
-        f"family={action.family}&default={work_object.default_verb}",
-        f"is_default_verb={action.verb == work_object.default_verb}",
-        f"implied_related={implied and implied.is_related_to(work_object)}",
-        f"implied_trade={implied and implied.trade == work_object.trade}",
-        f"is_conjunct={antecedent.conjunct_of is not None}",
-        f"starts_sentence={antecedent.start <= 2}",
-        f"slang={antecedent.name.is_slang}",
-        f"object={work_object.name}",
-        *(f"cue={category}" for category in antecedent.sentence.cue_categories),
-    ]
-
-
-def get_action(reference: Reference) -> Action:
-    return reference.actions[-1] if reference.actions else Action("", "none")
+def get_material(reference: Reference) -> Modifier | None:
+    """Return the material that implies an object, as "quartz" implies countertops."""
+    modifiers = reference.phrase.modifiers if reference.phrase else []
+    return next((item for item in reversed(modifiers) if item.implied_object_name), None)
 
 
 def get_implied_object(reference: Reference) -> WorkObject | None:
-    """Return the object that the words imply: countertops for "quartz", walls for "paint"."""
-    modifiers = reference.phrase.modifiers if reference.phrase else []
-    names = [item.implied_object_name for item in [*modifiers[::-1], *reference.actions[::-1]]]
+    material = get_material(reference)
+    names = [material and material.implied_object_name]
+    names += [action.implied_object_name for action in reversed(reference.actions)]
     return next((OBJECTS[name] for name in names if name), None)
 
 
-def resolve(
+def can_be_made_of(work_object: WorkObject, material: Modifier) -> bool:
+    implied = OBJECTS[str(material.implied_object_name)]
+    if work_object.is_related_to(implied):
+        return (
+            work_object.name in (implied.name, *implied.parent_names) or implied.name != "flooring"
+        )
+    is_other_covering = "flooring" in work_object.parent_names
+    return work_object.trade in material.trades and not is_other_covering
+
+
+def can_apply(action: Action, work_object: WorkObject) -> bool:
+    if action.trade == "Painting":
+        return work_object.trade not in UNPAINTED_TRADES
+    implied = OBJECTS.get(action.implied_object_name or "")
+    if implied is None or action.family in ("repair", "clean", "haul", "caulk", "finish"):
+        return True
+    return implied.trade == work_object.trade or work_object.name in (
+        "wall",
+        "ceiling",
+        "flooring",
+        "stairs",
+    )
+
+
+def score_antecedent(reference: Reference, antecedent: Mention) -> float:
+    """Return the antecedent's salience, which is 0 for the subject of the same sentence."""
+    distance = reference.sentence.index - antecedent.sentence.index
+    work_object, implied = antecedent.name.work_object, get_implied_object(reference)
+    score = -0.6 * distance - 0.01 * abs(reference.position - antecedent.position) * (distance == 0)
+    score -= 2.5 * antecedent.is_location
+    score -= 1.0 * (
+        antecedent.preposition in ("with", "like", "than", "as") and not antecedent.replaces
+    )
+    score -= 0.4 * (antecedent.conjunct_of is not None)
+    score -= 0.02 * min(antecedent.start, 15) * (distance > 0)
+    score -= 1.2 * (antecedent.offset > reference.sentence.offset + reference.position)
+    score -= 1.0 * (antecedent.origin in ("unknown", "implied", "repeated"))
+    score += 0.3 * bool(antecedent.actions)
+    if reference.pronoun in PLURAL_PRONOUNS:
+        score -= 1.2 * (not antecedent.name.is_plural)
+    elif reference.pronoun in ("it", "that", "this"):
+        score -= 0.7 * antecedent.name.is_plural
+    if implied and implied.is_related_to(work_object):
+        score += 1.5
+    return score
+
+
+def list_antecedents(reference: Reference, history: Sequence[Mention]) -> list[Mention]:
+    material = get_material(reference)
+    return [
+        mention
+        for mention in history[-MAX_HISTORY_LENGTH:]
+        if reference.sentence.index - mention.sentence.index <= MAX_SENTENCE_DISTANCE
+        and (material is None or can_be_made_of(mention.name.work_object, material))
+        and (
+            mention.sentence is reference.sentence
+            or all(can_apply(action, mention.name.work_object) for action in reference.actions)
+        )
+    ]
+
+
+def build_mention(
     reference: Reference, name: ObjectName, origin: str, antecedent: Mention | None
 ) -> Mention:
     position = reference.position
@@ -92,75 +109,23 @@ def resolve(
     return replace(mention, name=name, origin=origin, antecedent=antecedent)
 
 
-def list_antecedents(reference: Reference, history: Sequence[Mention]) -> list[Mention]:
-    """Return the recent mentions, nearest first, and then the rest of the reference's sentence."""
-    sentence = reference.sentence
-    recent = [
-        mention
-        for mention in history[-3 * MAX_ANTECEDENT_COUNT :]
-        if sentence.index - mention.sentence.index <= MAX_SENTENCE_DISTANCE
-    ]
-    offset = sentence.offset + reference.position
-    preceding = [mention for mention in reversed(recent) if mention.offset < offset]
-    following = [
-        mention for mention in recent if mention.offset > offset and mention.origin == "noun"
-    ]
-    antecedents = [*preceding[:MAX_ANTECEDENT_COUNT], *following[:1]]
-    return [mention for mention in antecedents if can_refer_to(reference, mention)]
-
-
-def can_refer_to(reference: Reference, antecedent: Mention) -> bool:
-    distance = reference.sentence.index - antecedent.sentence.index
-    action = get_action(reference)
-    if antecedent.is_location and distance > 1:
-        return False
-    if distance > 2 and action.implied_object_name and not reference.pronoun:
-        implied = OBJECTS[action.implied_object_name]
-        return implied.is_related_to(antecedent.name.work_object)
-    is_unpainted = antecedent.name.work_object.trade in UNPAINTED_TRADES
-    return not (distance and action.trade == "Painting" and is_unpainted)
-
-
-def list_antecedent_options(
-    reference: Reference, history: Sequence[Mention]
-) -> list[AntecedentOption]:
-    sentence, position = reference.sentence, reference.position
-    context = [
-        "bias",
-        f"term={sentence.terms[position].text}",
-        f"family={get_action(reference).family}",
-        f"pronoun={reference.pronoun}",
-        f"previous={get_term(sentence.terms, position - 1).text}",
-        f"next={get_term(sentence.terms, position + 1).text}",
-        f"commitment={'commitment' in sentence.cue_categories}",
-    ]
-    options = [AntecedentOption(None, [f"none:{feature}" for feature in context])]
-    if implied := get_implied_object(reference):
-        origin = "material" if reference.phrase else "implied"
-        mention = resolve(reference, get_implied_name(implied), origin, None)
-        options.append(AntecedentOption(mention, [f"implied:{feature}" for feature in context]))
-    rank = 0
-    for antecedent in list_antecedents(reference, history):
-        origin = "ellipsis" if reference.phrase else "pronoun"
-        mention = resolve(reference, antecedent.name, origin, antecedent)
-        options.append(AntecedentOption(mention, describe_antecedent(reference, antecedent, rank)))
-        rank += not antecedent.is_location
-    return options
-
-
-def choose_antecedent(options: Sequence[AntecedentOption], weights: Weights) -> Mention | None:
-    """Return the likeliest reading. Mentions of one object pool their probability."""
-    probabilities = compute_probabilities(weights, [option.features for option in options])
-    if probabilities[0] > MAX_IDLE_PROBABILITY:
+def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Mention | None:
+    scores = {
+        item: score_antecedent(reference, item) for item in list_antecedents(reference, history)
+    }
+    antecedent = max(scores, key=lambda item: scores[item], default=None)
+    implied = get_implied_object(reference)
+    has_pronoun = reference.pronoun not in ("", "ellipsis", "implicit")
+    threshold = IMPLIED_OBJECT_SCORE - 1.5 * has_pronoun
+    if implied and (antecedent is None or scores[antecedent] < threshold):
+        origin = "material" if get_material(reference) else "implied"
+        return build_mention(reference, get_implied_name(implied), origin, None)
+    if antecedent is None or scores[antecedent] < threshold - 1.5:
         return None
-    readings = [(p, o.mention) for p, o in zip(probabilities, options, strict=True) if o.mention]
-    totals: Counter[str] = Counter()
-    for probability, mention in readings:
-        totals[mention.name.work_object.name] += probability
-    if not readings:
-        return None
-    _, mention = max(readings, key=lambda pair: (totals[pair[1].name.work_object.name], pair[0]))
-    mention.probability = totals[mention.name.work_object.name]
+    mention = build_mention(
+        reference, antecedent.name, "ellipsis" if reference.phrase else "pronoun", antecedent
+    )
+    mention.salience = scores[antecedent]
     return mention
 
 
@@ -170,60 +135,54 @@ def repeats_work(sentence: Sentence, mentions: Sequence[Mention]) -> bool:
         mention.is_location or sentence.terms[mention.position].area for mention in mentions
     ):
         return False
+    has_size = any(term.measurement and term.measurement.is_surface for term in sentence.terms)
     has_area = any(term.area for term in sentence.terms)
-    has_size = any(
-        term.measurement
-        and (term.measurement.kind == "dimensions" or term.measurement.unit == "sq ft")
-        for term in sentence.terms
-    )
     return "repetition" in sentence.cue_categories or (has_area and has_size)
 
 
 def repeat_recent_work(sentence: Sentence, history: Sequence[Mention]) -> Iterator[Mention]:
-    """Yield the last two things that had an action, for "same thing in here"."""
-    position = next((index for index, term in enumerate(sentence.terms) if term.area), None)
-    if position is None:
-        position = next(cue.position for cue in sentence.cues if cue.category == "repetition")
-    recent = {
-        (mention.name.work_object.name, mention.actions[-1].family): mention
-        for mention in history[-MAX_REPEATED_MENTION_COUNT:]
-        if mention.actions
-        and not mention.conjunct_of
+    """Yield the latest work again, preferring work on floors, walls and ceilings."""
+    cue_positions = [cue.position for cue in sentence.cues if cue.category == "repetition"]
+    area_positions = [index for index, term in enumerate(sentence.terms) if term.area]
+    position = [*area_positions, *cue_positions][0]
+    stated = [
+        mention
+        for mention in history[-MAX_HISTORY_LENGTH:]
+        if mention.actions and not mention.conjunct_of
+    ]
+    surfaces = [
+        mention
+        for mention in stated
+        if mention.name.work_object.trade in ("Flooring", "Tile", "Painting")
         and mention.name.work_object.units[:1] == ("sq ft",)
-        or (
-            mention.has_named_action
-            and "repetition" in sentence.cue_categories
-            and not mention.conjunct_of
-        )
+    ]
+    latest = {
+        (mention.name.work_object.trade, mention.actions[-1].family == "remove"): mention
+        for mention in surfaces or (stated[-1:] if cue_positions else [])
     }
-    for mention in sorted(recent.values(), key=lambda mention: mention.offset)[-2:]:
-        yield replace(
-            mention,
-            sentence=sentence,
-            start=position,
-            position=position,
-            verb_position=position,
+    for mention in sorted(latest.values(), key=lambda item: item.offset)[-REPEATED_TASK_COUNT:]:
+        yield Mention(
+            sentence,
+            position,
+            position,
+            mention.name,
             origin="repeated",
-            count=None,
-            antecedent=None,
-            replaces=None,
             modifiers=[modifier for modifier in mention.modifiers if modifier.kind != "area"],
+            actions=mention.actions,
+            verb_position=position,
         )
 
 
-def find_mentions(sentences: Sequence[Sentence], weights: Weights) -> list[Mention]:
-    """Return every mention in the transcript, in order, with pronouns resolved."""
+def find_mentions(sentences: Sequence[Sentence]) -> list[Mention]:
+    """Return every mention in the transcript, in order, with its references resolved."""
     history: list[Mention] = []
     for sentence in sentences:
         mentions, references = parse_clauses(sentence)
-        if repeats_work(sentence, mentions):
-            mentions = sorted(
-                [*mentions, *repeat_recent_work(sentence, history)], key=lambda m: m.position
-            )
+        if not references and repeats_work(sentence, mentions):
+            mentions += repeat_recent_work(sentence, history)
         first_index = len(history)
-        history.extend(mentions)
+        history += mentions
         for reference in references:
-            if mention := choose_antecedent(list_antecedent_options(reference, history), weights):
-                history.append(mention)
-                history[first_index:] = sorted(history[first_index:], key=lambda m: m.position)
+            history += filter(None, [resolve_reference(reference, history)])
+        history[first_index:] = sorted(history[first_index:], key=lambda item: item.position)
     return history

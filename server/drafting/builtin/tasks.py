@@ -4,7 +4,7 @@ from bisect import bisect_left
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 
-from drafting.builtin.areas import is_same_area
+from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.mentions import SELECTION_KINDS, Mention
 from drafting.lexicon.entries import Action, WorkObject
 

@@ -42,11 +42,15 @@ class Area:
 
 @dataclass(frozen=True, slots=True)
 class Modifier:
-    """A material, color, finish, style, condition or size."""
+    """A material, color, finish, style, condition or size.
+
+    A material said alone means `implied_object_name`, unless the topic is an object of `trades`.
+    """
 
     text: str
     kind: str
     implied_object_name: str | None = None
+    trades: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True, slots=True)

@@ -135,7 +135,9 @@ VERB_FORMS = load_verb_forms()
 ACTIONS = {form.action.verb: form.action for form in reversed(VERB_FORMS.values())}
 AREAS = load_areas()
 MODIFIERS = {
-    split_phrase(term): Modifier(term, row["kind"], row["object"] or None)
+    split_phrase(term): Modifier(
+        term, row["kind"], row["object"] or None, split_cell(row["trades"])
+    )
     for row in read_rows(DIRECTORY / "modifiers.csv")
     for term in split_cell(row["terms"])
 }

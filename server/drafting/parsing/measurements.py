@@ -17,6 +17,7 @@ NON_QUANTITY_INTRODUCERS = MONTHS | {"phase", "since", "number", "level", "sched
 RANGE_CONNECTORS = frozenset(
     [",", "or", "to", "maybe", "possibly", "could", "be", "might", "even", "perhaps"]
 )
+EXTENT_WORDS = frozenset(["high", "tall", "wide", "deep", "thick", "apart", "off", "away", "shy"])
 MAX_RANGE_CONNECTOR_COUNT = 4
 CORRECTION_WORDS = frozenset(["no", "sorry", "actually", "mean", "make", "wait", "correction"])
 CORRECTION_FILLERS = frozenset([",", "i", "that", "it", "'s", "or"])
@@ -30,6 +31,10 @@ class Measurement:
     values: tuple[float, ...]
     unit: str | None = None
     heard_as: str | None = None
+
+    @property
+    def is_surface(self) -> bool:
+        return self.kind == "dimensions" or (self.kind == "amount" and self.unit == "sq ft")
 
 
 def get_word(words: Sequence[Word], index: int) -> Word:
@@ -71,7 +76,11 @@ def read_dimensions(words: Sequence[Word], start: int) -> tuple[Measurement, int
             break
     if len(sides) < 2:
         return None
-    is_lumber = sides[0] in LUMBER_THICKNESSES and get_word(words, end).text == "'s"
+    if words[end - 1].text in ("high", "tall") and len(sides) == 2 and "inch" not in units:
+        return Measurement("dimensions", tuple(sides), "face"), end
+    is_lumber = words[end - 1].text.endswith("s") and words[end - 1].value is not None
+    if get_word(words, end).text in ("s", "'s") and sides[0] in LUMBER_THICKNESSES:
+        is_lumber, end = True, end + 1
     kind: Literal["size", "dimensions"] = (
         "size" if units[-1] == "inch" or is_lumber else "dimensions"
     )
@@ -110,6 +119,15 @@ def read_amount(words: Sequence[Word], start: int) -> tuple[Measurement, int]:
         return Measurement("size", (value,), "R-value"), start + 1
     if previous in NON_QUANTITY_INTRODUCERS:
         return Measurement("other", (value,)), end
+    following = get_word(words, end).text
+    is_extent = following in EXTENT_WORDS or (following, get_word(words, end + 1).text) == (
+        "on",
+        "center",
+    )
+    if (is_extent and unit == "feet") or words[end - 1].text.startswith("footer"):
+        return Measurement("size", (value,), "feet"), end
+    if following in ("high", "tall", "wide", "deep") and unit is None:
+        return Measurement("size", (value,), "feet" if value <= 12 else "inch"), end
     is_attributive = words[end - 1].text in ("gallon", "yard", "foot") and (
         words[end - 2].value is not None
     )
@@ -139,12 +157,23 @@ def read_correction(
     return reading if is_same_kind else (measurement, end)
 
 
+def skip_counting(words: Sequence[Word], start: int) -> int:
+    """Return the index of the last number of "two, four, six, thirteen", or else `start`."""
+    index = start
+    while get_word(words, index + 1).text == "," and (
+        (get_word(words, index + 2).value or 0) > (words[index].value or 0)
+    ):
+        index += 2
+    return index if index - start >= 4 else start
+
+
 def read_measurement(words: Sequence[Word], start: int) -> tuple[Measurement, int] | None:
     """Return the measurement at `start` and the index of the first word after it."""
     text = words[start].text
     if words[start].value is None:
         is_price_or_date = text[0] == "$" or text[0].isdigit()
         return (Measurement("other", ()), start + 1) if is_price_or_date else None
+    start = skip_counting(words, start)
     measurement, end = (
         read_dimensions(words, start) or read_range(words, start) or read_amount(words, start)
     )

@@ -16,6 +16,15 @@ TENS = {
     word: 20 + 10 * index
     for index, word in enumerate("twenty thirty forty fifty sixty seventy eighty ninety".split())
 }
+PLURAL_NUMBERS = {
+    "twos": 2,
+    "threes": 3,
+    "fours": 4,
+    "sixes": 6,
+    "eights": 8,
+    "tens": 10,
+    "twelves": 12,
+}
 SCALES = {"hundred": 100, "thousand": 1000, "dozen": 12}
 FRACTIONS = {"half": 2, "quarter": 4, "quarters": 4, "eighth": 8, "eighths": 8}
 # Before one of these units, "two thirty" is a count and a size, not 230.
@@ -80,6 +89,8 @@ def read_fraction(texts: Sequence[str], start: int) -> Reading | None:
 def read_number(texts: Sequence[str], start: int) -> Reading | None:
     if texts[start] == "half" and get_text(texts, start + 1) in ("inch", "horse"):
         return 0.5, start + 1
+    if start and texts[start - 1] == "by" and texts[start] in PLURAL_NUMBERS:
+        return PLURAL_NUMBERS[texts[start]], start + 1
     reading = read_fraction(texts, start) or read_scaled(texts, start)
     if reading is None:
         return None

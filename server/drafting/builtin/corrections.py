@@ -1,0 +1,89 @@
+"""Follows a quantity through the corrections after it: "four cans", then "make that six"."""
+
+import re
+from dataclasses import replace
+
+from drafting.builtin.context import Context
+from drafting.builtin.readings import Reading, list_units
+from drafting.builtin.tasks import Task
+from drafting.parsing.sentences import Sentence
+
+MAX_SENTENCE_DISTANCE = 7
+RATIO_RANGE = (0.45, 2.6)
+LEAD_PATTERN = re.compile(
+    r"(\b(make|makes|call) (that|it)|that makes|\b(bump|take|takes|bring|brings|puts|change)\b.* (to|at)"
+    r"|\bso( (that|it|we) ('s|is|are at))?|\b(actually|no|sorry|mean)( ,)?( (it|that) 's)?"
+    r"|\b(better|let us) (do|say|go|make it)|\bthat one 's)( (about|really|all))?$"
+)
+TRAIL_PATTERN = re.compile(
+    r"(, )?(total|altogether|all together|all told|in all|then|even)\b|, not "
+)
+FILLER_WORDS = frozenset(["okay", "yeah", "right", "oh", "so", "all", "yep", "fine", ",", "."])
+
+
+def is_restatement(sentence: Sentence, position: int) -> bool:
+    """Return whether the number is worded as the new value of an earlier one."""
+    texts = [term.text for term in sentence.terms]
+    others = [*texts[:position], *texts[position + 1 :]]
+    return bool(
+        LEAD_PATTERN.search(" ".join(texts[max(position - 7, 0) : position]))
+        or TRAIL_PATTERN.match(" ".join(texts[position + 1 : position + 4]))
+        or FILLER_WORDS.issuperset(others)
+    )
+
+
+def starts_other_work(task: Task, context: Context, sentence: Sentence) -> bool:
+    """Return whether the sentence states another task, to which later numbers then belong."""
+    for mention in context.list_mentions_in(sentence):
+        other = context.task_by_mention[mention]
+        is_stated = mention is other.anchor and (other.stage or mention.count)
+        if (
+            is_stated
+            and context.probabilities[other] > 0.5
+            and not other.work_object.is_related_to(task.work_object)
+        ):
+            return True
+    return False
+
+
+def restate(task: Task, reading: Reading, sentence: Sentence, position: int) -> Reading | None:
+    measurement = sentence.terms[position].measurement
+    if (
+        measurement is None
+        or measurement.kind != "amount"
+        or sentence.terms[position].text == "one"
+    ):
+        return None
+    value = measurement.values[0]
+    if not is_restatement(sentence, position):
+        return None
+    units = list_units(measurement.unit, task.work_object.units)
+    if reading.unit == "sq ft" and units == ["sq yd"] and 0.8 <= 9 * value / reading.value <= 1.5:
+        return Reading(value, "sq yd", reading.method)
+    has_unit = measurement.unit is None or reading.unit in units
+    if not (has_unit and RATIO_RANGE[0] <= value / reading.value <= RATIO_RANGE[1]):
+        return None
+    return reading if value == reading.value else replace(reading, value=value, expression=None)
+
+
+def apply_corrections(
+    task: Task, context: Context, reading: Reading, source: Sentence, source_position: int
+) -> Reading:
+    """Return the last value that was given for `reading`, which was spoken at `source_position`."""
+    last_index = source.index
+    for sentence in context.sentences[source.index : source.index + 2 * MAX_SENTENCE_DISTANCE]:
+        is_later = sentence is not source
+        if sentence.index - last_index > MAX_SENTENCE_DISTANCE or (
+            is_later and starts_other_work(task, context, sentence)
+        ):
+            break
+        is_about_price = (
+            "price"
+            in context.sentences[sentence.index - 1].cue_categories | sentence.cue_categories
+        )
+        if is_later and is_about_price:
+            continue
+        for position in range(0 if is_later else source_position + 1, len(sentence.terms)):
+            if restated := restate(task, reading, sentence, position):
+                reading, last_index = restated, sentence.index
+    return reading

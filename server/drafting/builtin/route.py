@@ -1,0 +1,120 @@
+"""Finds the route of the walkthrough: the area that each sentence was spoken about.
+
+The route is the sequence of areas that best fits the areas that are named and the objects that
+belong in one, when every move has a cost (the Viterbi algorithm).
+"""
+
+from collections import defaultdict
+from collections.abc import Sequence
+
+from drafting.builtin.area_mentions import GENERAL_AREA, AreaMention, fits_area, is_same_area
+from drafting.builtin.mentions import Mention
+
+# By the role of an area mention: the evidence for being there, and the cost of moving there.
+ROLE_SCORES = {"heading": 2.5, "place": 0.6, "modifier": 0.7, "passing": 0.4, "indefinite": 0.05}
+ROLE_MOVE_COSTS = {"heading": -1.5, "place": 0.6, "modifier": 1, "passing": 1.5, "indefinite": 4}
+FIRST_MENTION_DISCOUNT = 1.0
+# People speak of the roof from anywhere.
+ROOF_MOVE_COST = 2.0
+OBJECT_SCORE = 1.2
+LOCATION_OBJECT_SCORE = 0.5
+OBJECT_MOVE_COST = 3.5
+MOVE_COST = 5.0
+START_COST = 2.0
+# For each sentence that is spent in the job's main area, on stairs, or in an area not yet named.
+MAIN_AREA_SCORE = 0.05
+PASSAGE_COST = 0.1
+UNNAMED_AREA_COST = 0.15
+
+# Framing and insulation suggest that an unfinished area is the site of the job.
+UNFINISHED_AREAS = frozenset(["Basement", "Attic", "Garage"])
+SHELL_TRADES = frozenset(["Framing", "Insulation"])
+SHELL_SCORE = 0.3
+SHORT_NAMES = frozenset(["Bathroom", "Bedroom", "Hallway", "Porch"])
+OPENING_SENTENCE_COUNT = 12
+
+
+class Evidence:
+    """What a transcript says about its areas. Dictionary keys are (sentence index, area)."""
+
+    def __init__(self, area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]) -> None:
+        rooms = [item for item in area_mentions if item.kind not in ("general", "level")]
+        usual_areas = filter(None, (mention.name.work_object.default_area for mention in mentions))
+        names = dict.fromkeys([*(item.name for item in rooms), *usual_areas, GENERAL_AREA])
+        self.areas = sorted(names, key=lambda name: -len(name.split()))
+        self.passages = {item.name for item in rooms if item.kind == "passage"} | {
+            "Stairs",
+            "Entry",
+        }
+        self.scores: defaultdict[tuple[int, str], float] = defaultdict(float)
+        self.move_costs: dict[tuple[int, str], float] = {}
+        self.first_indexes: dict[str, int] = {}
+        self.prominence: defaultdict[str, float] = defaultdict(float, {GENERAL_AREA: 0.1})
+        for item in rooms:
+            self.add_area_mention(item)
+        for mention in mentions:
+            if mention.origin == "noun":
+                self.add_object(mention)
+        self.main_area = max(self.prominence, key=lambda area: self.prominence[area])
+
+    def add_area_mention(self, item: AreaMention) -> None:
+        index, is_first = item.sentence.index, item.name not in self.first_indexes
+        self.first_indexes.setdefault(item.name, index)
+        if item.kind != "passage":
+            self.prominence[item.name] += 3 if index < OPENING_SENTENCE_COUNT else 1
+            self.prominence[item.name] += is_first and item.name in UNFINISHED_AREAS
+        score = ROLE_SCORES[item.role] * (0.5 if item.name == "Roof" else 1)
+        cost = ROLE_MOVE_COSTS[item.role] - FIRST_MENTION_DISCOUNT * is_first
+        cost += ROOF_MOVE_COST * (item.name == "Roof")
+        for area in self.areas if item.name in SHORT_NAMES else [item.name]:
+            if is_same_area(area, item.name):
+                self.scores[index, area] += score * (1 if area == item.name else 0.9)
+                self.move_costs[index, area] = min(cost, self.move_costs.get((index, area), cost))
+
+    def add_object(self, mention: Mention) -> None:
+        index, work_object = mention.sentence.index, mention.name.work_object
+        if work_object.trade in SHELL_TRADES:
+            for area in sorted(UNFINISHED_AREAS.intersection(self.first_indexes)):
+                self.scores[index, area] += SHELL_SCORE
+                self.prominence[area] += 0.5
+        usual_area = work_object.default_area
+        if usual_area is None or usual_area == GENERAL_AREA:
+            return
+        self.move_costs.setdefault((index, usual_area), OBJECT_MOVE_COST)
+        self.first_indexes[usual_area] = min(self.first_indexes.get(usual_area, index), index)
+        score = LOCATION_OBJECT_SCORE if mention.is_location else OBJECT_SCORE
+        for area in self.areas:
+            if fits_area(area, usual_area):
+                self.scores[index, area] += score * (1 if area == usual_area else 0.97)
+                self.prominence[area] += 0.5 * is_same_area(area, usual_area)
+
+    def score_stay(self, index: int, area: str) -> float:
+        score = self.scores.get((index, area), 0) - PASSAGE_COST * (area in self.passages)
+        if area == self.main_area:
+            return score + MAIN_AREA_SCORE
+        return score - UNNAMED_AREA_COST * (index < self.first_indexes.get(area, 0))
+
+
+def find_route(
+    sentence_count: int, area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]
+) -> list[str]:
+    evidence = Evidence(area_mentions, mentions)
+    free_starts = (evidence.main_area, GENERAL_AREA)
+    totals = {area: 0 if area in free_starts else -START_COST for area in evidence.areas}
+    origins: list[dict[str, str]] = []
+    for index in range(sentence_count):
+        leaders = sorted(totals.items(), key=lambda pair: -pair[1])[:2]
+        origins.append({})
+        for area in evidence.areas:
+            origin, total = leaders[-1] if leaders[0][0] == area else leaders[0]
+            total -= evidence.move_costs.get((index, area), MOVE_COST)
+            if total > totals[area]:
+                totals[area], origins[-1][area] = total, origin
+            totals[area] += evidence.score_stay(index, area)
+
+    area = max(totals, key=lambda name: totals[name])
+    route = []
+    for origin_by_area in reversed(origins):
+        route.append(area)
+        area = origin_by_area.get(area, area)
+    return route[::-1]
