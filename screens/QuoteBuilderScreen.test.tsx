@@ -111,6 +111,17 @@ test('saving a typed price to the rate card prices the same work in another room
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 200 }]));
 });
 
+test('Undo restores a rate that a typed price updated', async () => {
+  seedRate(account);
+  seedItem(account, job.id);
+  await openQuoteBuilder();
+  enterPrice('Paint walls', '3');
+  await pressControl('Update rate');
+  await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 300 }]));
+  await pressControl('Undo');
+  await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 250 }]));
+});
+
 test('a missing quantity is flagged', async () => {
   seedItem(account, job.id, { quantity: null });
   await openQuoteBuilder();

@@ -14,7 +14,7 @@ interface LineNoticeProps extends StatusChipProps {
 export function LineNotice({ message, action, ...chipProps }: LineNoticeProps): ReactElement {
   return (
     <View>
-      <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <View className="max-w-full py-1">
           <StatusChip {...chipProps} />
         </View>

@@ -15,6 +15,7 @@ import {
   type LineCheck,
 } from '@/utils/draftLine';
 import { formatMoney } from '@/utils/money';
+import { formatUnitPrice } from '@/utils/rateList';
 
 import { LineNotice } from './LineNotice';
 
@@ -50,7 +51,11 @@ export function PriceNotice({ line, onEdit, onSaveRate }: PriceNoticeProps): Rea
         tone="warning"
         icon={HelpCircleIcon}
         label={`Check ${subject}`}
-        message={CHECK_MESSAGES[line.check]}
+        message={
+          line.check === 'otherUnit' && currentRate
+            ? `${CHECK_MESSAGES.otherUnit} It is ${formatUnitPrice(currentRate)}.`
+            : CHECK_MESSAGES[line.check]
+        }
         action={{
           label: `Keep this ${subject}`,
           onPress: () => onEdit((current) => ({ ...current, check: null })),
@@ -69,7 +74,7 @@ export function PriceNotice({ line, onEdit, onSaveRate }: PriceNoticeProps): Rea
     );
   }
   if (isOverride(line)) {
-    const saveLabel = currentRate ? 'Update rate card' : 'Save to rate card';
+    const saveLabel = currentRate ? 'Update rate' : 'Save to rate card';
     return (
       <LineNotice
         tone="neutral"

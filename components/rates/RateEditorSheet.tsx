@@ -67,9 +67,9 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
         isRequired
         placeholder="Such as Paint walls"
         autoComplete="off"
-        returnKeyType="done"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('unitPrice')}
       />
-      <TradeAndUnitFields control={form.control} />
       <FormTextField
         control={form.control}
         name="unitPrice"
@@ -81,6 +81,7 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
         autoComplete="off"
         returnKeyType="done"
       />
+      <TradeAndUnitFields control={form.control} />
       {rate.id ? (
         <Button
           label="Delete rate"

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
@@ -46,9 +46,8 @@ const RateRow = memo(function RateRow({ rate, isLast, onEdit }: RateRowProps): R
 export function RateList({ rates, onEdit }: RateListProps): ReactElement {
   const padding = useContentPadding({ hasFloatingAction: true });
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query.trim());
   const groups = useMemo(() => groupRatesByTrade(Object.values(rates)), [rates]);
-  const entries = useMemo(() => buildRateListEntries(groups, appliedQuery), [groups, appliedQuery]);
+  const entries = useMemo(() => buildRateListEntries(groups, query), [groups, query]);
   const listRef = useRef<FlashListRef<RateListEntry>>(null);
 
   function changeQuery(text: string): void {
@@ -72,7 +71,7 @@ export function RateList({ rates, onEdit }: RateListProps): ReactElement {
             message="Try another word, or add this work to your rate card."
             secondaryAction={{
               label: 'Add it as a rate',
-              onPress: () => onEdit({ name: appliedQuery }),
+              onPress: () => onEdit({ name: query.trim() }),
             }}
           />
         </ScrollContent>

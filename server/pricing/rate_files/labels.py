@@ -3,6 +3,7 @@
 import json
 import re
 import unicodedata
+from functools import lru_cache
 from pathlib import Path
 from typing import NamedTuple
 
@@ -48,6 +49,8 @@ class RateKey(NamedTuple):
 
 def clean_text(text: str) -> str:
     """Returns `text` on one line, with single spaces and composed accents."""
+    if text.isascii() and text.isprintable():
+        return " ".join(text.split())
     visible_text = _ZERO_WIDTH_PATTERN.sub("", unicodedata.normalize("NFC", text))
     return _SPACING_PATTERN.sub(" ", visible_text).strip()
 
@@ -63,6 +66,7 @@ _UNITS_BY_SPELLING_KEY = {
 }
 
 
+@lru_cache(maxsize=256)
 def normalize_unit(text: str) -> str:
     """Returns "sq ft" for "SF" or "Sq. Ft.", and any other unit in lower case."""
     unit = _PER_PREFIX_PATTERN.sub("", clean_text(text).lower())

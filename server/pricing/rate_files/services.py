@@ -133,7 +133,8 @@ def _separate_duplicates(rows: Sequence[RateRow]) -> tuple[list[RateRow], list[S
     rows_by_key = defaultdict(list)
     for row in rows:
         rows_by_key[_get_row_key(row)].append(row)
-    unique_rows, skipped_rows = [], []
+    unique_rows: list[RateRow] = []
+    skipped_rows: list[SkippedRow] = []
     for first_row, *later_rows in rows_by_key.values():
         conflicting_row = next(
             (row for row in later_rows if row.unit_price != first_row.unit_price), None

@@ -14,6 +14,8 @@ from pricing.rate_files.labels import clean_text
 
 MAX_ROW_COUNT = 5_000
 MAX_TITLE_ROW_COUNT = 30
+# A formatted sheet is saved with thousands of empty columns. Later ones are not read.
+MAX_COLUMN_COUNT = 200
 DELIMITERS = ",;\t|"
 TOO_MANY_ROWS_MESSAGE = f"This file has more than {MAX_ROW_COUNT:,} rows. Split it in two."
 
@@ -76,7 +78,7 @@ def _read_rows(text: str, delimiter: str) -> Iterator[Row]:
     try:
         for number, cells in enumerate(reader, start=1):
             if "".join(cells).strip():
-                yield Row(number, [clean_text(cell) if cell else "" for cell in cells])
+                yield Row(number, [clean_text(cell) for cell in cells[:MAX_COLUMN_COUNT]])
     except csv.Error as error:
         raise RateFileError(
             f'Row {number + 1} has a stray quotation mark (") or an oversized cell. '
