@@ -42,6 +42,8 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
   const { device } = services;
   const { secureStorage } = device;
   const anonymousClient = createAnonymousClient(services);
+  /** Outlives its session, which a sync can find revoked while the account is being deleted. */
+  let lastWorkspace: Workspace | null = null;
 
   return createStore<SessionState>((set, get) => {
     async function openSession(storedSession: StoredSession, isNewAccount = false): Promise<void> {
@@ -55,6 +57,7 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
         new AccountStorage(device, storedSession.authSubject),
         device,
       );
+      lastWorkspace = workspace;
       await replaceSession({ status: 'signedIn', workspace, tokens, isNewAccount });
       workspace.sync.start(device);
       workspace.recording.start();
@@ -104,9 +107,8 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
       },
 
       async eraseLocalAccount() {
-        const { session } = get();
         await endSession({ hasExpired: false });
-        if (session.status === 'signedIn') await session.workspace.storage.erase();
+        await lastWorkspace?.storage.erase();
       },
 
       suspendSession: () => replaceSession({ status: 'loading' }),

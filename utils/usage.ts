@@ -2,6 +2,8 @@ import { addMonths, startOfMonth } from 'date-fns';
 
 import type { Account } from '@/types/records';
 
+import { formatCount } from './formatCount';
+
 export interface Usage {
   jobCount: number;
   monthlyJobLimit: number | null;
@@ -31,4 +33,11 @@ export function computeUsage(
     resetsAt: addMonths(monthStart, 1),
     isLimitReached: monthlyJobLimit !== null && jobCount >= monthlyJobLimit,
   };
+}
+
+/** Returns "2 of 3 jobs this month", or "12 jobs this month" for a plan with no limit. */
+export function formatUsage({ jobCount, monthlyJobLimit }: Usage): string {
+  return monthlyJobLimit === null
+    ? `${formatCount(jobCount, 'job')} this month`
+    : `${jobCount} of ${monthlyJobLimit} jobs this month`;
 }

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '@/lib/device/deviceServices';
+import { expoLogoPicker } from '@/lib/device/expo/logoPicker';
 
 import { browserCsvFiles } from './csvFiles';
 import { browserIsForeground, browserIsOnline } from './deviceSignals';
 import { browserUploadFile } from './fileUploader';
 import { browserInAppBrowser } from './inAppBrowser';
-import { browserLogoPicker } from './logoPicker';
 import { browserPdfFiles } from './pdfFiles';
 import { browserPlaybackDevice } from './playbackDevice';
 import { browserRecordingDevice } from './recordingDevice';
@@ -21,7 +21,8 @@ export const browserDeviceServices: DeviceServices = {
   uploadFile: browserUploadFile,
   recording: browserRecordingDevice,
   playback: browserPlaybackDevice,
-  logoPicker: browserLogoPicker,
+  // Expo's picker and image manipulator also work in a browser.
+  logoPicker: expoLogoPicker,
   csvFiles: browserCsvFiles,
   pdfFiles: browserPdfFiles,
   inAppBrowser: browserInAppBrowser,

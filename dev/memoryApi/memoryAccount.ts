@@ -1,6 +1,6 @@
 import { addMonths, startOfMonth } from 'date-fns';
 
-import type { Changes, RecordType, Tombstone } from '@/lib/api/generated';
+import type { Changes, Plan, PlanId, RecordType, Tombstone } from '@/lib/api/generated';
 import { createId } from '@/lib/createId';
 import starterTemplates from '@/server/job_templates/starter_templates.json';
 import type {
@@ -36,16 +36,22 @@ interface Row {
   changeNumber: number;
 }
 
-const PLANS = {
-  free: { planName: 'Free', monthlyJobLimit: 3 },
-  pro: { planName: 'Pro', monthlyJobLimit: 30 },
-  unlimited: { planName: 'Unlimited', monthlyJobLimit: null },
-};
+export const PLANS: [Plan, Plan, Plan] = [
+  { id: 'free', name: 'Free', monthlyJobLimit: 3, monthlyPriceCents: null, isPurchasable: false },
+  { id: 'pro', name: 'Pro', monthlyJobLimit: 30, monthlyPriceCents: 2900, isPurchasable: true },
+  {
+    id: 'unlimited',
+    name: 'Unlimited',
+    monthlyJobLimit: null,
+    monthlyPriceCents: 7900,
+    isPurchasable: true,
+  },
+];
 
 /** One account's records, with the server's change numbers and last-write-wins rule. */
 export class MemoryAccount {
   readonly id = createId();
-  planId: keyof typeof PLANS = 'free';
+  planId: PlanId = 'free';
   monthJobCount = 0;
   pageSize = 500;
 
@@ -69,7 +75,8 @@ export class MemoryAccount {
   }
 
   get summary(): Account {
-    const { planName, monthlyJobLimit } = PLANS[this.planId];
+    const { name: planName, monthlyJobLimit } =
+      PLANS.find(({ id }) => id === this.planId) ?? PLANS[0];
     const resetsAt = addMonths(startOfMonth(this.getNowMs()), 1).toISOString();
     const usage = { jobCount: this.monthJobCount, monthlyJobLimit, resetsAt };
     const createdAt = '2027-01-01T00:00:00.000Z';

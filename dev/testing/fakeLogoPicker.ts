@@ -1,5 +1,5 @@
 import type { LogoPicker } from '@/lib/device/logoPicker';
 
 export function createFakeLogoPicker(): LogoPicker {
-  return {};
+  return { pickLogo: async () => ({ uri: 'file:///logo.png', mimeType: 'image/png' }) };
 }

@@ -1,3 +1,0 @@
-import type { LogoPicker } from '@/lib/device/logoPicker';
-
-export const browserLogoPicker: LogoPicker = {};

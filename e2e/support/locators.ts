@@ -1,0 +1,10 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Screens under the top one stay in the page, so only a visible field matches. */
+export function getField(page: Page, label: string): Locator {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
