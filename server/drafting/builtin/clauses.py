@@ -335,7 +335,8 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
                 )
                 added_mentions.append(target)
             elif actions[0].verb and target is None and not is_about_people(terms, last_index):
-                pronoun = find_pronoun(terms, index, last_index)
+                is_nominal = get_previous_word(terms, index) in POSSESSIVES
+                pronoun = "nominal" if is_nominal else find_pronoun(terms, index, last_index)
                 references.append(Reference(sentence, index, actions, pronoun))
         elif action := find_implicit_action(terms, index):
             references.append(Reference(sentence, index, [action], "implicit"))

@@ -82,9 +82,7 @@ def build_excluded_item(candidate: Candidate, outcome: Outcome) -> DraftItem:
     )
 
 
-def draft_with_model(segments: Sequence[Segment], model: Model) -> list[DraftItem]:
-    context = screen_tasks(find_tasks(parse_sentences(segments), model), model["screening"])
-    candidates = [build_candidate(task, context, model) for task in list_likely_tasks(context)]
+def build_items(candidates: Sequence[Candidate], context: Context, model: Model) -> list[DraftItem]:
     outcomes = {item: decide_outcome(item.features, model["outcome"]) for item in candidates}
     included = [item for item in candidates if outcomes[item].name == "included"]
     items = [
@@ -98,6 +96,12 @@ def draft_with_model(segments: Sequence[Segment], model: Model) -> list[DraftIte
     }
     items += [build_excluded_item(item, outcomes[item]) for item in excluded.values()]
     return sorted(items, key=lambda item: item.source_segment_idx or 0)
+
+
+def draft_with_model(segments: Sequence[Segment], model: Model) -> list[DraftItem]:
+    context = screen_tasks(find_tasks(parse_sentences(segments), model), model["screening"])
+    candidates = [build_candidate(task, context, model) for task in list_likely_tasks(context)]
+    return build_items(candidates, context, model)
 
 
 def draft_items(segments: Sequence[Segment], checklist: Sequence[ChecklistTask]) -> list[DraftItem]:

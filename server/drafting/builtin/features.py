@@ -8,9 +8,12 @@ from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
 from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.tasks import Task
+from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.terms import Term, get_symbol, get_term
 
 SENTENCES_AFTER = 6
+MIN_FEATURE_WORD_COUNT = 15
+MAX_DICTATION_SENTENCE_COUNT = 15
 MIN_RECAP_LENGTH = 3
 OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "completion"])
 VERDICT_CUES = OPPOSING_CUES | {"acceptance", "indecision", "option", "unknown"}
@@ -76,7 +79,7 @@ def describe_discussion(task: Task, context: Context) -> Iterator[str]:
             yield f"reply_starts={get_symbol(sentence.terms[0])}"
             yield f"reply_question={sentence.is_question}"
         for position, term in enumerate(sentence.terms):
-            if term.is_plain_word:
+            if term.is_plain_word and WORD_COUNTS.get(term.text, 0) >= MIN_FEATURE_WORD_COUNT:
                 yield f"{place}_word={term.text}"
             elif term.measurement:
                 yield f"{place}_measurement={term.measurement.kind}"
@@ -176,6 +179,21 @@ def is_in_recap(task: Task, context: Context) -> bool:
     return repeat_count >= max(MIN_RECAP_LENGTH, 0.6 * len(others))
 
 
+def is_retracted(task: Task, context: Context) -> bool:
+    """Return whether the same object is later refused, as in "scratch that sliding door"."""
+    return any(
+        revisit.work_object is task.work_object
+        and is_same_area(revisit.area, task.area)
+        and (
+            classify_speech_act(revisit.anchor) == "negated"
+            or not revisit.anchor.sentence.cue_categories.isdisjoint(
+                {"refusal", "deferral", "delegation"}
+            )
+        )
+        for revisit in context.list_revisits(task)
+    )
+
+
 def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     """Describe the course of the talk: who said what about the task, and how it ended."""
     anchor, mentions = task.anchor, get_main_mentions(task)
@@ -187,6 +205,16 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     is_specified = bool(
         anchor.count or anchor.is_new or any(m.kind != "condition" for m in anchor.modifiers)
     )
+    is_named = anchor.has_named_action and anchor.origin == "noun" and anchor.conjunct_of is None
+    if (
+        act in ("commitment", "order")
+        and is_named
+        and not opposing
+        and not is_retracted(task, context)
+    ):
+        yield "plain_order"
+    if is_retracted(task, context):
+        yield "retracted"
     yield f"act={act}"
     yield f"act={act}&speaker={speaker}"
     yield f"act={act}&named={anchor.has_named_action}"
@@ -235,6 +263,7 @@ def is_price(term: Term) -> bool:
 def describe_task(task: Task, context: Context) -> list[str]:
     mentions = get_main_mentions(task)
     anchor, work_object = task.anchor, task.work_object
+    is_short = len(context.sentences) <= MAX_DICTATION_SENTENCE_COUNT
     features = {
         "bias",
         f"object={work_object.name}",
@@ -245,6 +274,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"stage={task.stage}&trade={work_object.trade}",
         f"stage={task.stage}&unit={work_object.units[:1]}",
         f"slang={anchor.name.is_slang}",
+        f"misheard={anchor.sentence.terms[anchor.position].heard_as is not None}",
         f"term_words={len(anchor.sentence.terms[anchor.position].text.split())}",
         f"location={anchor.is_location}",
         f"mention_count={get_bucket(len(mentions), (1, 2, 3))}&acted={bool(task.stage)}",
@@ -252,8 +282,8 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"salience={get_bucket(anchor.salience, (-3, -2, -1))}",
         f"has_noun={any(mention.origin == 'noun' for mention in mentions)}",
         f"range={context.find_range(task) is not None}",
-        f"is_early={anchor.sentence.index < 5}",
-        f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}",
+        f"is_early={anchor.sentence.index < 5}&short={is_short}",
+        f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}&short={is_short}",
         f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
         *(f"anchor_{feature}" for feature in describe_phrase(anchor)),
         *(f"any_{feature}" for mention in mentions for feature in describe_phrase(mention)),

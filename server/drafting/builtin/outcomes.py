@@ -6,7 +6,8 @@ from drafting.builtin.model import Features, Weights, compute_probabilities
 
 OUTCOMES = ("dropped", "included", "excluded")
 MIN_INCLUDED_PROBABILITY = 0.45
-MIN_EXCLUDED_PROBABILITY = 0.25
+PLAIN_ORDER_PROBABILITY = 0.9
+MIN_EXCLUDED_PROBABILITY = 0.2
 
 
 @dataclass(frozen=True, slots=True)
@@ -21,6 +22,8 @@ def list_outcome_options(features: Features) -> list[Features]:
 
 def decide_outcome(features: Features, weights: Weights) -> Outcome:
     dropped, included, excluded = compute_probabilities(weights, list_outcome_options(features))
+    if "summary:plain_order" in features:
+        included = max(included, PLAIN_ORDER_PROBABILITY)
     if included >= max(MIN_INCLUDED_PROBABILITY, excluded):
         return Outcome("included", included)
     if excluded >= MIN_EXCLUDED_PROBABILITY:

@@ -75,6 +75,11 @@ def score_antecedent(reference: Reference, antecedent: Mention) -> float:
         score -= 1.2 * (not antecedent.name.is_plural)
     elif reference.pronoun in ("it", "that", "this"):
         score -= 0.7 * antecedent.name.is_plural
+    families = {action.family for action in antecedent.actions if action.verb}
+    if any(action.family in families for action in reference.actions):
+        score += 2.5 if reference.pronoun == "nominal" else 0.3
+    elif reference.pronoun == "nominal" and distance:
+        score -= 2
     if implied and implied.is_related_to(work_object):
         score += 1.5
     return score
@@ -115,7 +120,7 @@ def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Menti
     }
     antecedent = max(scores, key=lambda item: scores[item], default=None)
     implied = get_implied_object(reference)
-    has_pronoun = reference.pronoun not in ("", "ellipsis", "implicit")
+    has_pronoun = reference.pronoun not in ("", "ellipsis", "implicit", "nominal")
     threshold = IMPLIED_OBJECT_SCORE - 1.5 * has_pronoun
     if implied and (antecedent is None or scores[antecedent] < threshold):
         origin = "material" if get_material(reference) else "implied"

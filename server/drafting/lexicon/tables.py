@@ -20,6 +20,7 @@ from drafting.lexicon.inflection import MASS_NOUN_PATTERN, inflect_verb, plurali
 Phrase = tuple[str, ...]
 
 DIRECTORY = Path(__file__).parent
+WORD_COUNTS_PATH = DIRECTORY / "word_counts.csv"
 SLANG_PREFIX = "~"
 SECONDARY_SENSE_PREFIX = "?"
 GAP_MARKER = "_"
@@ -152,6 +153,7 @@ SOUND_ALIKES = {
     )
     for row in read_rows(DIRECTORY / "sound_alikes.csv")
 }
+WORD_COUNTS = {row["word"]: int(row["case_count"]) for row in read_rows(WORD_COUNTS_PATH)}
 CUE_PATTERNS = {
     category: re.compile(rf"(?<![\w#'])(?:{'|'.join(patterns)})(?![\w#])")
     for category, patterns in read_toml("cues.toml").items()

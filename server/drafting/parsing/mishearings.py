@@ -9,12 +9,19 @@ from drafting.lexicon.tables import (
     SOUND_ALIKES,
     UNITS,
     VERB_FORMS,
+    WORD_COUNTS,
 )
-from drafting.parsing.numbers import read_scaled
+from drafting.parsing.numbers import SMALL_NUMBERS, TENS, read_scaled
+from drafting.parsing.phonetics import find_similar_term
+from drafting.parsing.terms import find_phrase
 from drafting.parsing.words import Word
 
 MAX_PHRASE_LENGTH = 3
+MAX_MISHEARD_WORD_COUNT = 6
+NUMBER_WORDS = frozenset([*SMALL_NUMBERS, *TENS, "hundred", "thousand"])
 NUMBER_HOMOPHONES = {
+    "free": "three",
+    "due": "two",
     "to": "two",
     "too": "two",
     "for": "four",
@@ -44,6 +51,33 @@ def repair_trade_words(words: Sequence[Word]) -> list[Word]:
     return repaired
 
 
+def repair_by_sound(words: Sequence[Word]) -> list[Word]:
+    """Replace each run of words that holds no term, but sounds like one, best match first."""
+    texts = [word.text for word in words]
+    is_taken = [not (text.isalpha() or text == "'s") or text in NUMBER_WORDS for text in texts]
+    for start in range(len(texts)):
+        if match := find_phrase(texts, start):
+            is_taken[start : match[1]] = [True] * (match[1] - start)
+    matches = [
+        (*match, start, end)
+        for start in range(len(texts))
+        for end in range(start + 1, min(start + MAX_PHRASE_LENGTH, len(texts)) + 1)
+        if not any(is_taken[start:end])
+        and min(WORD_COUNTS.get(text, 0) for text in texts[start:end]) <= MAX_MISHEARD_WORD_COUNT
+        and (match := find_similar_term(tuple(texts[start:end])))
+    ]
+    replacements = [[word] for word in words]
+    for _, term, start, end in sorted(matches, reverse=True):
+        if not any(is_taken[start:end]):
+            is_taken[start:end] = [True] * (end - start)
+            heard_as = " ".join(texts[start:end])
+            replacements[start:end] = [[] for _ in range(start, end)]
+            replacements[start] = [
+                Word(text, words[start].segment_index, heard_as=heard_as) for text in term
+            ]
+    return [word for replacement in replacements for word in replacement]
+
+
 def is_number(texts: Sequence[str], index: int) -> bool:
     return index >= 0 and read_scaled(texts, index) is not None
 
@@ -68,11 +102,17 @@ def is_misheard_number(texts: Sequence[str], index: int) -> bool:
     unit = UNITS.get(tuple(texts[index + 1 : index + 3])) or UNITS.get((following,))
     if unit in ("sq ft", "lin ft", "feet", "sheet", "inch", "coat", "yards"):
         return not is_number(texts, index - 1)
+    is_count_of_pronoun = following == "of" and texts[index] not in ("free", "due", "ate", "won")
+    if is_count_of_pronoun and not is_number(texts, index - 1):
+        return True
     form = VERB_FORMS.get((previous,)) or VERB_FORMS.get(tuple(texts[max(index - 2, 0) : index]))
     follows_verb = form is not None and form.action.verb not in ("", "Convert", "Upgrade", "Move")
-    return (follows_verb or index == 0 or previous in COUNT_INTRODUCERS) and starts_plural_object(
-        texts, index + 1
-    )
+    return (
+        follows_verb
+        or index == 0
+        or previous in COUNT_INTRODUCERS
+        or (previous in (",", "and") and texts[index] != "for")
+    ) and starts_plural_object(texts, index + 1)
 
 
 def repair_numbers(words: Sequence[Word]) -> list[Word]:

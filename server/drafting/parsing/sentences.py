@@ -1,17 +1,22 @@
 """Parses a transcript into the sentences that the drafter and the validators read."""
 
+import re
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate
 
 from drafting.lexicon.tables import CUE_PATTERNS
-from drafting.parsing.mishearings import repair_numbers, repair_trade_words
+from drafting.parsing.mishearings import repair_by_sound, repair_numbers, repair_trade_words
 from drafting.parsing.numbers import merge_numbers
 from drafting.parsing.senses import choose_senses
 from drafting.parsing.terms import Term, find_terms
 from drafting.parsing.words import Word, split_sentences, split_words
 from transcription.schema import Segment
+
+QUESTION_PATTERN = re.compile(
+    r"(what|how) about|how much|(can|could|should|would|do|does|is|are) (we|you|i|there|they)\b"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,10 +36,13 @@ class Sentence:
     terms: Sequence[Term]
     cues: Sequence[Cue]
     cue_categories: frozenset[str]
+    is_question: bool
 
-    @property
-    def is_question(self) -> bool:
-        return self.terms[-1].text == "?"
+
+def is_question(terms: Sequence[Term]) -> bool:
+    """A recognizer often drops the question mark, so the word order counts too."""
+    opening = " ".join(term.text for term in terms[:3])
+    return terms[-1].text == "?" or QUESTION_PATTERN.match(opening) is not None
 
 
 def find_cues(terms: Sequence[Term]) -> list[Cue]:
@@ -52,13 +60,13 @@ def parse_sentences(segments: Sequence[Segment]) -> list[Sentence]:
     sentences = []
     offset = 0
     term_lists = [
-        find_terms(merge_numbers(repair_numbers(repair_trade_words(words))))
+        find_terms(merge_numbers(repair_numbers(repair_by_sound(repair_trade_words(words)))))
         for words in split_sentences(segments)
     ]
     for index, terms in enumerate(choose_senses(term_lists)):
         cues = find_cues(terms)
         categories = frozenset(cue.category for cue in cues)
-        sentences.append(Sentence(index, offset, terms, cues, categories))
+        sentences.append(Sentence(index, offset, terms, cues, categories, is_question(terms)))
         offset += len(terms)
     return sentences
 

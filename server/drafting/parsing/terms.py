@@ -47,6 +47,7 @@ class Term:
     area: Area | None = None
     modifier: Modifier | None = None
     measurement: Measurement | None = None
+    heard_as: str | None = None
 
     @property
     def is_plain_word(self) -> bool:
@@ -117,6 +118,7 @@ def match_terms(words: Sequence[Word]) -> list[Term]:
                 VERB_FORMS.get(phrase),
                 AREAS.get(phrase),
                 MODIFIERS.get(phrase),
+                heard_as=words[index].heard_as,
             )
         elif reading := read_measurement(words, index):
             measurement, end = reading
