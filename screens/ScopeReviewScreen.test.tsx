@@ -6,6 +6,9 @@ import { renderApp } from '@/jest/renderApp';
 import type { Job, ScopeItem } from '@/types/records';
 import { computeScopeHash } from '@/utils/scopeHash';
 
+// The preset ends native animations on a timer, which would update the screen outside `act`.
+jest.useFakeTimers();
+
 const SEGMENTS = [
   { startSec: 4, endSec: 9, speaker: null, text: 'We want new counters.' },
   { startSec: 72, endSec: 76, speaker: null, text: 'The pantry door sticks.' },
@@ -161,7 +164,7 @@ describe('Flag review', () => {
     await waitFor(() => expect(listItems()).toMatchObject([WALLS]));
   });
 
-  test('a decision applies only to the ticked tasks', async () => {
+  test('a decision applies only to the selected tasks', async () => {
     const { listItems } = await openScope(TEMPLATE_TASKS);
 
     await press('2 open flags');

@@ -51,7 +51,7 @@ export function AssumedTaskList({
         <Banner
           icon={FLAG_STYLES.assumed.icon}
           title={formatCount(tasks.length, 'assumed task')}
-          message={`${origin} Settle them all at once, or tick some first.`}
+          message={`${origin} Settle them all at once, or select some first.`}
           className="mx-4 mb-2 mt-1"
         />
       }

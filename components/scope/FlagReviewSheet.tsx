@@ -21,7 +21,7 @@ import { showEditResult } from './showEditResult';
 
 interface ReviewState {
   stepIndex: number;
-  /** The ticked assumed tasks. With none, a decision applies to all of them. */
+  /** The selected assumed tasks. With none, a decision applies to all of them. */
   selectedIds: readonly string[];
   /** The last decision. Null when it could not be stored. */
   lastResult?: EditResult | null;

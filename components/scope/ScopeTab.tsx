@@ -41,21 +41,16 @@ interface ScopeTabProps extends AddActions {
 }
 
 function EmptyScope({ jobId, ...props }: AddActions & { jobId: string }): ReactElement {
-  const isFirstSyncComplete = useIsFirstSyncComplete();
   return (
     <ScrollContent>
       <RejectedChanges jobId={jobId} />
-      {isFirstSyncComplete ? (
-        <EmptyState
-          illustration="scope"
-          title="No items yet"
-          message="Add the work that this job includes."
-          action={{ label: 'Add item', icon: Add01Icon, onPress: props.onAddItem }}
-          secondaryAction={{ label: 'Add from rate card', onPress: props.onAddFromRateCard }}
-        />
-      ) : (
-        <SkeletonCards label="Loading scope" />
-      )}
+      <EmptyState
+        illustration="scope"
+        title="No items yet"
+        message="Add the work that this job includes."
+        action={{ label: 'Add item', icon: Add01Icon, onPress: props.onAddItem }}
+        secondaryAction={{ label: 'Add from rate card', onPress: props.onAddFromRateCard }}
+      />
       <SentRevisions jobId={jobId} />
     </ScrollContent>
   );
@@ -94,6 +89,7 @@ export function ScopeTab({
   const navigation = useNavigation();
   const items = useItems(job.id);
   const transcript = useTranscript(job.id);
+  const isFirstSyncComplete = useIsFirstSyncComplete();
   const edits = useScopeEdits(job.id);
   const itemMenu = useSubjectSheet<ScopeItem>();
   const areaMenu = useSubjectSheet<string>();
@@ -107,6 +103,13 @@ export function ScopeTab({
     [navigation],
   );
 
+  if (items.length === 0 && !isFirstSyncComplete) {
+    return (
+      <ScrollContent>
+        <SkeletonCards label="Loading scope" />
+      </ScrollContent>
+    );
+  }
   if (isReordering) {
     return <ScopeReorderer items={items} edits={edits} onDone={() => setIsReordering(false)} />;
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SCREEN_PADDING } from '@/constants/theme';
@@ -108,9 +109,9 @@ export function TranscriptList({
       onLoad={() => setIsLoaded(true)}
       onScrollBeginDrag={() => {
         isFollowing.current = false;
+        Keyboard.dismiss();
       }}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: SCREEN_PADDING + (hasAudio ? 0 : bottomInset) }}
     />

@@ -2,7 +2,11 @@ import type { AudioPlayer, PlaybackDevice, PlayerListener } from '@/lib/device/p
 
 function createPlayer(audio: HTMLAudioElement, listener: PlayerListener): AudioPlayer {
   const reportStatus = () =>
-    listener.onStatus({ positionSec: audio.currentTime, isPlaying: !audio.paused });
+    listener.onStatus({
+      positionSec: audio.currentTime,
+      isPlaying: !audio.paused,
+      isBuffering: false,
+    });
   audio.ontimeupdate = reportStatus;
   audio.onplaying = reportStatus;
   audio.onpause = reportStatus;

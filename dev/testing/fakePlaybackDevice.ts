@@ -39,13 +39,21 @@ export class FakePlayer implements AudioPlayer {
     this.reportStatus();
   }
 
+  stall(): void {
+    this.listener.onStatus({ positionSec: this.positionSec, isPlaying: false, isBuffering: true });
+  }
+
   breakStream(): void {
     this.isPlaying = false;
     this.listener.onError();
   }
 
   private reportStatus(): void {
-    this.listener.onStatus({ positionSec: this.positionSec, isPlaying: this.isPlaying });
+    this.listener.onStatus({
+      positionSec: this.positionSec,
+      isPlaying: this.isPlaying,
+      isBuffering: false,
+    });
   }
 }
 

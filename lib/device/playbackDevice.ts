@@ -1,7 +1,9 @@
 export interface PlayerStatus {
   positionSec: number;
-  /** True while sound is playing or being buffered. False once a call or the end stops it. */
+  /** False once a call or the end of the audio has stopped the player. */
   isPlaying: boolean;
+  /** A paused player may be buffering too. */
+  isBuffering: boolean;
 }
 
 export interface PlayerListener {

@@ -41,6 +41,15 @@ test('a clip pauses at its end', async () => {
   expect(device.player?.isPlaying).toBe(false);
 });
 
+test('a stream that is buffering is not paused', async () => {
+  const { playback, device } = createPlayback();
+  await playback.play(10);
+
+  device.player?.stall();
+
+  expect(playback.store.getState().status).toBe('playing');
+});
+
 test('an expired URL is renewed before playing', async () => {
   const { playback, device } = createPlayback();
   await playback.play(10);

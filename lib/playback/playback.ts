@@ -122,11 +122,11 @@ export class Playback {
     this.stream = null;
   }
 
-  private handleStatus({ positionSec, isPlaying }: PlayerStatus): void {
+  private handleStatus({ positionSec, isPlaying, isBuffering }: PlayerStatus): void {
     const state = this.store.getState();
     if (state.status === 'playing') {
       this.store.setState({ positionSec });
-      if (!isPlaying || positionSec >= this.endSec) this.pause();
+      if (!(isPlaying || isBuffering) || positionSec >= this.endSec) this.pause();
     } else if (state.status === 'loading' && isPlaying) {
       // Until the seek completes, the player still reports its previous position.
       const isAtTarget = Math.abs(positionSec - (state.positionSec ?? 0)) < SEEK_TOLERANCE_SEC;

@@ -17,8 +17,11 @@ function openPlayer(url: string, listener: PlayerListener): Promise<AudioPlayer>
       if (hasLoaded && status.error) {
         listener.onError();
       } else if (hasLoaded) {
-        const isPlaying = (status.playing || status.isBuffering) && !status.didJustFinish;
-        listener.onStatus({ positionSec: status.currentTime, isPlaying });
+        listener.onStatus({
+          positionSec: status.currentTime,
+          isPlaying: status.playing && !status.didJustFinish,
+          isBuffering: status.isBuffering && !status.didJustFinish,
+        });
       } else if (status.error) {
         player.release();
         reject(new Error(`Audio failed to load: ${status.error}`));
