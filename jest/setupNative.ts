@@ -1,6 +1,11 @@
+import { Animated } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The toast starts a spring when it mounts, whose frames would update state outside `act`.
+Animated.spring = (value, { toValue }) =>
+  Animated.timing(value, { toValue, duration: 0, useNativeDriver: false });
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
