@@ -6,11 +6,11 @@ import {
   chooseOption,
   chooseRateFile,
   createApprovedJob,
-  getButton,
   getPriceField,
   openQuoteBuilder,
 } from './pricingSteps';
 import { expect, openApp, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const PAINT_ITEM = { trade: 'Painting', description: 'Paint walls', quantity: 400, unit: 'sq ft' };
 const PAINT_RATE = { trade: 'Painting', name: 'Paint walls', unit: 'sq ft', unitPrice: 250 };

@@ -5,13 +5,10 @@ import type { Locator, Page } from '@playwright/test';
 import type { ScopeItemRequest } from '@/lib/api/generated';
 
 import { expect } from './support/fixtures';
+import { getButton } from './support/locators';
 import type { TestAccount } from './support/testAccount';
 
 const SAMPLE_DIRECTORY = path.resolve(__dirname, '../server/pricing/tests/rate_cards');
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getPriceField(page: Page, description: string): Locator {
   return page.getByLabel(`Unit price for ${description}`, { exact: true });

@@ -5,12 +5,12 @@ import { importRates, putItem } from '@/lib/api/generated';
 import {
   chooseRateFile,
   createApprovedJob,
-  getButton,
   getPriceField,
   openQuoteBuilder,
 } from '../pricingSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
 const LONG_NAME =
@@ -154,4 +154,35 @@ test('first quote, offline', async ({ page, account }) => {
   await openQuoteBuilder(page);
   await page.context().setOffline(true);
   await captureScreen(page, 'quote-no-rates-offline');
+});
+
+test('a scope that another phone edits while its quote is open', async ({ page, account }) => {
+  await seedRates(account);
+  const jobId = await createRemodel(account, ITEMS.slice(4, 6));
+  await openApp(page, account);
+  await openQuoteBuilder(page);
+  await page.context().setOffline(true);
+  const [walls] = await account.listItems(jobId);
+  const body = { ...walls!, quantity: 520, updatedAt: new Date().toISOString() };
+  await putItem({ ...account.forId(walls!.id), body });
+  await page.context().setOffline(false);
+  await expect(page.getByText('The scope is back in review')).toBeVisible();
+  await captureScreen(page, 'quote-back-in-review');
+});
+
+test('a rate card that loads, then a file with nothing new', async ({ page, account }) => {
+  await seedRates(account);
+  let releaseRequest = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequest = resolve));
+  await page.route('**/changes*', (route) => released.then(() => route.continue()));
+  await openApp(page, account);
+  await page.getByRole('tab', { name: 'Rates' }).click();
+  await captureScreen(page, 'rates-loading');
+  releaseRequest();
+
+  await getButton(page, 'Import or export').click();
+  await getButton(page, 'Import rates').click();
+  await chooseRateFile(page, 'plain.csv');
+  await expect(page.getByText('Nothing to import')).toBeVisible();
+  await captureScreen(page, 'import-nothing-new');
 });
