@@ -31,7 +31,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'e2e', testIgnore: '**/screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
   webServer: [
     {

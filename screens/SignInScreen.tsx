@@ -24,8 +24,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <FormScreen>
       <AuthHeading
-        title="Walk the job. Leave with the scope."
-        message="Record the walkthrough, and get an itemized scope of work ready to price and send."
+        illustration="jobs"
+        title={'Walk the job.\nLeave with the scope.'}
+        message="A proposal ready before you drive off."
       />
       {session.status === 'signedOut' && session.hasExpired && (
         <Banner

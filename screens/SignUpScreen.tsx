@@ -24,7 +24,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
 
   return (
     <FormScreen>
-      <AuthHeading title="Create your account" message="Free to start, with no card needed." />
+      <AuthHeading
+        illustration="scope"
+        title="Create your account"
+        message="Free to start, with no card needed."
+      />
       <EmailField
         control={form.control}
         name="email"
@@ -34,7 +38,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       <PasswordField control={form.control} name="password" isNew onSubmitEditing={submitForm} />
       <Button
         label="Create account"
-        className="mt-2"
+
         isLoading={isSubmitting}
         onPress={submitForm}
       />

@@ -1,21 +1,35 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { Illustration, type IllustrationName } from '@/components/ui/illustrations/Illustration';
 import { LogoMark } from '@/components/ui/LogoMark';
 import { Text } from '@/components/ui/Text';
 
-export function AuthHeading({ title, message }: { title: string; message: string }): ReactElement {
+/** On a shorter screen, the illustration and the message would push the form out of view. */
+const MIN_FULL_HEADING_HEIGHT = 780;
+
+interface AuthHeadingProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+}
+
+export function AuthHeading({ illustration, title, message }: AuthHeadingProps): ReactElement {
+  const isTall = useWindowDimensions().height >= MIN_FULL_HEADING_HEIGHT;
   return (
-    <View className="gap-6 px-1 pb-2 pt-4">
-      <View className="flex-row items-center gap-3">
-        <LogoMark size={44} />
+    <View className="grow gap-4 px-1 pt-2">
+      <View className="flex-row items-center gap-2.5">
+        <LogoMark size={36} />
         <Text variant="title">Scopewright</Text>
       </View>
-      <View className="gap-1.5">
+      <View className="grow items-center justify-center">
+        {isTall && <Illustration name={illustration} width={236} />}
+      </View>
+      <View className="gap-1">
         <Text variant="display" role="heading">
           {title}
         </Text>
-        <Text color="muted">{message}</Text>
+        {isTall && <Text color="muted">{message}</Text>}
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 /** The line at the foot of Sign in and Sign up that leads to the other. */
 export function AuthSwitch({ prompt, ...action }: ButtonAction & { prompt: string }): ReactElement {
   return (
-    <View className="mt-auto flex-row flex-wrap items-center justify-center">
+    <View className="-my-2 flex-row flex-wrap items-center justify-center">
       <Text color="muted">{prompt}</Text>
       <Button variant="text" size="compact" {...action} />
     </View>

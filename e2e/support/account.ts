@@ -45,8 +45,14 @@ export async function submitBillingPage(
   const popupEvent = page.waitForEvent('popup');
   await getButton(page, buttonName).click();
   const popup = await popupEvent;
-  const returnPage = popup.waitForResponse(/billing\/return/);
-  await getButton(popup, choice).click({ noWaitAfter: true });
-  await returnPage;
+  await getButton(popup, choice).waitFor();
+  // The return page opens a scopewright:// URL, on which Chromium waits for a dialog. So the
+  // request and its redirect are sent, but the page is not shown.
+  await popup.route('**/*', async (route) => {
+    await route.fetch();
+    await route.fulfill({ contentType: 'text/html', body: 'Returned' });
+  });
+  await getButton(popup, choice).click();
+  await popup.getByText('Returned').waitFor();
   await popup.close();
 }

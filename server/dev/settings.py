@@ -36,6 +36,8 @@ ROOT_URLCONF = "dev.urls"
 
 # The browser preview is served from another origin.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+# The preview waits for its checkout window to close, which the default policy would hide from it.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = ["accept", "authorization", "content-type", "range", "x-time-zone"]
 CORS_EXPOSE_HEADERS = ["content-range", "retry-after"]
