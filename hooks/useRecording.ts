@@ -24,10 +24,6 @@ export function useRecorderState<T>(selector: (state: RecorderState) => T): T {
   return useStore(useRecordingService().controller.store, selector);
 }
 
-export function useIsRecording(): boolean {
-  return useRecorderState((state) => state.activeJobId !== null);
-}
-
 export function useUploadState(): UploadState {
   return useStore(useRecordingService().uploads.store);
 }

@@ -1,5 +1,6 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -20,6 +21,8 @@ const CHIPS: Record<RecorderPhase, StatusChipProps> = {
   paused: { tone: 'warning', icon: PauseIcon, label: 'Paused' },
 };
 
+const FINISHED_CHIP: StatusChipProps = { tone: 'success', icon: Tick02Icon, label: 'Saved' };
+
 const HINTS: Record<RecorderPhase, string> = {
   ready: 'Name each room, the work and the sizes.',
   recording: 'It keeps recording if you lock your phone.',
@@ -35,10 +38,15 @@ interface RecorderDisplayProps {
   phase: RecorderPhase;
   /** Shown unless `phase` is `recording`. */
   savedDurationMs: number;
+  isFinished: boolean;
 }
 
 /** The state, the timer and the level meter, in a card that fills the free height. */
-export function RecorderDisplay({ phase, savedDurationMs }: RecorderDisplayProps): ReactElement {
+export function RecorderDisplay({
+  phase,
+  savedDurationMs,
+  isFinished,
+}: RecorderDisplayProps): ReactElement {
   const isLive = phase === 'recording';
   const durationSec = useRecorderState(({ durationMs }) =>
     Math.floor((isLive ? durationMs : savedDurationMs) / 1000),
@@ -47,13 +55,13 @@ export function RecorderDisplay({ phase, savedDurationMs }: RecorderDisplayProps
     <View className="grow justify-evenly gap-2 overflow-hidden rounded-sheet bg-card py-4">
       <View className="items-center gap-1">
         <View aria-live="polite">
-          <StatusChip {...CHIPS[phase]} />
+          <StatusChip {...(isFinished ? FINISHED_CHIP : CHIPS[phase])} />
         </View>
         <Text variant="timer" role="timer" aria-label={describeDuration(durationSec)}>
           {formatDuration(durationSec)}
         </Text>
       </View>
-      <View className="max-h-56 min-h-14 grow">
+      <View className="max-h-56 min-h-10 grow">
         <LevelMeter key={phase === 'ready' ? 'empty' : 'started'} isLive={isLive} />
       </View>
       <Text variant="caption" color="muted" className="px-3 text-center">

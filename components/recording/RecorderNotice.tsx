@@ -72,7 +72,7 @@ export function RecorderNotice({ recording, isLive }: RecorderNoticeProps): Reac
         variant="warning"
         icon={Clock01Icon}
         title={`${formatCount(remainingMinutes, 'minute')} left`}
-        message="Recording stops and saves at 90 minutes."
+        message="It stops and saves at 90:00."
       />
     );
   }

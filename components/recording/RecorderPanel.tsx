@@ -36,7 +36,11 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
         contentContainerStyle={{ gap: 12, paddingBottom: 4 }}
       >
         {isUnfinished && <RecorderNotice recording={recording} isLive={isLive} />}
-        <RecorderDisplay phase={phase} savedDurationMs={recording ? getDurationMs(recording) : 0} />
+        <RecorderDisplay
+          phase={phase}
+          isFinished={recording?.status === 'queued'}
+          savedDurationMs={recording ? getDurationMs(recording) : 0}
+        />
         <View className="flex-row items-center justify-center gap-2">
           <Icon icon={UserGroupIcon} size={16} color="muted" />
           <Text variant="caption" color="muted" className="shrink">
