@@ -1,7 +1,10 @@
+import { configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// The default of 1 s can be shorter than one render of the whole app on a loaded machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // The toast starts a spring when it mounts, whose frames would update state outside `act`.
 Animated.spring = (value, { toValue }) =>
