@@ -24,7 +24,7 @@ export function RevisionSummary({ revision }: { revision: Proposal }): ReactElem
           {status.label}
         </Text>
         <Text variant="label">{time}</Text>
-        <Text color="neutral">To&nbsp;{revision.recipientEmail}</Text>
+        <Text color="neutral">{revision.recipientEmail}</Text>
         {revision.deliveryStatus === 'pending' && (
           <Text color="neutral" className="pt-1.5">
             {revision.failureReason ?? 'The mail server hasn’t confirmed it.'} Ask your customer

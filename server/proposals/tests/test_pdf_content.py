@@ -136,7 +136,7 @@ def test_prints_invisible_characters_from_pasted_text_as_spaces(client, job):
 
 
 def test_refuses_text_that_no_font_covers_and_names_it(client, job):
-    create_item(job, description="Install 畳 mats")
+    create_item(job, description="Install 畳 mats and 障子 screens")
 
     response = request_preview(client, job)
 
