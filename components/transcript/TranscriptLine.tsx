@@ -21,7 +21,6 @@ interface TranscriptLineProps {
   segment: TranscriptSegment;
   segmentIndex: number;
   items: readonly ScopeItem[] | undefined;
-  query: string;
   isCurrent: boolean;
   isMissed: boolean;
   onPress: (segment: TranscriptSegment) => void;
@@ -58,7 +57,6 @@ export const TranscriptLine = memo(function TranscriptLine({
   segment,
   segmentIndex,
   items,
-  query,
   isCurrent,
   isMissed,
   onPress,
@@ -80,7 +78,7 @@ export const TranscriptLine = memo(function TranscriptLine({
             {time}
           </Text>
           <View className="flex-1 gap-1.5">
-            <HighlightedText text={segment.text} query={query} />
+            <HighlightedText text={segment.text} />
             {isMissed && (
               <StatusChip tone="warning" icon={AlertCircleIcon} label="Possibly missed" />
             )}

@@ -10,6 +10,7 @@ import type { Playback } from '@/lib/playback/playback';
 import type { Job, ScopeItem, TranscriptSegment } from '@/types/records';
 import { findSegmentIndex, groupItemsBySegment } from '@/utils/transcript';
 
+import { SearchQueryContext } from './HighlightedText';
 import { TranscriptLine } from './TranscriptLine';
 
 /** Where the current line is scrolled to, as a fraction of the list's height. */
@@ -90,7 +91,6 @@ export function TranscriptList({
         segment={segment}
         segmentIndex={index}
         items={itemsBySegment.get(index)}
-        query={query}
         isCurrent={index === currentIndex}
         isMissed={missedIndexes.includes(index)}
         onPress={playLine}
@@ -101,19 +101,21 @@ export function TranscriptList({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={segmentIndexes}
-      renderItem={renderLine}
-      keyExtractor={String}
-      onLoad={() => setIsLoaded(true)}
-      onScrollBeginDrag={() => {
-        isFollowing.current = false;
-        Keyboard.dismiss();
-      }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: SCREEN_PADDING + (hasAudio ? 0 : bottomInset) }}
-    />
+    <SearchQueryContext value={query}>
+      <FlashList
+        ref={listRef}
+        data={segmentIndexes}
+        renderItem={renderLine}
+        keyExtractor={String}
+        onLoad={() => setIsLoaded(true)}
+        onScrollBeginDrag={() => {
+          isFollowing.current = false;
+          Keyboard.dismiss();
+        }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: SCREEN_PADDING + (hasAudio ? 0 : bottomInset) }}
+      />
+    </SearchQueryContext>
   );
 }
