@@ -1,14 +1,10 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { markMatches } from '@/utils/searchText';
 
-/** As a context, a changed query renders only each line's text again, and not its controls. */
-export const SearchQueryContext = createContext('');
-
-/** Emphasizes the words of `text` that hold a term of the search query. */
-export function HighlightedText({ text }: { text: string }): ReactElement {
-  const query = useContext(SearchQueryContext);
+/** Emphasizes the words of `text` that hold a term of `query`. */
+export function HighlightedText({ text, query }: { text: string; query: string }): ReactElement {
   if (query === '') return <Text>{text}</Text>;
   return (
     <Text>

@@ -15,7 +15,7 @@ import { ICON_SIZES } from '@/constants/theme';
 import type { ScopeItem, TranscriptSegment } from '@/types/records';
 import { formatDuration } from '@/utils/formatTime';
 
-import { HighlightedText } from './HighlightedText';
+import { LineText } from './LineText';
 
 interface TranscriptLineProps {
   segment: TranscriptSegment;
@@ -78,7 +78,7 @@ export const TranscriptLine = memo(function TranscriptLine({
             {time}
           </Text>
           <View className="flex-1 gap-1.5">
-            <HighlightedText text={segment.text} />
+            <LineText text={segment.text} />
             {isMissed && (
               <StatusChip tone="warning" icon={AlertCircleIcon} label="Possibly missed" />
             )}

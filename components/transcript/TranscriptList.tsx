@@ -10,7 +10,7 @@ import type { Playback } from '@/lib/playback/playback';
 import type { Job, ScopeItem, TranscriptSegment } from '@/types/records';
 import { findSegmentIndex, groupItemsBySegment } from '@/utils/transcript';
 
-import { SearchQueryContext } from './HighlightedText';
+import { SearchQueryContext } from './LineText';
 import { TranscriptLine } from './TranscriptLine';
 
 /** Where the current line is scrolled to, as a fraction of the list's height. */
