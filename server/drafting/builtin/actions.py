@@ -3,8 +3,10 @@
 from collections.abc import Sequence
 
 from drafting.builtin.context import Context
+from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
 from drafting.builtin.references import UNPAINTED_TRADES
+from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action
 from drafting.lexicon.tables import ACTIONS
@@ -29,14 +31,19 @@ PHYSICAL_VERBS = frozenset(
 UNSPOKEN_VERBS = ("Install", "Replace", "Remove", "Paint", "Repair")
 
 
+def is_painting_step(task: Task, mention: Mention, action: Action) -> bool:
+    is_stated = classify_speech_act(mention) not in ("negated", "question", "conditional")
+    return task.stage == "finish" and action.verb in ("Prime", "Paint") and is_stated
+
+
 def get_spoken_actions(task: Task) -> list[Action]:
     """Return the actions of the sentence that states the task. Removing and installing replace."""
     actions = {
         action.verb: action
         for mention in task.mentions
-        if mention.sentence is task.anchor.sentence
         for action in mention.actions
         if action.verb
+        and (mention.sentence is task.anchor.sentence or is_painting_step(task, mention, action))
     }.values()
     families = {action.family for action in actions}
     is_renewed = "remove" in families and any(mention.is_new for mention in task.mentions)
@@ -46,14 +53,23 @@ def get_spoken_actions(task: Task) -> list[Action]:
         action.family if action.family in SINGLE_VERB_FAMILIES else action.verb: action
         for action in actions
     }
-    return list(distinct.values())[-MAX_VERB_COUNT:]
+    return sorted(distinct.values(), key=lambda action: action.verb == "Paint")[-MAX_VERB_COUNT:]
 
 
 def is_fixture_removal(task: Task) -> bool:
     """Return whether the task is "that has to go" about a thing that is usually replaced."""
     verbs = [action.verb for action in get_spoken_actions(task)]
+    verb_position = task.anchor.verb_position or 0
+    is_implicit = task.anchor.sentence.terms[verb_position].text.split()[-1] in (
+        "go",
+        "goes",
+        "gone",
+        "off",
+        "down",
+    )
     return (
-        verbs == ["Remove"]
+        is_implicit
+        and verbs == ["Remove"]
         and task.work_object.units == ("each",)
         and task.work_object.default_verb != "Remove"
     )
@@ -87,7 +103,7 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
     ]
     verbs = [work_object.default_verb, *UNSPOKEN_VERBS]
     if is_fixture_removal(task):
-        verbs, features = ["Remove", "Replace"], [*features, "removal"]
+        verbs, features = ["Remove", "Replace"], [f"removal&{feature}" for feature in features]
     elif work_object.default_verb not in PHYSICAL_VERBS:
         verbs = [work_object.default_verb]
     elif anchor.is_new:

@@ -19,6 +19,7 @@ from drafting.builtin.model import (
 from drafting.builtin.quantities import Quantity, choose_quantity, list_quantity_options
 from drafting.builtin.references import find_mentions
 from drafting.builtin.speakers import estimate_speakers
+from drafting.builtin.stances import Stance, classify_stance
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
 
@@ -31,6 +32,7 @@ class Candidate:
     line: ScopeLine
     trade: str
     quantity: Quantity
+    stance: Stance
     features: Features
 
 
@@ -41,7 +43,12 @@ def find_tasks(sentences: Sequence[Sentence], model: Model) -> Context:
     assign_areas(area_map, mentions, model["area"])
     area_offsets = [area_mention.offset for area_mention in area_map.area_mentions]
     speakers = estimate_speakers(sentences, model["speaker"])
-    return Context(sentences, speakers, dict.fromkeys(group_mentions(mentions, area_offsets), 1.0))
+    return Context(
+        sentences,
+        speakers,
+        area_map.route,
+        dict.fromkeys(group_mentions(mentions, area_offsets), 1.0),
+    )
 
 
 def screen_tasks(context: Context, weights: Weights) -> Context:
@@ -50,11 +57,15 @@ def screen_tasks(context: Context, weights: Weights) -> Context:
         task: compute_probabilities(weights, [[], describe_task(task, context)])[1]
         for task in context.probabilities
     }
-    return Context(context.sentences, context.speakers, probabilities)
+    return Context(context.sentences, context.speakers, context.route, probabilities)
 
 
 def list_likely_tasks(context: Context) -> list[Task]:
-    tasks = [task for task, p in context.probabilities.items() if p >= MIN_CANDIDATE_PROBABILITY]
+    tasks = [
+        task
+        for task, p in context.probabilities.items()
+        if p >= MIN_CANDIDATE_PROBABILITY or context.is_dictation
+    ]
     return sorted(tasks, key=lambda task: task.anchor.offset)
 
 
@@ -76,5 +87,14 @@ def build_candidate(task: Task, context: Context, model: Model) -> Candidate:
     features = [
         *describe_task(task, context),
         *describe_quantity(task, quantity),
+        f"verb={actions[-1].verb}&spoken={task.anchor.has_named_action}&origin={task.anchor.origin == 'noun'}",
+        f"verb={actions[-1].verb}&default={task.work_object.default_verb}",
     ]
-    return Candidate(task, write_scope_line(task, actions, context), trade, quantity, features)
+    return Candidate(
+        task,
+        write_scope_line(task, actions, context),
+        trade,
+        quantity,
+        classify_stance(task, context),
+        features,
+    )

@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from drafting.builtin.mentions import (
     ADJECTIVES,
@@ -35,6 +36,11 @@ INFINITIVE_HEADS = frozenset(
     "going have has had got need needs want wants wanted like love plan is 's be better best me us "
     "decided try easier cheaper time ought how".split()
 )
+EVERYDAY_VERBS = frozenset(
+    ["Run", "Add", "Service", "Split", "Open up", "Cut", "Finish", "Bury", "Test", "Label"]
+)
+RECEIVING_VERBS = frozenset(["get", "gets", "getting", "need", "needs", "want", "wants"])
+RECIPIENT_LINKS = frozenset(["is", "are", "'s", "will", "all", "just", "also", "both", "each"])
 POSSESSIVES = frozenset(["the", "a", "my", "your", "his", "our", "their"])
 REQUEST_WORDS = frozenset("be get gets getting need needs want wants wanted like".split())
 VERBS_BY_PARTICLE = {
@@ -102,13 +108,17 @@ def is_acting_verb(terms: Sequence[Term], index: int) -> bool:
         return previous in VERB_INTRODUCERS | REQUEST_WORDS | {"", ","} or has_object or is_nominal
     if form.inflection == "past":
         is_requested = any(term.text in REQUEST_WORDS for term in terms[max(index - 6, 0) : index])
-        return is_requested or previous in (",", "and", "")
+        is_causative = previous in ("it", "them") and get_previous_word(terms, index - 1) == "have"
+        return is_requested or is_causative or previous in (",", "and", "")
     if form.inflection == "gerund":
         has_object = get_term(terms, index + 1).text in DETERMINERS | PRONOUNS | {"new"}
         return (
             has_object
             or previous in REQUEST_WORDS | {"are", "am", "of", "for", "", ",", "and"}
-            or bool(get_term(terms, index - 1).object_name)
+            or (
+                form.action.family in NOMINAL_FAMILIES
+                and bool(get_term(terms, index - 1).object_name)
+            )
         )
     return previous in ("he", "she", "client", "customer", "owner")
 
@@ -225,16 +235,38 @@ def is_intransitive(terms: Sequence[Term], index: int) -> bool:
     )
 
 
-def is_about_people(terms: Sequence[Term], index: int) -> bool:
-    """Return whether the verb is the "go down" of "let us go down", which moves no object."""
+def can_refer_back(terms: Sequence[Term], index: int, actions: Sequence[Action]) -> bool:
+    """Return whether a verb without a noun is about work, unlike "let us go down" or "run it"."""
+    if all(action.verb in EVERYDAY_VERBS for action in actions):
+        return get_term(terms, index + 1).text == "one"
     subjects = [term.text for term in terms[max(index - 5, 0) : index]]
     is_motion = terms[index].text.split()[0] in INTRANSITIVE_VERBS
-    return is_motion and PRONOUNS.isdisjoint(subjects)
+    return not (is_motion and PRONOUNS.isdisjoint(subjects))
+
+
+def link_recipients(mentions: Sequence[Mention]) -> None:
+    """Read the walls of "the walls get batts" as the place of the work, not as its object."""
+    for subject, mention in pairwise(mentions):
+        between = [
+            term.text for term in mention.sentence.terms[subject.position + 1 : mention.start]
+        ]
+        if (
+            between
+            and between[-1] in RECEIVING_VERBS
+            and len(between) <= 3
+            and mention.origin == "noun"
+        ):
+            if (
+                not subject.actions
+                and not subject.preposition
+                and RECIPIENT_LINKS.issuperset(between[:-1])
+            ):
+                subject.preposition, mention.recipient = "at", subject
 
 
 def link_lists(mentions: Sequence[Mention]) -> None:
     """Link the members of "the carpet, pad and tack strip" to the first of them."""
-    for previous, mention in zip(mentions, mentions[1:], strict=False):
+    for previous, mention in pairwise(mentions):
         terms = mention.sentence.terms
         between = [term.text for term in terms[previous.position + 1 : mention.start]]
         following = get_term(terms, mention.position + 1)
@@ -289,6 +321,8 @@ def find_implicit_action(terms: Sequence[Term], index: int) -> Action | None:
         return ACTIONS["Remove"] if get_previous_word(terms, index) in PRONOUNS | {"'s"} else None
     if has_named_verb:
         return None
+    if term.text in ("sealer", "stain blocker", "odor blocker"):
+        return ACTIONS["Seal"]
     if term.text.endswith("primer"):
         return ACTIONS["Prime"]
     is_coat_count = term.measurement is not None and term.measurement.unit == "coat"
@@ -334,7 +368,7 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
                     index if target.verb_position is None else target.verb_position
                 )
                 added_mentions.append(target)
-            elif actions[0].verb and target is None and not is_about_people(terms, last_index):
+            elif actions[0].verb and target is None and can_refer_back(terms, last_index, actions):
                 is_nominal = get_previous_word(terms, index) in POSSESSIVES
                 pronoun = "nominal" if is_nominal else find_pronoun(terms, index, last_index)
                 references.append(Reference(sentence, index, actions, pronoun))
@@ -348,6 +382,7 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
             )
         index = last_index + 1
     bind_particles(mentions)
+    link_recipients(mentions)
     share_actions(mentions)
     by_position = {mention.position: mention for mention in [*reversed(added_mentions), *mentions]}
     named_mentions = []

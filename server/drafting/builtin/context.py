@@ -12,6 +12,7 @@ from drafting.parsing.sentences import Sentence
 
 MAX_WINDOW_MENTION_COUNT = 8
 MAX_RELATED_TASK_COUNT = 5
+MAX_DICTATION_SENTENCE_COUNT = 15
 MIN_TOPIC_PROBABILITY = 0.25
 
 
@@ -27,6 +28,11 @@ class Relation:
     @property
     def direction(self) -> str:
         return "after" if self.term_distance >= 0 else "before"
+
+    @property
+    def remoteness(self) -> int:
+        """The distance in terms, where a term before the mention counts as further away."""
+        return abs(self.term_distance) * (1 if self.sentence_distance >= 0 else 3)
 
     @property
     def label(self) -> str:
@@ -59,11 +65,20 @@ class Context:
         self,
         sentences: Sequence[Sentence],
         speakers: Sequence[str],
+        route: Sequence[str],
         probabilities: Mapping[Task, float],
     ) -> None:
         self.sentences = sentences
         self.speakers = speakers
+        self.route = route
+        self.surface_size_indexes = {
+            sentence.index
+            for sentence in sentences
+            if any(term.measurement and term.measurement.is_surface for term in sentence.terms)
+        }
         self.relations: dict[tuple[Task, int], Relation] = {}
+        self.is_dictation = len(sentences) <= MAX_DICTATION_SENTENCE_COUNT
+        self.recap_by_index: dict[int, bool] = {}
         self.probabilities = probabilities
         tasks = list(probabilities)
         self.tasks_by_name: dict[str, list[Task]] = {}

@@ -7,16 +7,17 @@ from drafting.builtin.context import Context
 from drafting.builtin.readings import Reading, list_units
 from drafting.builtin.tasks import Task
 from drafting.parsing.sentences import Sentence
+from drafting.parsing.terms import get_term
 
 MAX_SENTENCE_DISTANCE = 7
 RATIO_RANGE = (0.45, 2.6)
 LEAD_PATTERN = re.compile(
     r"(\b(make|makes|call) (that|it)|that makes|\b(bump|take|takes|bring|brings|puts|change)\b.* (to|at)"
-    r"|\bso( (that|it|we) ('s|is|are at))?|\b(actually|no|sorry|mean)( ,)?( (it|that) 's)?"
+    r"|\bso( (that|it|we|\w+) ('s|is|are at))?|\b(actually|no|sorry|mean)( ,)?( (it|that) 's)?"
     r"|\b(better|let us) (do|say|go|make it)|\bthat one 's)( (about|really|all))?$"
 )
 TRAIL_PATTERN = re.compile(
-    r"(, )?(total|altogether|all together|all told|in all|then|even)\b|, not "
+    r"(, )?(total|altogether|all together|all told|in all|then|even|it is)\b|, not "
 )
 FILLER_WORDS = frozenset(["okay", "yeah", "right", "oh", "so", "all", "yep", "fine", ",", "."])
 
@@ -46,6 +47,11 @@ def starts_other_work(task: Task, context: Context, sentence: Sentence) -> bool:
     return False
 
 
+def is_count_of_other(task: Task, sentence: Sentence, position: int) -> bool:
+    name = get_term(sentence.terms, position + 1).object_name
+    return name is not None and not name.work_object.is_related_to(task.work_object)
+
+
 def restate(task: Task, reading: Reading, sentence: Sentence, position: int) -> Reading | None:
     measurement = sentence.terms[position].measurement
     if (
@@ -55,7 +61,7 @@ def restate(task: Task, reading: Reading, sentence: Sentence, position: int) -> 
     ):
         return None
     value = measurement.values[0]
-    if not is_restatement(sentence, position):
+    if not is_restatement(sentence, position) or is_count_of_other(task, sentence, position):
         return None
     units = list_units(measurement.unit, task.work_object.units)
     if reading.unit == "sq ft" and units == ["sq yd"] and 0.8 <= 9 * value / reading.value <= 1.5:

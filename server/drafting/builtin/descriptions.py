@@ -8,6 +8,7 @@ from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.mentions import Mention
 from drafting.builtin.modifiers import (
     find_alternatives,
+    find_tiled_surface,
     format_modifiers,
     get_own_modifiers,
     list_finishes,
@@ -87,13 +88,16 @@ def find_complement(task: Task, context: Context) -> str:
             following
             and following.preposition in PLACE_PREPOSITIONS
             and 2 <= following.start - mention.position <= 3
+            and mention.sentence.terms[following.start - 1].text == following.preposition
+            and mention.sentence.terms[mention.position + 1].text not in (",", "and")
             and following.origin == "noun"
             and following.name.work_object is not task.work_object
             and not (following.has_named_action or following.name.text in ("house", "room"))
         ):
             phrase = format_noun_phrase(following, get_own_modifiers(following))
             return f" {following.preposition} {phrase}"
-    return ""
+    recipient = task.anchor.recipient
+    return f" at {format_noun_phrase(recipient, get_own_modifiers(recipient))}" if recipient else ""
 
 
 def get_named_mention(task: Task) -> Mention:
@@ -133,6 +137,9 @@ def write_scope_line(task: Task, actions: Sequence[Action], context: Context) ->
         modifiers = list_modifiers_of_new(task, named, context, keeps_condition=family == "replace")
     else:
         modifiers = list_modifiers_of_existing(task, named)
+    complement = find_complement(task, context)
+    if not complement:
+        modifiers += filter(None, [find_tiled_surface(task, context)])
     alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
     modifiers = [modifier for modifier in modifiers if modifier not in alternatives]
     phrase = describe_replacement(task, context) or format_noun_phrase(named, modifiers)
@@ -149,7 +156,7 @@ def write_scope_line(task: Task, actions: Sequence[Action], context: Context) ->
     return ScopeLine(
         verbs=join_words(list(verbs)).capitalize(),
         noun_phrase=join_words(list_nouns(task, phrase)),
-        complement=find_complement(task, context),
+        complement=complement,
         suffix="".join(f", {text}" for text in suffixes if text),
         family=family,
         work_object=task.work_object,

@@ -1,5 +1,6 @@
 """Turns the candidates of a transcript into the items of a draft."""
 
+import math
 from collections.abc import Mapping, Sequence
 
 from drafting.builtin.candidates import (
@@ -14,12 +15,13 @@ from drafting.builtin.descriptions import join_scope_lines
 from drafting.builtin.flags import find_exclusion_doubt, find_flag_reason
 from drafting.builtin.merging import merge_candidates
 from drafting.builtin.model import Model, load_model
-from drafting.builtin.outcomes import Outcome, decide_outcome
+from drafting.builtin.outcomes import Outcome, estimate_outcome
 from drafting.builtin.readings import Reading
 from drafting.parsing.sentences import parse_sentences
 from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, DraftItem
 from transcription.schema import Segment
 
+MIN_ITEM_PROBABILITY = 0.35
 MIN_BORROWED_QUANTITY_PROBABILITY = 0.6
 
 
@@ -44,16 +46,24 @@ def find_measured(main: Candidate, group: Sequence[Candidate]) -> Candidate:
     return measured[-1] if measured else main
 
 
+def estimate_item_probability(
+    group: Sequence[Candidate], outcomes: Mapping[Candidate, Outcome]
+) -> float:
+    return 1 - math.prod(1 - outcomes[candidate].item for candidate in group)
+
+
 def build_included_item(
     group: Sequence[Candidate],
     outcomes: Mapping[Candidate, Outcome],
     context: Context,
     model: Model,
 ) -> DraftItem:
-    main = max(group, key=lambda item: outcomes[item].probability + 0.4 * bool(item.task.stage))
+    main = max(group, key=lambda item: outcomes[item].item + 0.3 * bool(item.task.stage))
     measured = find_measured(main, group)
     reading = get_reading(measured if measured.quantity.reading else main)
-    reason = find_flag_reason(group, measured, outcomes[main], context, model["open"])
+    reason = find_flag_reason(
+        group, measured, estimate_item_probability(group, outcomes), context, model["open"]
+    )
     return DraftItem(
         area=main.task.area,
         trade=main.trade,
@@ -83,16 +93,19 @@ def build_excluded_item(candidate: Candidate, outcome: Outcome) -> DraftItem:
 
 
 def build_items(candidates: Sequence[Candidate], context: Context, model: Model) -> list[DraftItem]:
-    outcomes = {item: decide_outcome(item.features, model["outcome"]) for item in candidates}
-    included = [item for item in candidates if outcomes[item].name == "included"]
+    outcomes = {
+        item: estimate_outcome(item.features, item.stance, model["outcome"]) for item in candidates
+    }
+    included = [item for item in candidates if outcomes[item].is_agreed]
     items = [
         build_included_item(group, outcomes, context, model)
         for group in merge_candidates(included, model["merge"])
+        if estimate_item_probability(group, outcomes) >= MIN_ITEM_PROBABILITY
     ]
     excluded = {
         (item.task.area, item.task.work_object.name): item
         for item in reversed(candidates)
-        if outcomes[item].name == "excluded"
+        if outcomes[item].is_excluded
     }
     items += [build_excluded_item(item, outcomes[item]) for item in excluded.values()]
     return sorted(items, key=lambda item: item.source_segment_idx or 0)

@@ -7,16 +7,19 @@ from drafting.builtin.context import Context, get_main_mentions, is_topic
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
 from drafting.builtin.speech_acts import classify_speech_act
+from drafting.builtin.stances import (
+    OPPOSING_CUES,
+    UNDECIDED_CUES,
+    classify_stance,
+    is_in_recap,
+    list_verdicts,
+)
 from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.terms import Term, get_symbol, get_term
 
 SENTENCES_AFTER = 6
 MIN_FEATURE_WORD_COUNT = 15
-MAX_DICTATION_SENTENCE_COUNT = 15
-MIN_RECAP_LENGTH = 3
-OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "completion"])
-VERDICT_CUES = OPPOSING_CUES | {"acceptance", "indecision", "option", "unknown"}
 
 
 def describe_phrase(mention: Mention) -> Iterator[str]:
@@ -154,31 +157,6 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
                 yield f"same_segment={compare_tasks(task, other, context)}&trade={other.work_object.trade == task.work_object.trade}"
 
 
-def list_verdicts(task: Task, context: Context) -> list[str]:
-    """Return the decisive cues of the task's discussion, in order, each with its speaker."""
-    return [
-        cue.category
-        for sentence in context.list_nearby_sentences(task, 0, SENTENCES_AFTER)
-        for cue in sorted(sentence.cues, key=lambda cue: cue.position)
-        if cue.category in VERDICT_CUES and context.relate(task, sentence, cue.position).is_on_topic
-    ]
-
-
-def is_in_recap(task: Task, context: Context) -> bool:
-    """Return whether the task stands in a list of things that were all discussed before."""
-    sentence = task.anchor.sentence
-    others = {context.task_by_mention[mention] for mention in context.list_mentions_in(sentence)}
-    if len(others) < MIN_RECAP_LENGTH:
-        return False
-    repeat_count = sum(
-        any(
-            earlier.anchor.offset < sentence.offset for earlier in context.list_related_tasks(other)
-        )
-        for other in others
-    )
-    return repeat_count >= max(MIN_RECAP_LENGTH, 0.6 * len(others))
-
-
 def is_retracted(task: Task, context: Context) -> bool:
     """Return whether the same object is later refused, as in "scratch that sliding door"."""
     return any(
@@ -205,14 +183,7 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     is_specified = bool(
         anchor.count or anchor.is_new or any(m.kind != "condition" for m in anchor.modifiers)
     )
-    is_named = anchor.has_named_action and anchor.origin == "noun" and anchor.conjunct_of is None
-    if (
-        act in ("commitment", "order")
-        and is_named
-        and not opposing
-        and not is_retracted(task, context)
-    ):
-        yield "plain_order"
+    yield f"stance={classify_stance(task, context)}"
     if is_retracted(task, context):
         yield "retracted"
     yield f"act={act}"
@@ -226,6 +197,10 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     yield f"verdict={verdict}"
     yield f"verdict={verdict}&speaker={speaker}"
     yield f"opposed={min(len(opposing), 2)}"
+    yield f"undecided={min(sum(verdict in UNDECIDED_CUES for verdict in verdicts), 2)}"
+    yield from (f"any_verdict={verdict}" for verdict in verdicts)
+    yield f"conditional={not anchor.sentence.cue_categories.isdisjoint({'condition', 'possibility'})}"
+    yield f"range={context.find_range(task) is not None}"
     yield f"first_act={classify_speech_act(mentions[0])}"
     yield f"last_act={classify_speech_act(mentions[-1])}"
     yield f"speakers={sorted({context.speakers[m.sentence.index] for m in mentions})}"
@@ -263,7 +238,6 @@ def is_price(term: Term) -> bool:
 def describe_task(task: Task, context: Context) -> list[str]:
     mentions = get_main_mentions(task)
     anchor, work_object = task.anchor, task.work_object
-    is_short = len(context.sentences) <= MAX_DICTATION_SENTENCE_COUNT
     features = {
         "bias",
         f"object={work_object.name}",
@@ -279,11 +253,12 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"location={anchor.is_location}",
         f"mention_count={get_bucket(len(mentions), (1, 2, 3))}&acted={bool(task.stage)}",
         f"companions={bool(task.companions)}",
+        f"dictation={context.is_dictation}",
         f"salience={get_bucket(anchor.salience, (-3, -2, -1))}",
         f"has_noun={any(mention.origin == 'noun' for mention in mentions)}",
         f"range={context.find_range(task) is not None}",
-        f"is_early={anchor.sentence.index < 5}&short={is_short}",
-        f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}&short={is_short}",
+        f"is_early={anchor.sentence.index < 5}&short={context.is_dictation}",
+        f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}&short={context.is_dictation}",
         f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
         *(f"anchor_{feature}" for feature in describe_phrase(anchor)),
         *(f"any_{feature}" for mention in mentions for feature in describe_phrase(mention)),

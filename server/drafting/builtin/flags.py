@@ -8,10 +8,10 @@ from drafting.builtin.candidates import Candidate
 from drafting.builtin.context import Context
 from drafting.builtin.model import Weights, compute_probabilities
 from drafting.builtin.outcomes import Outcome
-from drafting.builtin.quantities import is_room_walls
+from drafting.builtin.spoken_measurements import is_room_walls
 from drafting.parsing.numbers import format_number
 
-MIN_FLAGGED_PROBABILITY = 0.42
+MIN_FLAGGED_PROBABILITY = 0.5
 MIN_CERTAIN_EXCLUSION_PROBABILITY = 0.5
 # An open question is always worth a look, while a doubt of the drafter's own is often unfounded.
 OPEN_QUESTION_WEIGHT = 1.5
@@ -67,7 +67,7 @@ def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
 def find_flag_reason(
     group: Sequence[Candidate],
     measured: Candidate,
-    outcome: Outcome,
+    item_probability: float,
     context: Context,
     weights: Weights,
 ) -> str | None:
@@ -77,7 +77,7 @@ def find_flag_reason(
         max(questions, key=lambda doubt: doubt.probability),
         find_quantity_doubt(measured, context),
         Doubt(
-            OUTCOME_WEIGHT * (1 - outcome.probability),
+            OUTCOME_WEIGHT * (1 - item_probability),
             "This came up but was not clearly agreed. Confirm that it is part of the job.",
         ),
     ]
@@ -89,6 +89,6 @@ def find_flag_reason(
 
 
 def find_exclusion_doubt(outcome: Outcome) -> str | None:
-    if outcome.probability < MIN_CERTAIN_EXCLUSION_PROBABILITY:
+    if outcome.excluded < MIN_CERTAIN_EXCLUSION_PROBABILITY:
         return "This seemed to be left out. Confirm that it is not included."
     return None

@@ -45,6 +45,7 @@ class Mention:
     conjunct_of: "Mention | None" = None
     antecedent: "Mention | None" = None
     replaces: "Mention | None" = None
+    recipient: "Mention | None" = None
     salience: float = 0.0
     area: str = ""
 
@@ -88,8 +89,8 @@ def is_head_noun(terms: Sequence[Term], index: int) -> bool:
     term, following = terms[index], get_term(terms, index + 1)
     if following.modifier and not following.object_name and following.modifier.kind == "style":
         following = get_term(terms, index + 2)
-    if following.text == "paint":
-        return True
+    if following.text in ("paint", "enamel", "color", "company", "guy", "movers", "side"):
+        return False
     return not following.object_name or bool(term.object_name and term.object_name.is_plural)
 
 
@@ -127,7 +128,19 @@ def read_noun_phrase(sentence: Sentence, position: int, name: ObjectName, limit:
     mention.start = index + 1
     if get_term(terms, index).text in PREPOSITIONS:
         mention.preposition = terms[index].text
+    if is_ceiling_height(terms, mention):
+        mention.preposition = "at"
     return mention
+
+
+def is_ceiling_height(terms: Sequence[Term], mention: Mention) -> bool:
+    """Return whether the phrase is "eight-foot ceilings" or "the ceiling is nine feet"."""
+    if mention.name.work_object.name != "ceiling":
+        return False
+    is_stated_after = get_term(terms, mention.position + 1).text in ("is", "are", "'s")
+    term = get_term(terms, mention.position + (2 if is_stated_after else -1))
+    measurement = term.measurement
+    return bool(measurement and measurement.unit == "feet" and measurement.values[0] <= 20)
 
 
 def is_between_modifiers(terms: Sequence[Term], index: int) -> bool:

@@ -18,7 +18,18 @@ def can_merge(earlier: Candidate, later: Candidate) -> bool:
         return False
     distance = second.anchor.sentence.index - first.mentions[-1].sentence.index
     if first.work_object.is_related_to(second.work_object):
+        if earlier.stance == later.stance == "ordered" and first.stage == second.stage:
+            return (
+                first.work_object is second.work_object
+                and first.area == second.area
+                and compare_quantities(earlier, later) != "different"
+            )
         return distance <= MAX_ADJACENT_SENTENCE_DISTANCE or len(stages - {""}) <= 1
+    anchor = second.anchor
+    if anchor.conjunct_of and (
+        anchor.count or anchor.determiner in ("a", "an") or earlier.trade != later.trade
+    ):
+        return False
     are_both_measured = compare_quantities(earlier, later) == "different"
     return (
         distance <= (0 if "" not in stages else MAX_ADJACENT_SENTENCE_DISTANCE)

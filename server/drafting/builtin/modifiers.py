@@ -14,6 +14,12 @@ MODIFIER_ORDER = (
 REPEATABLE_KINDS = frozenset(["style", "noun", "finish"])
 EXISTING_DETERMINERS = frozenset(["this", "that", "these", "those"])
 NEGATIONS = frozenset(["no", "not", "than", "like", "of"])
+TILED_SURFACES = {
+    "flooring": "floor",
+    "wall": "wall",
+    "shower wall": "shower wall",
+    "backsplash": "backsplash",
+}
 MAX_SENTENCE_DISTANCE = 4
 
 
@@ -124,3 +130,16 @@ def find_alternatives(task: Task, context: Context) -> list[Modifier]:
             ):
                 return [first, second]
     return []
+
+
+def find_tiled_surface(task: Task, context: Context) -> Modifier | None:
+    """Return the "floor" or "wall" that plain "tile" goes on, from the nearest mention of one."""
+    if task.work_object.name != "tile":
+        return None
+    surfaces = [
+        (abs(mention.offset - task.anchor.offset), TILED_SURFACES[mention.name.work_object.name])
+        for sentence in context.list_nearby_sentences(task, 2, 1)
+        for mention in context.list_mentions_in(sentence)
+        if mention.name.work_object.name in TILED_SURFACES
+    ]
+    return Modifier(min(surfaces)[1], "noun") if surfaces else None

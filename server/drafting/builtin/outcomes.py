@@ -3,29 +3,47 @@
 from dataclasses import dataclass
 
 from drafting.builtin.model import Features, Weights, compute_probabilities
+from drafting.builtin.stances import Stance
 
-OUTCOMES = ("dropped", "included", "excluded")
-MIN_INCLUDED_PROBABILITY = 0.45
-PLAIN_ORDER_PROBABILITY = 0.9
+# A "part" belongs to agreed work that another candidate states better.
+OUTCOME_NAMES = ("talk", "item", "part", "excluded")
+SETTLED_PROBABILITY = 0.9
+MIN_AGREED_PROBABILITY = 0.4
 MIN_EXCLUDED_PROBABILITY = 0.2
 
 
 @dataclass(frozen=True, slots=True)
 class Outcome:
-    name: str
-    probability: float
+    """The probability of each of `OUTCOME_NAMES` but "talk"."""
+
+    item: float = 0
+    part: float = 0
+    excluded: float = 0
+
+    @property
+    def is_agreed(self) -> bool:
+        return self.item + self.part >= max(MIN_AGREED_PROBABILITY, self.excluded)
+
+    @property
+    def is_excluded(self) -> bool:
+        return not self.is_agreed and self.excluded >= MIN_EXCLUDED_PROBABILITY
 
 
 def list_outcome_options(features: Features) -> list[Features]:
-    return [[], *([f"{name}:{feature}" for feature in features] for name in OUTCOMES[1:])]
+    """Return one option for each of `OUTCOME_NAMES`. Items and parts share "agreed" weights."""
+    agreed, item, part, excluded = (
+        [f"{prefix}:{feature}" for feature in features]
+        for prefix in ("agreed", "item", "part", "excluded")
+    )
+    return [[], agreed + item, agreed + part, excluded]
 
 
-def decide_outcome(features: Features, weights: Weights) -> Outcome:
-    dropped, included, excluded = compute_probabilities(weights, list_outcome_options(features))
-    if "summary:plain_order" in features:
-        included = max(included, PLAIN_ORDER_PROBABILITY)
-    if included >= max(MIN_INCLUDED_PROBABILITY, excluded):
-        return Outcome("included", included)
-    if excluded >= MIN_EXCLUDED_PROBABILITY:
-        return Outcome("excluded", excluded)
-    return Outcome("dropped", dropped)
+def estimate_outcome(features: Features, stance: Stance, weights: Weights) -> Outcome:
+    if stance == "recapped":
+        return Outcome()
+    if stance == "refused":
+        return Outcome(excluded=SETTLED_PROBABILITY)
+    _, item, part, excluded = compute_probabilities(weights, list_outcome_options(features))
+    if stance == "ordered":
+        return Outcome(item=max(item, SETTLED_PROBABILITY))
+    return Outcome(item, part, excluded)

@@ -108,9 +108,10 @@ def read_amount(measurement: Measurement, object_units: Sequence[str]) -> Iterat
 
 
 def combine_readings(first: Reading, second: Reading, method: str) -> Reading:
-    """Return the "sum", "difference" or "product" of two readings."""
+    """Return the "sum", "increment", "difference" or "product" of two readings."""
     operator, value = {
         "sum": ("+", first.value + second.value),
+        "increment": ("+", first.value + second.value),
         "difference": ("-", first.value - second.value),
         "product": ("×", first.value * second.value),
     }[method]

@@ -85,8 +85,15 @@ def is_companion(mention: Mention) -> bool:
         return False
     if stage in ("remove", "move", "repair"):
         return True
-    is_same_trade = mention.name.work_object.trade == head.name.work_object.trade
-    return is_same_trade and not mention.modifiers and mention.position - head.position <= 3
+    first, second = head.name.work_object, mention.name.work_object
+    if mention.modifiers or mention.position - head.position > 3:
+        return False
+    are_fixtures = first.units[:1] == second.units[:1] == ("each",)
+    return (
+        first.is_related_to(second)
+        or stage == "finish"
+        or (first.trade == second.trade and not are_fixtures)
+    )
 
 
 def is_other_kind(mention: Mention, task: Task) -> bool:

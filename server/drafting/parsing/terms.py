@@ -26,6 +26,7 @@ MAX_TERM_LENGTH = 5
 MAX_GAP_LENGTH = 5
 MODALS = frozenset(["will", "would", "us"])
 VERB_LIKE_NOUNS = frozenset(["can", "walk", "lead", "drive", "return", "feed", "sweep", "strike"])
+IMPERATIVE_NOUNS = frozenset(["paint", "plant", "stain", "patch", "caulk", "wrap", "grout"])
 PUNCTUATION = frozenset(",.?!")
 PHRASES = frozenset([*OBJECT_NAMES, *VERB_FORMS, *AREAS, *MODIFIERS, *IDIOMS])
 # Finds "back splash" as "backsplash", and "downspout" however the lexicon spaces it.
@@ -171,8 +172,17 @@ def is_used_as_verb(terms: Sequence[Term], index: int) -> bool:
         return False
     if previous.text in ("will", "we", "i", "us", "would", "can", "could"):
         return True
-    has_object = following.text in DETERMINERS | PRONOUNS or (
-        previous.text == "to" and following.object_name is not None
+    is_order = previous.text == "" and term.text in IMPERATIVE_NOUNS and not following.is_plain_word
+    has_object = (
+        following.text in DETERMINERS | PRONOUNS
+        or is_order
+        or (
+            following.measurement is not None
+            and following.measurement.unit is None
+            and following.measurement.kind == "amount"
+            and get_term(terms, index + 2).object_name is not None
+        )
+        or (previous.text == "to" and following.object_name is not None)
     )
     return has_object and (
         previous.text in VERB_INTRODUCERS | {"", ","} or bool(previous.verb_form)
@@ -186,7 +196,7 @@ def choose_part_of_speech(terms: Sequence[Term], index: int) -> Term:
     if term.verb_form is None:
         is_unlisted_verb = (
             previous.text in MODALS
-            and (following.text in DETERMINERS | PRONOUNS)
+            and (following.text in DETERMINERS | PRONOUNS or following.measurement is not None)
             and (term.is_unknown_word or (term.object_name and " " not in term.text))
         )
         if not is_unlisted_verb:

@@ -1,0 +1,138 @@
+"""Recognizes the wordings that settle a task outright, so that no model can overrule them."""
+
+import re
+from typing import Literal
+
+from drafting.builtin.area_mentions import is_same_area
+from drafting.builtin.context import Context, get_main_mentions
+from drafting.builtin.mentions import Mention
+from drafting.builtin.speech_acts import classify_speech_act, get_lead
+from drafting.builtin.tasks import Task
+
+Stance = Literal["ordered", "refused", "recapped", "open"]
+
+MIN_RECAP_LENGTH = 3
+VERDICT_SENTENCE_COUNT = 6
+OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "completion"])
+UNDECIDED_CUES = frozenset(["indecision", "option", "unknown"])
+VERDICT_CUES = OPPOSING_CUES | UNDECIDED_CUES | {"acceptance"}
+REFUSING_LEAD_PATTERN = re.compile(
+    r"\b(scratch|skip|skipping|forget|cancel|nix|never mind|(we|i) (are|am|will)( be)? keep(ing)?)( about)?$"
+    r"|\b(do|does|will|would) not (need|want|touch|do)( to)?$"
+    r"|\b(are|am) not (doing|touching)$"
+)
+NEGATED_VERB_PATTERN = re.compile(
+    r"(^|\b(we|i|us) (\w+ )?)(do |are |am |will )?not( going to| be)?$"
+)
+REFUSING_TRAIL_PATTERN = re.compile(
+    r"(((is|are|'s) )?(staying|stays?)( put| as is| as they are)?( [,.]|$)"
+    r"|(can|will have to) wait"
+    r"|(\S+ ){0,2}(my|our|him|her|them|your)sel(f|ves))"
+)
+
+
+def is_refusal(mention: Mention) -> bool:
+    """Return whether the mention is "skip the tub", "the tub stays" or "we'll paint ourselves"."""
+    terms = mention.sentence.terms
+    lead = get_lead(mention)
+    if mention.sentence.is_question or mention.is_location or re.search(r"\bif\b", lead):
+        return False
+    trail = " ".join(term.text for term in terms[mention.position + 1 : mention.position + 8])
+    is_bare_no = (
+        mention.determiner == "no"
+        and mention.start <= 2
+        and trail in (".", "", "then .", ", then .")
+    )
+    is_negated_verb = mention.has_named_action and NEGATED_VERB_PATTERN.search(lead)
+    is_noun = mention.origin == "noun"
+    return bool(
+        is_bare_no
+        or (is_noun and (is_negated_verb or REFUSING_LEAD_PATTERN.search(lead)))
+        or (mention.origin in ("noun", "implied") and REFUSING_TRAIL_PATTERN.match(trail))
+    )
+
+
+def is_order(mention: Mention, context: Context) -> bool:
+    """Return whether the mention is "we will replace the tub", "they want a new tub" or a list."""
+    act = classify_speech_act(mention)
+    if mention.origin not in ("noun", "material") or mention.is_location:
+        return False
+    if mention.has_named_action:
+        is_verb_first = (mention.verb_position or 0) < mention.position
+        return act == "commitment" or (act == "order" and is_verb_first)
+    if not context.is_dictation:
+        return False
+    return act in ("commitment", "need", "wish") or (
+        act == "fragment" and mention.count is not None
+    )
+
+
+def list_verdicts(task: Task, context: Context) -> list[str]:
+    """Return the categories of the cues that accept, oppose or postpone the task, in order."""
+    return [
+        cue.category
+        for sentence in context.list_nearby_sentences(task, 0, VERDICT_SENTENCE_COUNT)
+        for cue in sorted(sentence.cues, key=lambda cue: cue.position)
+        if cue.category in VERDICT_CUES and context.relate(task, sentence, cue.position).is_on_topic
+    ]
+
+
+def is_in_recap(task: Task, context: Context) -> bool:
+    """Return whether the task stands in a list of things that were mostly discussed before."""
+    sentence = task.anchor.sentence
+    if sentence.index not in context.recap_by_index:
+        mentions = context.list_mentions_in(sentence)
+        repeat_count = sum(
+            any(
+                other.anchor.offset < sentence.offset
+                for other in [
+                    context.task_by_mention[mention],
+                    *context.list_related_tasks(context.task_by_mention[mention]),
+                ]
+            )
+            for mention in mentions
+        )
+        comma_count = sum(term.text == "," for term in sentence.terms)
+        is_list = comma_count >= 2 and repeat_count >= max(MIN_RECAP_LENGTH, 0.6 * len(mentions))
+        context.recap_by_index[sentence.index] = is_list and not any(
+            term.text in ("will", "would") for term in sentence.terms[: mentions[0].position]
+        )
+    return context.recap_by_index[sentence.index]
+
+
+def list_later_mentions(task: Task, context: Context) -> list[Mention]:
+    """Return the task's mentions from its anchor on, and those of later talk about the same work."""
+    revisits = [
+        revisit.anchor
+        for revisit in context.list_revisits(task)
+        if revisit.work_object is task.work_object and is_same_area(revisit.area, task.area)
+    ]
+    mentions = [
+        mention for mention in get_main_mentions(task) if mention.offset >= task.anchor.offset
+    ]
+    return sorted([*mentions, *revisits], key=lambda mention: mention.offset)
+
+
+def classify_stance(task: Task, context: Context) -> Stance:
+    is_discussed = any(
+        other.anchor.offset < task.anchor.offset for other in context.list_related_tasks(task)
+    )
+    act, opening = classify_speech_act(task.anchor), task.anchor.sentence.terms[0].text
+    is_restated = act in ("plan", "commitment") or (
+        act == "order" and opening not in ("so", "okay")
+    )
+    if is_discussed and not is_restated and is_in_recap(task, context):
+        return "recapped"
+    for mention in reversed(list_later_mentions(task, context)):
+        if is_refusal(mention) and (
+            mention in task.mentions
+            or not task.stage
+            or mention.determiner in ("no", "that")
+            or "refusal" in mention.sentence.cue_categories
+        ):
+            return "refused"
+        if mention.has_named_action or mention.is_new:
+            break
+    if is_order(task.anchor, context) and OPPOSING_CUES.isdisjoint(list_verdicts(task, context)):
+        return "ordered"
+    return "open"
