@@ -1,21 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import * as api from '@/lib/api/generated';
 
 import { API_URL } from './support/environment';
 import { expect, openApp, test } from './support/fixtures';
+import { getButton } from './support/locators';
+import { draftFromAudio } from './support/review';
 import type { TestAccount } from './support/testAccount';
-
-const PROCESSING_TIMEOUT_MS = 90_000;
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function createRecordedJob(account: TestAccount): Promise<string> {
   const jobId = await account.createJob();
-  await account.uploadRecording(jobId, 'kitchen-short.wav');
-  await expect
-    .poll(async () => (await account.getJob(jobId)).status, { timeout: PROCESSING_TIMEOUT_MS })
-    .toBe('review');
+  await draftFromAudio(account, jobId, 'kitchen-short.wav');
   return jobId;
 }
 
@@ -36,7 +29,7 @@ test('acceptance check 9: New job opens Plans after three jobs on the Free plan'
   await openApp(page, account);
   await expect(page.getByText('3 of 3 jobs this month')).toBeVisible();
   await getButton(page, 'New job').click();
-  await expect(page.getByText(/^Plans/).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Plans' })).toBeVisible();
 });
 
 test('acceptance check 12: a deleted job leaves the list and its audio is gone', async ({

@@ -8,7 +8,7 @@ import {
   createApprovedJob,
   getPriceField,
   openQuoteBuilder,
-} from './pricingSteps';
+} from './support/pricing';
 import { expect, openApp, test } from './support/fixtures';
 import { getButton } from './support/locators';
 

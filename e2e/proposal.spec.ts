@@ -6,8 +6,9 @@ import type { Page } from '@playwright/test';
 import { getChanges } from '@/lib/api/generated';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { readMail } from './support/mail';
-import { addLogo, addQuote, getButton, openJob } from './support/proposal';
+import { addLogo, addQuote, openJob } from './support/proposal';
 import { createEmail, type TestAccount } from './support/testAccount';
 
 async function createApprovedJob(account: TestAccount) {

@@ -4,13 +4,8 @@ import { getTranscript, listJobs } from '@/lib/api/generated';
 
 import { getLaunchOptions } from './support/browser';
 import { expect, openApp, test } from './support/fixtures';
-import {
-  chooseJobType,
-  readTimerSec,
-  simulateCall,
-  tapButton,
-  waitForTimer,
-} from './support/recorder';
+import { getButton } from './support/locators';
+import { chooseJobType, readTimerSec, simulateCall, waitForTimer } from './support/recorder';
 import type { TestAccount } from './support/testAccount';
 
 /** The fixture's length. The microphone plays it again each time that it opens. */
@@ -46,11 +41,11 @@ test.describe('without the microphone permission', () => {
     account,
   }) => {
     const jobId = await openRecorder(page, account);
-    await tapButton(page, 'Record');
+    await getButton(page, 'Record').click();
 
     await expect(page.getByRole('heading', { name: 'Allow the microphone' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-    await tapButton(page, 'Back');
+    await getButton(page, 'Back').click();
     await expect(
       page.getByRole('button', { name: /Dana Ortiz.*Not recorded|Not recorded.*Dana Ortiz/ }),
     ).toBeVisible();
@@ -65,9 +60,9 @@ test('acceptance check 4: a recording made offline is queued, and reaches review
 }) => {
   const jobId = await openRecorder(page, account);
   await context.setOffline(true);
-  await tapButton(page, 'Record');
+  await getButton(page, 'Record').click();
   await waitForTimer(page, SPEECH_DURATION_SEC);
-  await tapButton(page, 'Stop');
+  await getButton(page, 'Stop').click();
   await expect(
     page.getByRole('heading', { name: 'Queued – will process when online' }),
   ).toBeVisible();
@@ -80,14 +75,14 @@ test('acceptance check 4: a recording made offline is queued, and reaches review
 
 test('the parts before and after a call are both transcribed', async ({ page, account }) => {
   const jobId = await openRecorder(page, account);
-  await tapButton(page, 'Record');
+  await getButton(page, 'Record').click();
   await waitForTimer(page, SPEECH_DURATION_SEC);
   await simulateCall(page);
   await expect(page.getByText('Paused by a call or another app')).toBeVisible();
   const pausedSec = await readTimerSec(page);
-  await tapButton(page, 'Resume');
+  await getButton(page, 'Resume').click();
   await waitForTimer(page, pausedSec + SPEECH_DURATION_SEC);
-  await tapButton(page, 'Stop');
+  await getButton(page, 'Stop').click();
 
   await waitForReview(account, jobId);
   expect(await countSinkMentions(account, jobId)).toBe(2);
@@ -98,11 +93,11 @@ test('a recording that was cut off by a kill is recovered and transcribed', asyn
   account,
 }) => {
   const jobId = await openRecorder(page, account);
-  await tapButton(page, 'Record');
+  await getButton(page, 'Record').click();
   await waitForTimer(page, SPEECH_DURATION_SEC + 2);
   await page.reload();
-  await tapButton(page, 'Resume or finish');
-  await tapButton(page, 'Finish');
+  await getButton(page, 'Resume or finish').click();
+  await getButton(page, 'Finish').click();
 
   await waitForReview(account, jobId);
   expect(await countSinkMentions(account, jobId)).toBe(1);
@@ -110,12 +105,12 @@ test('a recording that was cut off by a kill is recovered and transcribed', asyn
 
 test('the job type chosen after Record now reaches the drafter', async ({ page, account }) => {
   await openApp(page, account);
-  await tapButton(page, 'Record now');
+  await getButton(page, 'Record now').click();
   await waitForTimer(page, SPEECH_DURATION_SEC);
-  await tapButton(page, 'Stop');
+  await getButton(page, 'Stop').click();
   await page.getByRole('textbox', { name: /Customer name/ }).fill('Priya Nair');
   await chooseJobType(page, 'Kitchen');
-  await tapButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: /^Approve/ })).toBeVisible(PROCESSING);
   const [job] = (await listJobs({ client: account.client })).data.results;

@@ -2,7 +2,8 @@ import { listJobs } from '@/lib/api/generated';
 
 import { getLaunchOptions } from './support/browser';
 import { expect, openApp, test } from './support/fixtures';
-import { chooseJobType, tapButton, waitForTimer } from './support/recorder';
+import { getButton } from './support/locators';
+import { chooseJobType, waitForTimer } from './support/recorder';
 
 test.use({ launchOptions: getLaunchOptions('../../assets/silence.wav') });
 
@@ -11,11 +12,11 @@ test('silence with a template chosen fails with "No speech detected" and no item
   account,
 }) => {
   await openApp(page, account);
-  await tapButton(page, 'Record now');
+  await getButton(page, 'Record now').click();
   await waitForTimer(page, 3);
-  await tapButton(page, 'Stop');
+  await getButton(page, 'Stop').click();
   await chooseJobType(page, 'Kitchen');
-  await tapButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'No speech detected' })).toBeVisible({
     timeout: 60_000,

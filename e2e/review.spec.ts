@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { draftFromAudio, getButton, KITCHEN_TEMPLATE_ID, openScope } from './reviewSteps';
+import { draftFromAudio, KITCHEN_TEMPLATE_ID, openScope } from './support/review';
 import { getAudioPath } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const WAV_BYTES_PER_SECOND = 32_000;
 

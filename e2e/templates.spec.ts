@@ -5,13 +5,12 @@ import type { Page } from '@playwright/test';
 import * as api from '@/lib/api/generated';
 
 import { expect, openApp, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import type { TestAccount } from './support/testAccount';
 
 const HOLD_DURATION_MS = 1000;
 const BOARDS = { area: 'Deck', trade: 'Carpentry', description: 'Replace boards' };
 const STAIN = { area: 'Deck', trade: 'Painting', description: 'Stain railing' };
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function listCustomTemplates({ client }: TestAccount): Promise<api.Template[]> {
   return (await api.listTemplates({ client })).data.filter(({ isStarter }) => !isStarter);

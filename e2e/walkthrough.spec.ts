@@ -4,10 +4,10 @@ import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
 import { readMail } from './support/mail';
 import { waitForTimer } from './support/recorder';
+import { PROCESSING_TIMEOUT_MS } from './support/review';
 import { createEmail } from './support/testAccount';
 
 const SPEECH_DURATION_SEC = 28;
-const PROCESSING_TIMEOUT_MS = 100_000;
 
 test.use({ launchOptions: getLaunchOptions('two-rooms.wav') });
 

@@ -7,7 +7,7 @@ export function usePlanLimitGuard(): (startJob: () => void) => void {
   const navigation = useNavigation();
   const usage = useUsage();
   return (startJob) => {
-    if (usage?.isLimitReached) navigation.navigate('Plans', { isLimitReached: true });
+    if (usage?.isLimitReached) navigation.navigate('Plans');
     else startJob();
   };
 }

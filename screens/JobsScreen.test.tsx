@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 import { seedItem, seedJob } from '@/dev/testing/factories';
 import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { pressButton } from '@/jest/userActions';
 
 // Lists and animations update on timers, which must fire only while a test awaits them.
 jest.useFakeTimers();
@@ -14,11 +15,6 @@ let account: SignedInPhone['account'];
 beforeEach(async () => {
   ({ phone, account } = await createSignedInPhone());
 });
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function searchJobs(query: string) {
   fireEvent.changeText(await screen.findByLabelText('Search jobs'), query);
@@ -164,7 +160,7 @@ describe('starting a job', () => {
     await renderApp(phone);
     await screen.findByText('3 of 3 jobs this month');
     await pressButton('Record now');
-    expect(await screen.findAllByText(/^Plans/)).not.toHaveLength(0);
+    expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   });
 
   test('requires a customer name', async () => {

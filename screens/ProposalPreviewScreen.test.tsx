@@ -5,6 +5,7 @@ import { REFUSED_EMAIL, UNCONFIRMED_EMAIL } from '@/dev/memoryApi/routes/proposa
 import { seedItem, seedJob, seedProfile } from '@/dev/testing/factories';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { enterText, pressButton } from '@/jest/userActions';
 import { createId } from '@/lib/createId';
 import type { Job, Quote, QuoteLine } from '@/types/records';
 import { computeScopeHash } from '@/utils/scopeHash';
@@ -36,11 +37,6 @@ function seedQuote(account: MemoryAccount, jobId: string, { line, quote }: Scena
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
-
 async function openJob(scenario: Scenario = {}) {
   const { phone, account } = await createSignedInPhone();
   const job = seedJob(account, { status: 'approved', ...scenario.job });
@@ -55,10 +51,6 @@ async function openPreview(scenario?: Scenario) {
   const context = await openJob(scenario);
   await pressButton('Preview proposal');
   return context;
-}
-
-function typeText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 function findStatus(name: RegExp) {
@@ -76,8 +68,8 @@ describe('sending', () => {
 
   test('the edited recipient and message are sent', async () => {
     const { account } = await openPreview();
-    await typeText('Recipient email', ' robin@example.com ');
-    await typeText('Message', 'See you Monday.');
+    await enterText('Recipient email', ' robin@example.com ');
+    await enterText('Message', 'See you Monday.');
 
     await pressButton('Send');
 
@@ -89,7 +81,7 @@ describe('sending', () => {
 
   test('the first recipient becomes the customer’s email', async () => {
     const { account, job } = await openPreview({ job: { customerEmail: null } });
-    await typeText('Recipient email', 'robin@example.com');
+    await enterText('Recipient email', 'robin@example.com');
 
     await pressButton('Send');
 
@@ -109,7 +101,7 @@ describe('sending', () => {
 
   test('a malformed address is refused beside its field', async () => {
     const { phone } = await openPreview();
-    await typeText('Recipient email', 'dana@example');
+    await enterText('Recipient email', 'dana@example');
 
     await pressButton('Send');
 
@@ -119,7 +111,7 @@ describe('sending', () => {
 
   test('leaving with an edited message asks first', async () => {
     await openPreview();
-    await typeText('Message', 'See you Monday.');
+    await enterText('Message', 'See you Monday.');
 
     await pressButton('Back');
 
@@ -143,7 +135,7 @@ describe('failures', () => {
     await openPreview({ job: { customerEmail: REFUSED_EMAIL } });
     await pressButton('Send');
     await screen.findByText('The mail server refused this address.');
-    await typeText('Recipient email', 'dana@example.com');
+    await enterText('Recipient email', 'dana@example.com');
 
     await pressButton('Retry');
 
@@ -216,7 +208,7 @@ describe('checks', () => {
   test('a missing customer name is asked for in place of Send', async () => {
     await openPreview({ job: { customerName: '' } });
     await pressButton('Add customer name');
-    await typeText('Customer name', 'Robin Ashby');
+    await enterText('Customer name', 'Robin Ashby');
     await pressButton('Save');
 
     await pressButton('Send');

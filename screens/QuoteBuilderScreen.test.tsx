@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedItem, seedJob, seedRate } from '@/dev/testing/factories';
 import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { pressButton, pressControl } from '@/jest/userActions';
 import type { Job, ScopeItem } from '@/types/records';
 import { createUnpricedLine, setPrice, toQuoteLine } from '@/utils/draftLine';
 import { computeScopeHash } from '@/utils/scopeHash';
@@ -23,15 +24,10 @@ beforeEach(async () => {
   job = seedJob(account, { status: 'approved' });
 });
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function openQuoteBuilder() {
   await renderApp(phone);
   fireEvent.press(await screen.findByText('Dana Ortiz'));
-  await pressControl(/^(Build|Edit) quote$/);
+  await pressButton(/^(Build|Edit) quote$/);
 }
 
 function enterPrice(description: string, text: string) {
@@ -63,7 +59,7 @@ test('Save stores the kind and the price display', async () => {
   await openQuoteBuilder();
   await pressControl('Estimate', 'radio');
   await pressControl('Area totals', 'radio');
-  await pressControl('Save');
+  await pressButton('Save');
   await waitFor(() =>
     expect(account.list('quote')).toMatchObject([
       { kind: 'estimate', priceDisplay: 'area_totals' },
@@ -79,14 +75,14 @@ describe('a sole rate for other work', () => {
   });
 
   test('blocks Save with "Check rate"', async () => {
-    await pressControl('Save');
+    await pressButton('Save');
     expect(screen.getByText('Check rate')).toBeOnTheScreen();
     expect(account.list('quote')).toEqual([]);
   });
 
   test('can be saved once it is kept', async () => {
-    await pressControl('Keep this rate');
-    await pressControl('Save');
+    await pressButton('Keep this rate');
+    await pressButton('Save');
     await waitFor(() => expect(account.list('quote')).toMatchObject([{ subtotal: 32_500 }]));
   });
 });
@@ -96,7 +92,7 @@ test('an undecided line is priced by choosing one of its candidates', async () =
   seedRate(account, { ...TOILET_RATE, name: 'Install faucet', unitPrice: 18_500 });
   seedItem(account, job.id, HEATER);
   await openQuoteBuilder();
-  await pressControl(/Choose from 2 rates/);
+  await pressButton(/Choose from 2 rates/);
   await pressControl(/Install faucet/, 'radio');
   expect(screen.getByLabelText('Total $185.00')).toBeOnTheScreen();
 });
@@ -106,7 +102,7 @@ test('saving a typed price to the rate card prices the same work in another room
   seedItem(account, job.id, { area: 'Hall', quantity: 100 });
   await openQuoteBuilder();
   enterPrice('Paint walls', '2');
-  await pressControl('Save to rate card');
+  await pressButton('Save to rate card');
   expect(screen.getByLabelText('Total $1,000.00')).toBeOnTheScreen();
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 200 }]));
 });
@@ -116,9 +112,9 @@ test('Undo restores a rate that a typed price updated', async () => {
   seedItem(account, job.id);
   await openQuoteBuilder();
   enterPrice('Paint walls', '3');
-  await pressControl('Update rate');
+  await pressButton('Update rate');
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 300 }]));
-  await pressControl('Undo');
+  await pressButton('Undo');
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 250 }]));
 });
 
@@ -143,7 +139,7 @@ test('going back with a typed price asks first', async () => {
   seedItem(account, job.id);
   await openQuoteBuilder();
   enterPrice('Paint walls', '2');
-  await pressControl('Back');
+  await pressButton('Back');
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
@@ -151,15 +147,15 @@ test('an out-of-date quote is saved again once its edited line is kept', async (
   seedQuote({ ...seedItem(account, job.id, { quantity: 500 }), quantity: 400 });
   await openQuoteBuilder();
   expect(screen.getByText('This quote is out of date')).toBeOnTheScreen();
-  await pressControl('Keep this price');
-  await pressControl('Save');
+  await pressButton('Keep this price');
+  await pressButton('Save');
   await waitFor(() => expect(account.list('quote')).toMatchObject([{ subtotal: 125_000 }]));
 });
 
 test('removing the quote deletes it', async () => {
   seedQuote(seedItem(account, job.id));
   await openQuoteBuilder();
-  await pressControl('Remove quote');
-  await pressControl('Remove');
+  await pressButton('Remove quote');
+  await pressButton('Remove');
   await waitFor(() => expect(account.list('quote')).toEqual([]));
 });

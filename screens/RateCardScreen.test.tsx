@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedItem, seedJob, seedRate } from '@/dev/testing/factories';
 import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { pressButton, pressControl } from '@/jest/userActions';
 
 // Lists and animations update on timers, which must fire only while a test awaits them.
 jest.useFakeTimers();
@@ -16,25 +17,20 @@ beforeEach(async () => {
   ({ phone, account } = await createSignedInPhone());
 });
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function openRateCard() {
   await renderApp(phone);
   await pressControl(/Rates/, 'tab');
 }
 
 async function addPaintRate() {
-  await pressControl('Add rate');
+  await pressButton('Add rate');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Paint walls');
-  await pressControl(/^Trade,/);
+  await pressButton(/^Trade,/);
   await pressControl('Painting', 'radio');
-  await pressControl(/^Unit,/);
+  await pressButton(/^Unit,/);
   await pressControl('sq ft', 'radio');
   fireEvent.changeText(screen.getByLabelText('Price'), '3');
-  await pressControl('Save');
+  await pressButton('Save');
 }
 
 test('an empty rate card says what to do', async () => {
@@ -59,9 +55,9 @@ test('the same rate cannot be added twice', async () => {
 test('an edited price reaches the server', async () => {
   const { id } = seedRate(account);
   await openRateCard();
-  await pressControl(/^Paint walls/);
+  await pressButton(/^Paint walls/);
   fireEvent.changeText(screen.getByLabelText('Price'), '1,250');
-  await pressControl('Save');
+  await pressButton('Save');
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ id, unitPrice: 125_000 }]));
 });
 
@@ -77,10 +73,10 @@ test('search keeps only the matching rates', async () => {
 test('Undo restores a deleted rate and the items linked to it', async () => {
   const item = seedItem(account, seedJob(account).id, { rateId: seedRate(account).id });
   await openRateCard();
-  await pressControl(/^Paint walls/);
-  await pressControl('Delete rate');
+  await pressButton(/^Paint walls/);
+  await pressButton('Delete rate');
   await waitFor(() => expect(account.list('rate')).toEqual([]));
-  await pressControl('Undo');
+  await pressButton('Undo');
   await waitFor(() =>
     expect(account.list('rate')).toMatchObject([
       { id: account.find('item', item.id)?.rateId, unitPrice: 250 },
@@ -91,8 +87,8 @@ test('Undo restores a deleted rate and the items linked to it', async () => {
 test('export shares the rate card as a CSV file', async () => {
   seedRate(account);
   await openRateCard();
-  await pressControl('Import or export');
-  await pressControl('Export rates');
+  await pressButton('Import or export');
+  await pressButton('Export rates');
   await waitFor(() =>
     expect(phone.device.csvFiles.sharedFiles).toEqual([
       { fileName: 'Rate card.csv', text: expect.stringContaining('Paint walls') },
@@ -104,8 +100,8 @@ describe('import', () => {
   async function chooseFile(preview: typeof phone.device.csvFiles.nextPreview) {
     phone.device.csvFiles.nextPreview = preview;
     await openRateCard();
-    await pressControl('Import a price list');
-    await pressControl('Choose a file');
+    await pressButton('Import a price list');
+    await pressButton('Choose a file');
   }
 
   test('shows why a file was refused', async () => {
@@ -115,27 +111,27 @@ describe('import', () => {
 
   test('asks for a missing unit before it stores anything', async () => {
     await chooseFile({ rates: [{ ...ROW, unit: null }], skippedRows: [] });
-    await pressControl('Import 1 rate');
+    await pressButton('Import 1 rate');
     expect(screen.getByText('Choose a unit for the 1 row without one')).toBeOnTheScreen();
     expect(account.list('rate')).toEqual([]);
   });
 
   test('stores the unit that was chosen for one row', async () => {
     await chooseFile({ rates: [ROW], skippedRows: [] });
-    await pressControl(/Set tile/);
-    await pressControl(/^Unit,/);
+    await pressButton(/Set tile/);
+    await pressButton(/^Unit,/);
     await pressControl('hr', 'radio');
-    await pressControl('Apply');
-    await pressControl('Import 1 rate');
+    await pressButton('Apply');
+    await pressButton('Import 1 rate');
     await waitFor(() => expect(account.list('rate')).toMatchObject([{ unit: 'hr' }]));
   });
 
   test('can be repeated after a lost reply without a duplicate', async () => {
     await chooseFile({ rates: [ROW], skippedRows: [] });
     phone.network.loseNextReply(/rates\/import$/);
-    await pressControl('Import 1 rate');
+    await pressButton('Import 1 rate');
     await screen.findByText('Couldn’t import');
-    await pressControl('Import 1 rate');
+    await pressButton('Import 1 rate');
     expect(await screen.findByText('1 rate imported')).toBeOnTheScreen();
     expect(account.list('rate')).toHaveLength(1);
   });

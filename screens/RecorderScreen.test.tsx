@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { MemoryAccount } from '@/dev/memoryApi/memoryAccount';
 import { getStoredAudio } from '@/dev/memoryApi/routes/recordingRoutes';
@@ -9,6 +9,7 @@ import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { launchWorkspace } from '@/jest/launchWorkspace';
 import { recordAudio } from '@/jest/recordingHelpers';
 import { renderApp } from '@/jest/renderApp';
+import { pressButton } from '@/jest/userActions';
 import type { Job } from '@/types/records';
 
 const UPLOAD_PATTERN = /POST .*\/recording$/;
@@ -21,11 +22,6 @@ beforeEach(async () => {
   ({ phone, account } = await createSignedInPhone());
 });
 
-async function tapButton(name: string | RegExp): Promise<void> {
-  const [button] = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(button!));
-}
-
 async function captureAudio(durationSec: number, sound?: string): Promise<void> {
   await act(async () => phone.device.recording.captureAudio(durationSec, sound));
 }
@@ -37,14 +33,14 @@ async function setOnline(isOnline: boolean): Promise<void> {
 async function openJob(fields: Partial<Job> = { status: 'draft_recording' }): Promise<string> {
   const { id } = seedJob(account, fields);
   await renderApp(phone);
-  await tapButton(/Dana Ortiz/);
+  await pressButton(/Dana Ortiz/);
   return id;
 }
 
 async function recordAndStop(durationSec: number, sound?: string): Promise<void> {
-  await tapButton('Record');
+  await pressButton('Record');
   await captureAudio(durationSec, sound);
-  await tapButton('Stop');
+  await pressButton('Stop');
 }
 
 const findScopeReview = () => screen.findByRole('button', { name: /^Approve/ });
@@ -52,19 +48,19 @@ const findScopeReview = () => screen.findByRole('button', { name: /^Approve/ });
 describe('Recorder', () => {
   test('Record now starts with one tap and reminds the contractor to tell everyone', async () => {
     await renderApp(phone);
-    await tapButton('Record now');
+    await pressButton('Record now');
     expect(await screen.findByText('Recording')).toBeOnTheScreen();
     expect(screen.getByText('Tell everyone that you’re recording.')).toBeOnTheScreen();
   });
 
   test('Record now uploads only after the details sheet is skipped', async () => {
     await renderApp(phone);
-    await tapButton('Record now');
+    await pressButton('Record now');
     await captureAudio(30);
-    await tapButton('Stop');
+    await pressButton('Stop');
     await screen.findByText('Who is this job for?');
     expect(account.list('job')).toMatchObject([{ recording: null }]);
-    await tapButton('Skip');
+    await pressButton('Skip');
     expect(await findScopeReview()).toBeOnTheScreen();
   });
 
@@ -74,9 +70,9 @@ describe('Recorder', () => {
   ])('"%s" opens the settings and creates no job', async (title, permissions) => {
     phone.device.recording.permissions = permissions;
     await renderApp(phone);
-    await tapButton('Record now');
+    await pressButton('Record now');
     await screen.findByRole('heading', { name: title });
-    await tapButton('Open settings');
+    await pressButton('Open settings');
     expect(phone.device.recording.settingsOpenCount).toBe(1);
     expect(account.list('job')).toEqual([]);
   });
@@ -84,26 +80,26 @@ describe('Recorder', () => {
   test('low storage warns before recording, and can be overridden', async () => {
     phone.device.recording.freeBytes = 50_000_000;
     await openJob();
-    await tapButton('Record');
+    await pressButton('Record');
     expect(phone.device.recording.isCapturing).toBe(false);
-    await tapButton('Record anyway');
+    await pressButton('Record anyway');
     expect(await screen.findByText('Recording')).toBeOnTheScreen();
   });
 
   test('the timer shows 01:30 after 60 s, a call, Resume and 30 s', async () => {
     await openJob();
-    await tapButton('Record');
+    await pressButton('Record');
     await captureAudio(60);
     await act(async () => phone.device.recording.endCapture('interrupted'));
     await screen.findByText('Paused by a call or another app');
-    await tapButton('Resume');
+    await pressButton('Resume');
     await captureAudio(30);
     expect(screen.getByRole('timer')).toHaveTextContent('01:30');
   });
 
   test('warns at 85 minutes', async () => {
     await openJob();
-    await tapButton('Record');
+    await pressButton('Record');
     await captureAudio(85 * 60);
     expect(screen.getByText('5 minutes left')).toBeOnTheScreen();
   });
@@ -116,29 +112,29 @@ describe('Recorder', () => {
 
   test('going back keeps recording, and Jobs leads back to it', async () => {
     await openJob();
-    await tapButton('Record');
-    await tapButton('Back');
+    await pressButton('Record');
+    await pressButton('Back');
     await captureAudio(75);
-    await tapButton('Open · 01:15');
+    await pressButton('Open · 01:15');
     expect(screen.getByRole('timer')).toHaveTextContent('01:15');
   });
 
   test('a second job cannot be recorded at the same time', async () => {
     seedJob(account, { status: 'draft_recording', customerName: 'Priya Nair' });
     await openJob();
-    await tapButton('Record');
-    await tapButton('Back');
-    await tapButton(/Priya Nair/);
+    await pressButton('Record');
+    await pressButton('Back');
+    await pressButton(/Priya Nair/);
     expect(screen.getByText('Another job is being recorded')).toBeOnTheScreen();
   });
 
   test('Discard deletes the audio only after a confirmation', async () => {
     await openJob();
-    await tapButton('Record');
+    await pressButton('Record');
     await captureAudio(10);
-    await tapButton('Discard');
+    await pressButton('Discard');
     expect(phone.device.recording.audioPaths).toHaveLength(1);
-    await tapButton('Discard audio');
+    await pressButton('Discard audio');
     expect(phone.device.recording.audioPaths).toEqual([]);
     expect(screen.getByRole('timer')).toHaveTextContent('00:00');
   });
@@ -147,7 +143,7 @@ describe('Recorder', () => {
     await recordAudio(phone, await launchWorkspace(phone), { durationSec: 20 * 60 });
     phone.device.recording.killProcess();
     await renderApp(phone);
-    await tapButton('Resume or finish');
+    await pressButton('Resume or finish');
     expect(screen.getByText('Your recording was recovered')).toBeOnTheScreen();
     expect(screen.getByRole('timer')).toHaveTextContent('20:00');
   });
@@ -183,7 +179,7 @@ describe('Processing', () => {
     phone.network.interceptOnce(UPLOAD_PATTERN, async () => ({ status: 503 }));
     await recordAndStop(30);
     await screen.findByText('The upload didn’t go through');
-    await tapButton('Retry');
+    await pressButton('Retry');
     expect(await findScopeReview()).toBeOnTheScreen();
   });
 
@@ -201,7 +197,7 @@ describe('Processing', () => {
     await openJob();
     await recordAndStop(30, SILENCE);
     await screen.findByRole('heading', { name: 'No speech detected' });
-    await tapButton('Record again');
+    await pressButton('Record again');
     await recordAndStop(30);
     expect(await findScopeReview()).toBeOnTheScreen();
   });
@@ -213,7 +209,7 @@ describe('Processing', () => {
     const failureReason = 'Draft could not be built';
     const jobId = await openJob({ status: 'failed', failureReason, recording: STORED_RECORDING });
     await screen.findByRole('heading', { name: failureReason });
-    await tapButton(label);
+    await pressButton(label);
     await waitFor(() => expect(account.getJob(jobId).status).toBe('review'));
     expect(account.listItems(jobId)).toHaveLength(itemCount);
   });
@@ -232,7 +228,7 @@ describe('Processing', () => {
     await recordAndStop(30);
     account.delete('job', jobId);
     await setOnline(true);
-    await tapButton('Save as a new job');
+    await pressButton('Save as a new job');
     await findScopeReview();
     expect(account.list('job')).toMatchObject([{ customerName: 'Dana Ortiz', status: 'review' }]);
   });
@@ -242,8 +238,8 @@ describe('sync indicators', () => {
   test('Jobs counts the changes that wait while offline', async () => {
     await renderApp(phone);
     await setOnline(false);
-    await tapButton('Record now');
-    await tapButton('Back');
+    await pressButton('Record now');
+    await pressButton('Back');
     expect(screen.getByText('Offline · 1 change waiting to sync')).toBeOnTheScreen();
   });
 
@@ -251,10 +247,10 @@ describe('sync indicators', () => {
     await renderApp(phone);
     const body = { code: 'invalid_input', message: 'The date is not valid.' };
     phone.network.interceptOnce(/PUT \/jobs/, async () => ({ status: 400, body }));
-    await tapButton('Record now');
-    await tapButton('Back');
+    await pressButton('Record now');
+    await pressButton('Back');
     await screen.findByText(body.message);
-    await tapButton('Dismiss');
+    await pressButton('Dismiss');
     expect(screen.queryByText(body.message)).toBeNull();
   });
 });

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { seedItem, seedJob, seedRate } from '@/dev/testing/factories';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { enterText, pressButton, pressControl } from '@/jest/userActions';
 import type { Job, ScopeItem } from '@/types/records';
 import { computeScopeHash } from '@/utils/scopeHash';
 
@@ -33,18 +34,6 @@ const TEMPLATE_TASKS = ['Install backsplash', 'Install cabinets'].map((descripti
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
 
-async function press(
-  name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' | 'checkbox' = 'button',
-) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
-
-async function type(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 async function seedScope(items: Partial<ScopeItem>[], jobFields: Partial<Job> = {}) {
   const { phone, account } = await createSignedInPhone();
   const { id: jobId, recording, updatedAt } = seedJob(account, jobFields);
@@ -54,7 +43,7 @@ async function seedScope(items: Partial<ScopeItem>[], jobFields: Partial<Job> = 
   }
   async function open() {
     await renderApp(phone);
-    await press(/418 Alder Lane/);
+    await pressButton(/418 Alder Lane/);
   }
   return { phone, account, jobId, open, listItems: () => account.listItems(jobId) };
 }
@@ -87,7 +76,7 @@ describe('Scope Review', () => {
     const { phone } = await openScope([WALLS]);
     await act(async () => phone.device.isOnline.setValue(false));
 
-    await press('Approve');
+    await pressButton('Approve');
 
     expect(getButton('Build quote')).toBeEnabled();
     expect(getButton('Preview proposal')).toBeEnabled();
@@ -113,8 +102,8 @@ describe('Scope Review', () => {
     const sentAt = '2027-01-05T12:00:00.000Z';
     await openScope([WALLS, { description: 'Paint trim' }], { status: 'sent', sentAt });
 
-    await press('Options for Paint walls');
-    await press('Move to Not included');
+    await pressButton('Options for Paint walls');
+    await pressButton('Move to Not included');
 
     expect(getButton(/^Paint walls.*Not included$/)).toBeOnTheScreen();
     expect(getButton('Approve')).toBeEnabled();
@@ -123,8 +112,8 @@ describe('Scope Review', () => {
   test('the arrows reorder items without dragging', async () => {
     const { listItems } = await openScope([WALLS, { description: 'Paint trim' }]);
 
-    await press('Reorder');
-    await press('Move Paint trim up');
+    await pressButton('Reorder');
+    await pressButton('Move Paint trim up');
 
     await waitFor(() =>
       expect(listItems().find((item) => item.sortOrder === 0)?.description).toBe('Paint trim'),
@@ -134,10 +123,10 @@ describe('Scope Review', () => {
   test('an area can be renamed', async () => {
     await openScope([WALLS]);
 
-    await press('Options for area Kitchen');
-    await press('Rename or merge');
-    await type('Area', 'Galley');
-    await press('Rename');
+    await pressButton('Options for area Kitchen');
+    await pressButton('Rename or merge');
+    await enterText('Area', 'Galley');
+    await pressButton('Rename');
 
     expect(getButton('Options for area Galley')).toBeOnTheScreen();
   });
@@ -147,8 +136,8 @@ describe('Scope Review', () => {
     const rate = seedRate(account, { trade: 'General', name: 'Trip fee', unit: 'each' });
     await open();
 
-    await press('Add from rate card');
-    await press(/^Trip fee/, 'radio');
+    await pressButton('Add from rate card');
+    await pressControl(/^Trip fee/, 'radio');
 
     await waitFor(() => expect(listItems()).toMatchObject([{ rateId: rate.id, quantity: 1 }]));
   });
@@ -158,8 +147,8 @@ describe('Flag review', () => {
   test('two taps remove every assumed template task', async () => {
     const { listItems } = await openScope([WALLS, ...TEMPLATE_TASKS]);
 
-    await press('2 open flags');
-    await press('Remove all');
+    await pressButton('2 open flags');
+    await pressButton('Remove all');
 
     await waitFor(() => expect(listItems()).toMatchObject([WALLS]));
   });
@@ -167,10 +156,10 @@ describe('Flag review', () => {
   test('a decision applies only to the selected tasks', async () => {
     const { listItems } = await openScope(TEMPLATE_TASKS);
 
-    await press('2 open flags');
-    await press('Install backsplash', 'checkbox');
-    await press(/^Not included$/);
-    await press('Keep');
+    await pressButton('2 open flags');
+    await pressControl('Install backsplash', 'checkbox');
+    await pressButton(/^Not included$/);
+    await pressButton('Keep');
 
     await waitFor(() =>
       expect(listItems()).toMatchObject([
@@ -182,10 +171,10 @@ describe('Flag review', () => {
 
   test('Undo returns to the flag that was just removed', async () => {
     await openScope([COUNTERS, ...TEMPLATE_TASKS], RECORDED_JOB);
-    await press('3 open flags');
-    await press(/^Remove$/);
+    await pressButton('3 open flags');
+    await pressButton(/^Remove$/);
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('“We want new counters.”')).toBeOnTheScreen();
   });
@@ -193,8 +182,8 @@ describe('Flag review', () => {
   test('the spoken words play from their start', async () => {
     const { phone } = await openScope([COUNTERS], RECORDED_JOB);
 
-    await press('1 open flag');
-    await press('Play what was said');
+    await pressButton('1 open flag');
+    await pressButton('Play what was said');
 
     await screen.findByRole('button', { name: 'Pause', busy: false });
     expect(phone.device.playback.player).toMatchObject({ positionSec: 4, isPlaying: true });
@@ -202,10 +191,10 @@ describe('Flag review', () => {
 
   test('the review carries on after a flag is resolved in the Item Editor', async () => {
     await openScope([COUNTERS, ...TEMPLATE_TASKS]);
-    await press('3 open flags');
+    await pressButton('3 open flags');
 
-    await press(/^Edit$/);
-    await press('Resolve flag');
+    await pressButton(/^Edit$/);
+    await pressButton('Resolve flag');
 
     expect(await screen.findByText('2 assumed tasks')).toBeOnTheScreen();
   });
@@ -215,9 +204,9 @@ describe('Item Editor', () => {
   test('a typed product is saved as its result', async () => {
     await openScope([{ ...WALLS, quantityExpression: '50 × 8' }]);
 
-    await press(/^Paint walls, 400/);
-    await type('Quantity', '12x14');
-    await press('Save');
+    await pressButton(/^Paint walls, 400/);
+    await enterText('Quantity', '12x14');
+    await pressButton('Save');
 
     expect(getButton('Paint walls, 168 sq ft (12 × 14)')).toBeOnTheScreen();
   });
@@ -225,9 +214,9 @@ describe('Item Editor', () => {
   test('Save leaves the flag open', async () => {
     await openScope([COUNTERS]);
 
-    await press(/^Install counters, /);
-    await type('Quantity', '30');
-    await press('Save');
+    await pressButton(/^Install counters, /);
+    await enterText('Quantity', '30');
+    await pressButton('Save');
 
     expect(getButton(/^Install counters, 30 sq ft, Unclear/)).toBeOnTheScreen();
   });
@@ -235,9 +224,9 @@ describe('Item Editor', () => {
   test('a quantity that is not a number shows an error', async () => {
     await openScope([WALLS]);
 
-    await press(/^Paint walls, 400/);
-    await type('Quantity', 'a few');
-    await press('Save');
+    await pressButton(/^Paint walls, 400/);
+    await enterText('Quantity', 'a few');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter a number/);
   });
@@ -245,9 +234,9 @@ describe('Item Editor', () => {
   test('going back with an edit asks first', async () => {
     await openScope([WALLS]);
 
-    await press(/^Paint walls, 400/);
-    await type('Description', 'Paint walls twice');
-    await press('Back');
+    await pressButton(/^Paint walls, 400/);
+    await enterText('Description', 'Paint walls twice');
+    await pressButton('Back');
 
     expect(getButton('Discard')).toBeOnTheScreen();
   });
@@ -256,8 +245,8 @@ describe('Item Editor', () => {
 describe('Transcript', () => {
   test('the line that is playing is selected', async () => {
     const { phone } = await openScope([COUNTERS], RECORDED_JOB);
-    await press('Transcript', 'tab');
-    await press(/^00:04, /);
+    await pressControl('Transcript', 'tab');
+    await pressButton(/^00:04, /);
     await screen.findByRole('button', { name: 'Pause', busy: false });
 
     act(() => phone.device.playback.player?.advanceTo(73));
@@ -267,20 +256,20 @@ describe('Transcript', () => {
 
   test('the speed button speeds the audio up', async () => {
     const { phone } = await openScope([COUNTERS], RECORDED_JOB);
-    await press('Transcript', 'tab');
-    await press(/^Play$/);
+    await pressControl('Transcript', 'tab');
+    await pressButton(/^Play$/);
     await screen.findByRole('button', { name: 'Pause', busy: false });
 
-    await press('Speed, 1×');
+    await pressButton('Speed, 1×');
 
     expect(phone.device.playback.player?.speed).toBe(1.25);
   });
 
   test('search lists only the matching lines', async () => {
     await openScope([COUNTERS], RECORDED_JOB);
-    await press('Transcript', 'tab');
+    await pressControl('Transcript', 'tab');
 
-    await type('Search transcript', 'PANTRY');
+    await enterText('Search transcript', 'PANTRY');
 
     expect(getButton(/^01:12, /)).toBeOnTheScreen();
     expect(queryButton(/^00:04, /)).toBeNull();
@@ -288,9 +277,9 @@ describe('Transcript', () => {
 
   test('a line links to the item that came from it', async () => {
     await openScope([COUNTERS], RECORDED_JOB);
-    await press('Transcript', 'tab');
+    await pressControl('Transcript', 'tab');
 
-    await press('Unclear: Install counters');
+    await pressButton('Unclear: Install counters');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('Install counters');
   });
@@ -298,16 +287,16 @@ describe('Transcript', () => {
   test('a possibly missed line stops counting once it becomes an item', async () => {
     await openScope([COUNTERS], RECORDED_JOB);
 
-    await press('1 possibly missed');
-    await press('Add item from 01:12');
-    await press('Save');
+    await pressButton('1 possibly missed');
+    await pressButton('Add item from 01:12');
+    await pressButton('Save');
 
     expect(screen.getByText('No missed lines found')).toBeOnTheScreen();
   });
 
   test('offline, the player says that audio needs a connection', async () => {
     const { phone } = await openScope([COUNTERS], RECORDED_JOB);
-    await press('Transcript', 'tab');
+    await pressControl('Transcript', 'tab');
 
     await act(async () => phone.device.isOnline.setValue(false));
 
@@ -316,11 +305,11 @@ describe('Transcript', () => {
 
   test('leaving the screen frees the player', async () => {
     const { phone } = await openScope([COUNTERS], RECORDED_JOB);
-    await press('Transcript', 'tab');
-    await press(/^Play$/);
+    await pressControl('Transcript', 'tab');
+    await pressButton(/^Play$/);
     await screen.findByRole('button', { name: 'Pause', busy: false });
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(phone.device.playback.player?.isReleased).toBe(true);
   });
@@ -328,7 +317,7 @@ describe('Transcript', () => {
   test('a scope that was written by hand has no transcript', async () => {
     await openScope([WALLS]);
 
-    await press('Transcript', 'tab');
+    await pressControl('Transcript', 'tab');
 
     expect(screen.getByText('This scope was written without a recording.')).toBeOnTheScreen();
   });

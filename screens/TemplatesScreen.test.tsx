@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { pressButton } from '@/jest/userActions';
 import { createId } from '@/lib/createId';
 
 const BOARDS = { area: 'Deck', trade: 'Carpentry', description: 'Replace boards' };
@@ -19,11 +20,6 @@ beforeEach(async () => {
 });
 
 const listCustomTemplates = () => account.list('template').filter(({ isStarter }) => !isStarter);
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openTemplates() {
   await renderApp(phone);

@@ -5,6 +5,7 @@ import { seedJob, seedProfile } from '@/dev/testing/factories';
 import { FakePhone } from '@/dev/testing/fakePhone';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
+import { enterText, pressButton } from '@/jest/userActions';
 
 const NEW_PASSWORD = 'measure-twice-cut-once';
 
@@ -19,16 +20,8 @@ beforeEach(async () => {
 
 const getProfile = () => account.find('profile', account.id);
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function fillFields(values) {
-  for (const [label, text] of Object.entries(values)) {
-    const input = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(input, text));
-  }
+  for (const [label, text] of Object.entries(values)) await enterText(label, text);
 }
 
 async function launchSignedOut() {

@@ -30,7 +30,7 @@ export type RootStackParamList = {
   TemplateEditor: { templateId?: string } | undefined;
   BusinessProfile: undefined;
   ProposalTerms: undefined;
-  Plans: { isLimitReached?: boolean } | undefined;
+  Plans: undefined;
   DeleteAccount: undefined;
 };
 

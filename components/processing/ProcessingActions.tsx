@@ -69,10 +69,7 @@ export function ProcessingActions({ jobId, state }: ProcessingActionsProps): Rea
         <Button label="Retry" onPress={() => uploads.requestUpload()} />
       )}
       {state.type === 'overLimit' && (
-        <Button
-          label="See plans"
-          onPress={() => navigation.navigate('Plans', { isLimitReached: true })}
-        />
+        <Button label="See plans" onPress={() => navigation.navigate('Plans')} />
       )}
     </ButtonRow>
   );

@@ -91,7 +91,7 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
   }
 
   function requestDelivery(action: DeliveryAction): void {
-    if (sendBlocker === 'overLimit') navigation.navigate('Plans', { isLimitReached: true });
+    if (sendBlocker === 'overLimit') navigation.navigate('Plans');
     else if (sendBlocker === 'missingCustomerName') setOpenSheet('customer');
     else if (action === 'send') void emailForm.form.handleSubmit(() => askOrDeliver(action))();
     else askOrDeliver(action);

@@ -10,12 +10,12 @@ import type { Job } from '@/types/records';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
 const CHANGES_URL = /\/changes\?/;
 const SEARCH_URL = /\/search\?/;
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getPastTime = (dayCount: number) => subDays(new Date(), dayCount).toISOString();
 
 async function createQuotedJob(account: TestAccount): Promise<void> {

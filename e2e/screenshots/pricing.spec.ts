@@ -7,7 +7,7 @@ import {
   createApprovedJob,
   getPriceField,
   openQuoteBuilder,
-} from '../pricingSteps';
+} from '../support/pricing';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
 import { getButton } from '../support/locators';

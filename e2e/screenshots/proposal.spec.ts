@@ -4,7 +4,8 @@ import { deleteItem, type JobRequest, type SendResult } from '@/lib/api/generate
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { addQuote, getButton, openJob } from '../support/proposal';
+import { getButton } from '../support/locators';
+import { addQuote, openJob } from '../support/proposal';
 import type { TestAccount } from '../support/testAccount';
 
 // [area, trade, description, quantity, unit, unit price in cents]

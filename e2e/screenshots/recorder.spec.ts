@@ -5,7 +5,8 @@ import { deleteJob, type Changes, type Job } from '@/lib/api/generated';
 import { getLaunchOptions } from '../support/browser';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
-import { simulateCall, tapButton, waitForTimer } from '../support/recorder';
+import { getButton } from '../support/locators';
+import { simulateCall, waitForTimer } from '../support/recorder';
 import type { TestAccount } from '../support/testAccount';
 
 const CUSTOMER = { customerName: 'Dana Whitfield', siteAddress: '418 Alder Lane, Portland' };
@@ -28,37 +29,37 @@ async function openJob(page: Page, account: TestAccount): Promise<void> {
 }
 
 async function recordBriefly(page: Page): Promise<void> {
-  await tapButton(page, 'Record');
+  await getButton(page, 'Record').click();
   await waitForTimer(page, 2);
-  await tapButton(page, 'Stop');
+  await getButton(page, 'Stop').click();
 }
 
 test('recorder', async ({ page, account }) => {
   await account.createJob(CUSTOMER);
   await openJob(page, account);
   await captureState(page, 'Ready', 'recorder-ready');
-  await tapButton(page, 'Record');
+  await getButton(page, 'Record').click();
   await waitForTimer(page, 5);
   await captureScreen(page, 'recorder-recording');
   await simulateCall(page);
   await captureState(page, 'Paused by a call', 'recorder-interrupted');
-  await tapButton(page, 'Discard');
+  await getButton(page, 'Discard').click();
   await captureState(page, 'Discard this recording?', 'recorder-discard');
-  await tapButton(page, 'Keep it');
-  await tapButton(page, 'Resume');
-  await tapButton(page, 'Back');
+  await getButton(page, 'Keep it').click();
+  await getButton(page, 'Resume').click();
+  await getButton(page, 'Back').click();
   await captureState(page, 'Recording in progress', 'jobs-recording');
   await page.reload();
   await captureState(page, 'Recording recovered', 'jobs-recovered');
-  await tapButton(page, 'Resume or finish');
+  await getButton(page, 'Resume or finish').click();
   await captureState(page, 'Your recording was recovered', 'recorder-recovered');
 });
 
 test('recorder near the time limit', async ({ page, account }) => {
   await openApp(page, account);
-  await tapButton(page, 'Record now');
+  await getButton(page, 'Record now').click();
   await waitForTimer(page, 1);
-  await tapButton(page, 'Pause');
+  await getButton(page, 'Pause').click();
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
   await page.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.endsWith('recordings.json')) ?? '';
@@ -66,10 +67,10 @@ test('recorder near the time limit', async ({ page, account }) => {
     localStorage.setItem(key, state.replace(/"durationMs":[\d.]+/, '"durationMs":5160000'));
   });
   await page.reload();
-  await tapButton(page, 'Resume or finish');
-  await tapButton(page, 'Resume');
+  await getButton(page, 'Resume or finish').click();
+  await getButton(page, 'Resume').click();
   await captureState(page, 'minutes left', 'recorder-near-limit');
-  await tapButton(page, 'Stop');
+  await getButton(page, 'Stop').click();
   await captureState(page, 'Who is this job for?', 'recorder-details');
 });
 
@@ -77,13 +78,13 @@ test('recorder start problems', async ({ page, context, account }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);
   await openApp(page, account);
-  await tapButton(page, 'Record now');
+  await getButton(page, 'Record now').click();
   await captureState(page, 'Allow the microphone', 'recorder-denied');
   await context.grantPermissions(['microphone']);
   await page.evaluate(() => {
     navigator.storage.estimate = async () => ({ quota: 50_000_000, usage: 0 });
   });
-  await tapButton(page, 'Try again');
+  await getButton(page, 'Try again').click();
   await captureState(page, 'almost full', 'recorder-low-storage');
 });
 
@@ -102,13 +103,13 @@ test('upload', async ({ page, context, account }) => {
   await page.route(UPLOAD_URL, (route) =>
     route.fulfill({ status: 422, json, headers: CORS_HEADERS }),
   );
-  await tapButton(page, 'Retry');
+  await getButton(page, 'Retry').click();
   await captureState(page, 'The recording wasn’t accepted', 'processing-refused');
 
   await deleteJob(account.forId(jobId));
-  await tapButton(page, 'Retry');
+  await getButton(page, 'Retry').click();
   await captureState(page, 'This recording needs a job', 'processing-orphaned');
-  await tapButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await context.setOffline(true);
   await captureState(page, 'A recording needs a job', 'jobs-orphaned-offline');
 });

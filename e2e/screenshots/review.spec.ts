@@ -8,9 +8,10 @@ import { SERVER_DIRECTORY } from '@/dev/serverCommands';
 import { deleteItem, putQuote, sendProposal } from '@/lib/api/generated';
 import { computeScopeHash } from '@/utils/scopeHash';
 
-import { draftFromAudio, getButton, KITCHEN_TEMPLATE_ID, openScope } from '../reviewSteps';
+import { draftFromAudio, KITCHEN_TEMPLATE_ID, openScope } from '../support/review';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
 const CUSTOMER = { customerName: 'Dana Ortiz', siteAddress: '418 Alder Lane, Portland' };

@@ -1,9 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { getButton } from '../support/locators';
 
 test.beforeEach(async ({ page, account }) => {
   await openApp(page, account);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { putQuote, uploadLogo } from '@/lib/api/generated';
 import { computeScopeHash } from '@/utils/scopeHash';
@@ -11,10 +11,6 @@ import { openApp } from './fixtures';
 import type { TestAccount } from './testAccount';
 
 const LOGO_PATH = path.resolve(__dirname, '../../assets/icon.png');
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function addLogo(account: TestAccount): Promise<void> {
   const file = new Blob([await readFile(LOGO_PATH)]);

@@ -1,9 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-export function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function readTimerSec(page: Page): Promise<number> {
   const [minutes = 0, seconds = 0] = (await page.getByRole('timer').innerText())
     .split(':')

@@ -1,18 +1,13 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import starterTemplates from '@/server/job_templates/starter_templates.json';
 
-import { expect, openApp } from './support/fixtures';
-import type { TestAccount } from './support/testAccount';
+import { expect, openApp } from './fixtures';
+import type { TestAccount } from './testAccount';
 
-const PROCESSING_TIMEOUT_MS = 100_000;
+export const PROCESSING_TIMEOUT_MS = 100_000;
 
 export const KITCHEN_TEMPLATE_ID = starterTemplates.find(({ name }) => /kitchen/i.test(name))?.id;
-
-/** A string matches the whole name. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export async function draftFromAudio(
   account: TestAccount,

@@ -4,11 +4,11 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { ScopeItemRequest } from '@/lib/api/generated';
 
-import { expect } from './support/fixtures';
-import { getButton } from './support/locators';
-import type { TestAccount } from './support/testAccount';
+import { expect } from './fixtures';
+import { getButton } from './locators';
+import type { TestAccount } from './testAccount';
 
-const SAMPLE_DIRECTORY = path.resolve(__dirname, '../server/pricing/tests/rate_cards');
+const SAMPLE_DIRECTORY = path.resolve(__dirname, '../../server/pricing/tests/rate_cards');
 
 export function getPriceField(page: Page, description: string): Locator {
   return page.getByLabel(`Unit price for ${description}`, { exact: true });
