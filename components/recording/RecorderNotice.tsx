@@ -53,7 +53,7 @@ interface RecorderNoticeProps {
   isLive: boolean;
 }
 
-/** The one thing that the contractor most needs to know about an unfinished recording. */
+/** The most urgent notice about an unfinished recording. */
 export function RecorderNotice({ recording, isLive }: RecorderNoticeProps): ReactElement | null {
   const device = useDevice();
   const canNotify = useRecorderState((state) => state.canNotify);
