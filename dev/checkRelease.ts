@@ -21,7 +21,13 @@ interface ManifestElement {
 }
 
 interface IntrospectedConfig {
-  ios: { infoPlist: { UIBackgroundModes: string[]; NSMicrophoneUsageDescription: string } };
+  ios: {
+    infoPlist: {
+      UIBackgroundModes: string[];
+      NSMicrophoneUsageDescription: string;
+      RCTAsyncStorageExcludeFromBackup?: boolean;
+    };
+  };
   android: {
     manifest: {
       manifest: {
@@ -38,6 +44,8 @@ function checkNativeConfig(): void {
   const { ios, android } = config._internal.modResults;
   assert.ok(ios.infoPlist.UIBackgroundModes.includes('audio'), 'iOS lacks the audio mode.');
   assert.match(ios.infoPlist.NSMicrophoneUsageDescription, /walkthrough/);
+  // A backup that holds the sync cursor without the job index would restore an empty job list.
+  assert.equal(ios.infoPlist.RCTAsyncStorageExcludeFromBackup, false, 'iOS backups lack the jobs.');
 
   const { manifest } = android.manifest;
   const permissions = manifest['uses-permission']
