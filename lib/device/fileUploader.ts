@@ -12,6 +12,8 @@ export interface FileUploadRequest {
   /** Receives the share of the file that has been sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** On iOS such an upload outlives locking the phone, and waits for a lost connection to return. */
+  continuesInBackground?: boolean;
 }
 
 /** Streams a file as a multipart POST. Resolves for every HTTP status; rejects without a reply. */

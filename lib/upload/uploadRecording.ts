@@ -50,6 +50,7 @@ export async function uploadRecording(
         fields: { recordingId: recording.id },
         signal,
         onProgress,
+        continuesInBackground: true,
       });
       return receipt.md5 === md5 ? { status: 'uploaded', failureReason: null } : CHECKSUM_MISMATCH;
     });

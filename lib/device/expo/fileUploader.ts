@@ -2,7 +2,15 @@ import { File, UploadType } from 'expo-file-system';
 
 import type { FileUploader } from '../fileUploader';
 
-export const expoUploadFile: FileUploader = ({ url, headers, file, fields, onProgress, signal }) =>
+export const expoUploadFile: FileUploader = ({
+  url,
+  headers,
+  file,
+  fields,
+  onProgress,
+  signal,
+  continuesInBackground,
+}) =>
   new File(file.uri).upload(url, {
     httpMethod: 'POST',
     uploadType: UploadType.MULTIPART,
@@ -11,6 +19,7 @@ export const expoUploadFile: FileUploader = ({ url, headers, file, fields, onPro
     parameters: fields,
     headers,
     signal,
+    sessionType: continuesInBackground ? 'background' : 'foreground',
     onProgress: ({ bytesSent, totalBytes }) =>
       onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
   });
