@@ -148,3 +148,16 @@ test('deleting a job removes its files from the phone', async () => {
 
   expect([...phone.device.textFiles.files.keys()].join()).not.toContain(job.id);
 });
+
+test('a refused change can be dismissed when the storage is full', async () => {
+  const { phone } = await createSignedInPhone();
+  const { actions, sync, replica } = await launchWorkspace(phone);
+  phone.network.interceptOnce(/PUT \/rates/, createErrorReply(400, 'invalid_input'));
+  actions.saveRate(PAINT_RATE);
+  await sync.syncNow();
+  phone.device.textFiles.isFull = true;
+
+  replica.dismissRejectedChange(replica.store.getState().rejectedChanges[0]);
+
+  expect(replica.store.getState().rejectedChanges).toEqual([]);
+});

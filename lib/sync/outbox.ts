@@ -55,7 +55,13 @@ export class Outbox {
   }
 
   dismissRejectedChange(change: RejectedChange): void {
-    this.save({ rejectedChanges: this.state.rejectedChanges.filter((other) => other !== change) });
+    const rejectedChanges = this.state.rejectedChanges.filter((other) => other !== change);
+    try {
+      this.save({ rejectedChanges });
+    } catch {
+      // On a full disk the dismissal is stored with the next write.
+      this.currentState = { ...this.state, rejectedChanges };
+    }
   }
 
   private save(changedState: Partial<OutboxState>): void {
