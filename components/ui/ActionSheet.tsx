@@ -1,5 +1,7 @@
-import { type ReactElement, useRef } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { useDeferredAction } from '@/hooks/useDeferredAction';
 
 import { BottomSheet } from './BottomSheet';
 import type { ButtonAction } from './Button';
@@ -22,20 +24,11 @@ interface ActionSheetProps {
 
 /** A menu that closes, then runs the chosen action. It must stay mounted while it closes. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
-  const pendingAction = useRef<SheetAction | null>(null);
+  const { deferAction, runPendingAction } = useDeferredAction();
 
-  function runPendingAction(): void {
-    const action = pendingAction.current;
-    pendingAction.current = null;
-    action?.onPress();
-  }
-
-  // iOS cannot present a dialog or picker until this sheet is dismissed. Android can, and reports
-  // no dismissal.
   function selectAction(action: SheetAction): void {
-    pendingAction.current = action;
     sheetProps.onClose();
-    if (Platform.OS === 'android') runPendingAction();
+    deferAction(action.onPress);
   }
 
   return (

@@ -1,6 +1,6 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +16,7 @@ import { ICON_SIZES, SCREEN_PADDING, TRANSITION_DURATION_MS } from '@/constants/
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const CLOSE_DISTANCE = 96;
@@ -99,17 +100,7 @@ function SheetPanel({
               </View>
             </View>
           </GestureDetector>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerClassName="gap-4 px-4 py-1"
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
           {footer ? <View className="gap-2 px-4 pt-4">{footer}</View> : null}
         </View>
       </Animated.View>

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -34,6 +34,13 @@ export function Field({
   className = '',
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, { queue: true });
+    }
+  }, [error]);
+
   return (
     <View className={`gap-1.5 ${className}`}>
       <View className="flex-row gap-1 px-1">

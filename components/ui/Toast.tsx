@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -80,11 +81,19 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="notice"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-    />
+    // The library avoids the keyboard only on iOS, and there it covers the sticky footer.
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        type="notice"
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 }

@@ -1,8 +1,10 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ActionSheet } from './ActionSheet';
+import { DiscardDialog } from './DiscardDialog';
 import { ProgressBar } from './ProgressBar';
 import { SkeletonCards } from './Skeleton';
 import { Text } from './Text';
@@ -39,6 +41,17 @@ test('closing a menu runs no action', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(onDelete).not.toHaveBeenCalled();
+});
+
+test('on iOS, Discard takes effect only after its dialog is dismissed', () => {
+  const onConfirm = jest.fn();
+  render(<DiscardDialog isVisible onConfirm={onConfirm} onCancel={jest.fn()} />, {
+    wrapper: UiProvider,
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+  expect(onConfirm).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
 });
 
 test('Undo on a toast can be used only once', () => {

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Platform, ScrollView, TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Button } from './Button';
@@ -8,6 +10,7 @@ import { FormScreen } from './FormScreen';
 import { FormTextField } from './FormTextField';
 import { SearchField } from './SearchField';
 import { SelectField } from './SelectField';
+import { SheetScrollView } from './SheetScrollView';
 import { SwitchRow } from './SwitchRow';
 import { TextField } from './TextField';
 import { UiProvider } from './UiProvider';
@@ -82,4 +85,26 @@ test('a loading button ignores presses', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a field announces its error only on iOS, which has no live regions', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+  render(<TextField label="Email" error="Enter a valid email" />);
+
+  const messages = announce.mock.calls.map(([message]) => message);
+  expect(messages).toEqual(Platform.OS === 'ios' ? ['Enter a valid email'] : []);
+});
+
+test('a sheet that the keyboard shrinks scrolls to its focused input', () => {
+  render(<SheetScrollView />);
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_parent, onSuccess) => onSuccess(0, 300, 320, 52),
+  });
+
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 200 } } });
+
+  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 184, animated: false });
 });
