@@ -37,7 +37,12 @@ export function SignedInNavigator({ isNewAccount }: { isNewAccount: boolean }): 
           <RootStack.Screen name="NewJob" component={NewJobScreen} />
           <RootStack.Screen name="Recorder" component={RecorderScreen} />
           <RootStack.Screen name="Processing" component={ProcessingScreen} />
-          <RootStack.Screen name="ScopeReview" component={ScopeReviewScreen} />
+          <RootStack.Screen
+            name="ScopeReview"
+            component={ScopeReviewScreen}
+            // From iOS 26 a swipe anywhere goes back, which would take the audio scrubber's drag.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <RootStack.Screen name="ItemEditor" component={ItemEditorScreen} />
           <RootStack.Screen name="QuoteBuilder" component={QuoteBuilderScreen} />
           <RootStack.Screen name="ProposalPreview" component={ProposalPreviewScreen} />

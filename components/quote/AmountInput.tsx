@@ -39,23 +39,26 @@ export function AmountInput({
       <Text variant="amount" numberOfLines={1} aria-hidden className="shrink px-1 opacity-0">
         {inputProps.value || inputProps.placeholder}
       </Text>
-      <ThemedTextInput
-        aria-label={label}
-        keyboardType="decimal-pad"
-        returnKeyType="done"
-        autoComplete="off"
-        // Android selects the text again when the box widens, so the next digit would replace it.
-        selectTextOnFocus={Platform.OS === 'ios'}
-        maxLength={MAX_LENGTH}
-        className={`absolute inset-0 h-full w-full rounded-button py-0 pl-3 ${suffix ? 'pr-9' : 'pr-3'}`}
-        style={{ fontFamily, fontVariant, textAlign: 'right' }}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
-        {...inputProps}
-      />
+      {/* On a phone, an absolute input's percentage size would leave out the box's padding. */}
+      <View className="absolute inset-0">
+        <ThemedTextInput
+          aria-label={label}
+          keyboardType="decimal-pad"
+          returnKeyType="done"
+          autoComplete="off"
+          // Android selects the text again when the box widens, so the next digit would replace it.
+          selectTextOnFocus={Platform.OS === 'ios'}
+          maxLength={MAX_LENGTH}
+          className={`h-full w-full rounded-button py-0 pl-3 ${suffix ? 'pr-9' : 'pr-3'}`}
+          style={{ fontFamily, fontVariant, textAlign: 'right' }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          {...inputProps}
+        />
+      </View>
       {suffix ? (
         <Text variant="amount" color="muted" maxFontSizeMultiplier={1.5} aria-hidden>
           {suffix}

@@ -51,7 +51,8 @@ function Scrubber({ playback, durationSec }: PlayerBarProps): ReactElement {
     // The slider reports no completed slide for a screen reader's adjustment, so this view takes it.
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label="Audio position"
       aria-valuetext={`${formatDuration(positionSec)} of ${formatDuration(durationSec)}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
