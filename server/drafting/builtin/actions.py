@@ -46,7 +46,10 @@ def get_spoken_actions(task: Task) -> list[Action]:
         and (mention.sentence is task.anchor.sentence or is_painting_step(task, mention, action))
     }.values()
     families = {action.family for action in actions}
-    is_renewed = "remove" in families and any(mention.is_new for mention in task.mentions)
+    is_new = any(mention.is_new for mention in task.mentions)
+    is_renewed = is_new and "remove" in families
+    if is_new and families == {"vent"}:
+        return [ACTIONS["Install"], *actions]
     if "replace" in families or {"remove", "install"} <= families or is_renewed:
         return [next((a for a in actions if a.family == "replace"), ACTIONS["Replace"])]
     distinct = {
@@ -110,6 +113,8 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
         verbs = ["Install", "Replace"]
     elif work_object.trade in UNPAINTED_TRADES:
         verbs.remove("Paint")
+    elif anchor.conjunct_of and anchor.conjunct_of.name.work_object.default_verb == "Paint":
+        verbs = ["Paint"]
     return [
         LabelOption(
             verb,
@@ -166,4 +171,6 @@ def list_trade_options(
             ],
         )
         for trade in trades
+        if trade in (work_object.trade, *sources["action"])
+        or trade not in ("Demolition", "Painting")
     ]

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from drafting.lexicon.tables import AREAS
+from drafting.parsing.numbers import format_number
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
@@ -88,8 +89,10 @@ def classify_role(sentence: Sentence, start: int, end: int) -> str:
     is_indefinite = any(term.text in ("a", "an", "no") for term in terms[max(start - 2, 0) : start])
     if is_indefinite or sum(term.area is not None for term in terms) > 2:
         return "indefinite"
-    if HEADING_PATTERN.search(lead) or all(
-        t.text in OPENING_WORDS or t.area for t in terms[:start]
+    if (
+        HEADING_PATTERN.search(lead)
+        or lead.startswith(("same ", "both"))
+        or all(t.text in OPENING_WORDS or t.area or t.measurement for t in terms[:start])
     ):
         return "heading"
     return "place" if PLACE_PATTERN.search(lead) else "passing"
@@ -105,6 +108,9 @@ def find_area_mentions(sentences: Sequence[Sentence]) -> list[AreaMention]:
             previous = get_term(sentence.terms, index - 1).text
             is_qualified = previous in QUALIFIERS | FLOOR_LEVELS and "house" not in term.area.name
             name = f"{previous} {term.area.name}" if is_qualified else term.area.name
+            number = following.measurement
+            if number and number.kind == "other" and number.unit is None and number.values:
+                name += f" {format_number(number.values[0])}"
             role = classify_role(sentence, index - is_qualified, index)
             name = GENERAL_AREA if term.area.kind == "general" else name[0].upper() + name[1:]
             area_mentions.append(AreaMention(name, term.area.kind, role, sentence, index))

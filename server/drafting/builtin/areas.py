@@ -17,7 +17,12 @@ from drafting.parsing.sentences import Sentence
 
 MAX_SENTENCES_BEFORE = 8
 MAX_SENTENCES_AFTER = 2
+OUTDOOR_USUAL_AREAS = frozenset(["Yard", "Backyard"])
 NEARBY_AREA_COUNT = 4
+
+
+def is_short_form(name: str, full_name: str) -> bool:
+    return " " not in name and is_same_area(name, full_name)
 
 
 class AreaMap:
@@ -25,7 +30,7 @@ class AreaMap:
 
     def __init__(self, sentences: Sequence[Sentence], mentions: Sequence[Mention]) -> None:
         self.area_mentions = find_area_mentions(sentences)
-        self.route = find_route(len(sentences), self.area_mentions, mentions)
+        self.route = find_route(sentences, self.area_mentions, mentions)
 
     def list_nearby(self, mention: Mention) -> list[AreaMention]:
         index = bisect_right(self.area_mentions, mention.offset, key=lambda item: item.offset)
@@ -37,10 +42,37 @@ class AreaMap:
             <= MAX_SENTENCES_AFTER
         ]
 
+    def find_named_area(self, mention: Mention) -> str | None:
+        """Return the room of "Kitchen, replace the sink" or "the ceiling in the den"."""
+        items = [
+            item
+            for item in self.list_nearby(mention)
+            if item.sentence is mention.sentence and item.kind == "room"
+        ]
+        if mention.name.work_object.default_area == GENERAL_AREA:
+            return None
+        for item in items:
+            gap = item.position - mention.position
+            is_place = (
+                item.role == "place"
+                and 0 < gap <= 4
+                and item.sentence.terms[mention.position + 1].text == "in"
+            )
+            if is_place or (
+                len(items) == 1
+                and (gap == 0 or (item.role == "heading" and gap < 0 and item.position <= 3))
+            ):
+                return item.name
+        return None
+
     def list_options(self, mention: Mention) -> list[LabelOption]:
         work_object, sentence = mention.name.work_object, mention.sentence
         route_area, usual_area = self.route[sentence.index], work_object.default_area
         is_at_home = bool(usual_area and fits_area(route_area, usual_area))
+        if named_area := self.find_named_area(mention):
+            return [
+                LabelOption(route_area if is_short_form(named_area, route_area) else named_area, [])
+            ]
         options = {
             route_area: ["route", f"route&usual={usual_area}&at_home={is_at_home}"],
         }
@@ -52,9 +84,16 @@ class AreaMap:
             options.setdefault(name, []).extend(
                 ["usual", f"usual={usual_area}&at_home={is_at_home}"]
             )
+        if (
+            usual_area in OUTDOOR_USUAL_AREAS
+            and not fits_area(route_area, "Exterior")
+            and route_area not in ("Garage", GENERAL_AREA)
+        ):
+            del options[route_area]
         for item in self.list_nearby(mention):
-            is_short_form = is_same_area(item.name, route_area) and " " not in item.name
-            features = options.setdefault(route_area if is_short_form else item.name, [])
+            features = options.setdefault(
+                route_area if is_short_form(item.name, route_area) else item.name, []
+            )
             features += describe_nearby_area(mention, item)
         if mention.antecedent and mention.antecedent.area:
             options.setdefault(mention.antecedent.area, []).append("antecedent")

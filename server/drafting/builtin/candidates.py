@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from drafting.builtin.actions import choose_actions, list_trade_options
 from drafting.builtin.areas import AreaMap, assign_areas
-from drafting.builtin.context import Context
+from drafting.builtin.context import Context, find_surface_sizes
 from drafting.builtin.descriptions import ScopeLine, write_scope_line
 from drafting.builtin.features import describe_task
 from drafting.builtin.model import (
@@ -47,7 +47,7 @@ def find_tasks(sentences: Sequence[Sentence], model: Model) -> Context:
         sentences,
         speakers,
         area_map.route,
-        dict.fromkeys(group_mentions(mentions, area_offsets), 1.0),
+        dict.fromkeys(group_mentions(mentions, area_offsets, find_surface_sizes(sentences)), 1.0),
     )
 
 

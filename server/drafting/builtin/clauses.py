@@ -1,5 +1,6 @@
 """Binds the verbs of a sentence to its noun phrases."""
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -39,8 +40,9 @@ INFINITIVE_HEADS = frozenset(
 EVERYDAY_VERBS = frozenset(
     ["Run", "Add", "Service", "Split", "Open up", "Cut", "Finish", "Bury", "Test", "Label"]
 )
-RECEIVING_VERBS = frozenset(["get", "gets", "getting", "need", "needs", "want", "wants"])
-RECIPIENT_LINKS = frozenset(["is", "are", "'s", "will", "all", "just", "also", "both", "each"])
+RECEIVING_PATTERN = re.compile(
+    r"(^|, (so )?(it )?)((is|are|'s|will|all|just|also|both|each) )*(gets?|getting|needs?|wants)$"
+)
 POSSESSIVES = frozenset(["the", "a", "my", "your", "his", "our", "their"])
 REQUEST_WORDS = frozenset("be get gets getting need needs want wants wanted like".split())
 VERBS_BY_PARTICLE = {
@@ -123,6 +125,12 @@ def is_acting_verb(terms: Sequence[Term], index: int) -> bool:
     return previous in ("he", "she", "client", "customer", "owner")
 
 
+def continues_chain(previous: Action, action: Action) -> bool:
+    """Return whether two verbs are steps of one task, unlike the two trades of "tape and paint"."""
+    trades = {previous.trade, action.trade}
+    return bool(action.verb) and (len(trades) == 1 or not trades.isdisjoint([None, "Demolition"]))
+
+
 def read_verb_chain(terms: Sequence[Term], start: int) -> tuple[list[Action], int]:
     """Read "scrape, sand and paint". Return the actions and the index of the last verb."""
     actions = []
@@ -130,7 +138,7 @@ def read_verb_chain(terms: Sequence[Term], start: int) -> tuple[list[Action], in
     while index < len(terms) and index - last_index <= 4:
         form = terms[index].verb_form
         if form:
-            if actions and actions[-1].verb and not form.action.verb:
+            if actions and actions[-1].verb and not continues_chain(actions[-1], form.action):
                 break
             actions.append(form.action)
             last_index = index
@@ -190,6 +198,7 @@ def get_implied_name(work_object: WorkObject) -> ObjectName:
     is_plural = work_object.name in (
         "wall",
         "joist",
+        "penetration",
         "floorboard",
         "mortar joint",
         "countertop",
@@ -211,11 +220,11 @@ def read_area_object(
     if not (term.area or term.text == "room"):
         return None
     text = term.area.name if term.area else term.text
-    name = ObjectName(WorkObject("room", "General", "Remodel", ("sq ft",)), text)
+    name = ObjectName(WorkObject("room", "General", "Work in", ("sq ft",)), text)
     implied_names = [action.implied_object_name for action in actions if action.implied_object_name]
-    if implied_names:
+    if implied_names and actions[-1].family != "remove":
         name = get_implied_name(OBJECTS[implied_names[-1]])
-    return Mention(sentence, index, index, name, origin="implied")
+    return Mention(sentence, verb_index + 1, index, name, origin="implied")
 
 
 def find_pronoun(terms: Sequence[Term], first_index: int, last_index: int) -> str:
@@ -246,22 +255,21 @@ def can_refer_back(terms: Sequence[Term], index: int, actions: Sequence[Action])
 
 def link_recipients(mentions: Sequence[Mention]) -> None:
     """Read the walls of "the walls get batts" as the place of the work, not as its object."""
-    for subject, mention in pairwise(mentions):
-        between = [
+    subjects = [mention for mention in mentions if not mention.preposition]
+    for subject, mention in pairwise(subjects):
+        between = " ".join(
             term.text for term in mention.sentence.terms[subject.position + 1 : mention.start]
-        ]
+        )
+        is_part = (
+            mention.origin == "noun" and mention.name.work_object is not subject.name.work_object
+        )
         if (
-            between
-            and between[-1] in RECEIVING_VERBS
-            and len(between) <= 3
-            and mention.origin == "noun"
+            is_part
+            and not subject.actions
+            and not subject.is_new
+            and RECEIVING_PATTERN.search(between)
         ):
-            if (
-                not subject.actions
-                and not subject.preposition
-                and RECIPIENT_LINKS.issuperset(between[:-1])
-            ):
-                subject.preposition, mention.recipient = "at", subject
+            subject.preposition, mention.recipient = "at", subject
 
 
 def link_lists(mentions: Sequence[Mention]) -> None:
@@ -340,13 +348,16 @@ def bind_verbs(
     terms = sentence.terms
     if not is_intransitive(terms, last_index):
         target = find_direct_object(mentions, last_index)
+        is_negated = get_term(terms, first_index - 1).text == "not"
+        if target is None and (actions[0].verb or is_negated):
+            target = read_area_object(sentence, last_index, actions)
         if target or not actions[0].verb:
             return target
-        target = read_area_object(sentence, last_index, actions)
-        if target is None:
-            target = read_unknown_object(sentence, last_index + 1, actions[-1])
+        target = read_unknown_object(sentence, last_index + 1, actions[-1])
         if target or any(term.text in PRONOUNS for term in terms[first_index + 1 : last_index + 2]):
             return target
+    if get_term(terms, first_index - 1).area and not get_term(terms, first_index - 1).object_name:
+        return read_area_object(sentence, first_index - 2, actions)
     return find_subject(mentions, first_index)
 
 

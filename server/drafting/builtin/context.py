@@ -8,11 +8,11 @@ from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
 from drafting.builtin.tasks import Task
 from drafting.parsing.measurements import Measurement
-from drafting.parsing.sentences import Sentence
+from drafting.parsing.sentences import Sentence, is_dictation
 
 MAX_WINDOW_MENTION_COUNT = 8
 MAX_RELATED_TASK_COUNT = 5
-MAX_DICTATION_SENTENCE_COUNT = 15
+
 MIN_TOPIC_PROBABILITY = 0.25
 
 
@@ -54,6 +54,15 @@ def get_main_mentions(task: Task) -> list[Mention]:
     return [*mentions[: MAX_WINDOW_MENTION_COUNT - 2], *mentions[-2:]]
 
 
+def find_surface_sizes(sentences: Sequence[Sentence]) -> set[int]:
+    """Return the indexes of the sentences that give dimensions or square feet."""
+    return {
+        sentence.index
+        for sentence in sentences
+        if any(term.measurement and term.measurement.is_surface for term in sentence.terms)
+    }
+
+
 def get_offset(task: Task) -> int:
     return task.anchor.offset
 
@@ -71,13 +80,9 @@ class Context:
         self.sentences = sentences
         self.speakers = speakers
         self.route = route
-        self.surface_size_indexes = {
-            sentence.index
-            for sentence in sentences
-            if any(term.measurement and term.measurement.is_surface for term in sentence.terms)
-        }
+        self.surface_size_indexes = find_surface_sizes(sentences)
         self.relations: dict[tuple[Task, int], Relation] = {}
-        self.is_dictation = len(sentences) <= MAX_DICTATION_SENTENCE_COUNT
+        self.is_dictation = is_dictation(sentences)
         self.recap_by_index: dict[int, bool] = {}
         self.probabilities = probabilities
         tasks = list(probabilities)
@@ -192,7 +197,12 @@ class Context:
                 else 4 * (mention.offset - offset),
             ),
         )
-        others = self.list_tasks_between(mention.offset, offset) - {task}
+        reach = offset
+        if sentence.index > mention.sentence.index:
+            # In a later sentence, a term goes with any topic in the rest of its own clause.
+            rest = [term.text for term in sentence.terms[offset - sentence.offset :]]
+            reach += rest.index(",") if "," in rest else len(rest)
+        others = self.list_tasks_between(mention.offset, reach) - {task}
         sentence_distance = sentence.index - mention.sentence.index
         return Relation(mention, sentence_distance, offset - mention.offset, len(others))
 

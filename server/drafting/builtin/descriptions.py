@@ -2,19 +2,21 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from drafting.builtin.context import Context, get_main_mentions
-from drafting.builtin.mentions import Mention
+from drafting.builtin.mentions import SELECTION_KINDS, Mention
 from drafting.builtin.modifiers import (
     find_alternatives,
     find_tiled_surface,
     format_modifiers,
     get_own_modifiers,
+    is_owner_supplied,
     list_finishes,
     list_loose_modifiers,
     list_modifiers_of_existing,
     list_modifiers_of_new,
+    list_new_materials,
 )
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action, Modifier, WorkObject
@@ -42,6 +44,8 @@ PLACE_PREPOSITIONS = frozenset(
         "for",
     ]
 )
+# After these verbs the selections follow the noun: "Tile surround in white subway".
+SELECTION_PREPOSITIONS = {"Tile": "in", "Carpet": "in", "Upgrade": "to", "Insulate": "with"}
 SUPPLY_FAMILIES = frozenset(["install", "replace", "tile", "carpet", "drywall", "insulate"])
 
 
@@ -56,6 +60,7 @@ class ScopeLine:
     family: str
     work_object: WorkObject
     offset: int
+    sentence_index: int
     is_verb_spoken: bool
 
     @property
@@ -142,10 +147,23 @@ def write_scope_line(task: Task, actions: Sequence[Action], context: Context) ->
         modifiers += filter(None, [find_tiled_surface(task, context)])
     alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
     modifiers = [modifier for modifier in modifiers if modifier not in alternatives]
+    preposition = SELECTION_PREPOSITIONS.get(actions[-1].verb)
+    selections = [
+        modifier for modifier in modifiers if preposition and modifier.kind in SELECTION_KINDS
+    ]
+    if family == "replace" and not any(mention.replaces for mention in task.mentions):
+        preposition, selections = "with", list_new_materials(task, modifiers)
+    if selections and named.name.work_object.name != "tile":
+        modifiers = [modifier for modifier in modifiers if modifier not in selections]
+        complement = f" {preposition} {' '.join(format_modifiers(selections, ''))}"
+    if family == "install" and named.name.text in ("floor", "floors"):
+        named = replace(named, name=replace(named.name, text="flooring"))
     phrase = describe_replacement(task, context) or format_noun_phrase(named, modifiers)
     if phrase.split()[-1] == actions[-1].verb.lower():
         actions = [ACTIONS["Install"]]
-    if family == "install" and task.anchor.is_new:
+    if family in ("install", "replace") and is_owner_supplied(task, context):
+        phrase = f"owner-supplied {phrase}"
+    elif family == "install" and task.anchor.is_new:
         phrase = f"new {phrase}"
     finishes = list_finishes(task, context) if family in ("finish", "seal") else []
     suffixes = [
@@ -161,6 +179,7 @@ def write_scope_line(task: Task, actions: Sequence[Action], context: Context) ->
         family=family,
         work_object=task.work_object,
         offset=task.anchor.offset,
+        sentence_index=task.anchor.sentence.index,
         is_verb_spoken=task.anchor.has_named_action,
     )
 
@@ -178,16 +197,11 @@ def combine_lines(main: ScopeLine, other: ScopeLine) -> str | None:
         adds_step = are_verbs_spoken and not are_supplied and first.family != second.family
         verbs = dict.fromkeys(re.split(r", | and ", f"{first.verbs}, {second.verbs.lower()}"))
         return f"{join_words(list(verbs))} {main.noun_phrase}" if adds_step else None
-    if other.noun_phrase.split()[-1] in main.text:
-        return None
-    if are_verbs_spoken and first.verbs != second.verbs and not are_supplied:
-        return f"{first.verbs} {first.noun_phrase} and {second.verbs.lower()} {second.noun_phrase}"
-    if are_supplied and other is second:
+    is_accessory = (
+        are_supplied and other is second and second.sentence_index == first.sentence_index
+    )
+    if is_accessory and other.noun_phrase.split()[-1] not in main.text:
         return f"{main.verbs} {main.noun_phrase} with {other.noun_phrase.removeprefix('new ')}"
-    if first.verbs == second.verbs:
-        return f"{main.verbs} {first.noun_phrase} and {second.noun_phrase}"
-    if other is first and not other.is_verb_spoken:
-        return f"{main.verbs} {main.noun_phrase} at {other.noun_phrase}"
     return None
 
 

@@ -5,18 +5,20 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from drafting.builtin.candidates import Candidate
-from drafting.builtin.context import Context
+from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.model import Weights, compute_probabilities
 from drafting.builtin.outcomes import Outcome
-from drafting.builtin.spoken_measurements import is_room_walls
+from drafting.builtin.speech_acts import classify_speech_act
+from drafting.builtin.spoken_measurements import SpokenMeasurement, is_room_walls
+from drafting.builtin.tasks import Task
 from drafting.parsing.numbers import format_number
 
-MIN_FLAGGED_PROBABILITY = 0.5
+MIN_FLAGGED_PROBABILITY = 0.43
 MIN_CERTAIN_EXCLUSION_PROBABILITY = 0.5
-# An open question is always worth a look, while a doubt of the drafter's own is often unfounded.
-OPEN_QUESTION_WEIGHT = 1.5
-OUTCOME_WEIGHT = 1.0
-QUANTITY_WEIGHT = 0.7
+# Some of the doubt about an outcome is only about which candidate states it.
+OUTCOME_WEIGHT = 0.8
+
+WALL_COVERINGS = frozenset(["drywall", "paneling", "shiplap", "beadboard", "wall tile"])
 
 REASONS_BY_FEATURE = {
     "alternatives": "More than one choice was discussed. Confirm which one the customer wants.",
@@ -34,17 +36,39 @@ class Doubt:
     reason: str
 
 
+def is_left_open(task: Task) -> bool:
+    """Return whether the task was put as "we might", or with "they have not decided"."""
+    return classify_speech_act(task.anchor) == "possible" or any(
+        "indecision" in mention.sentence.cue_categories for mention in get_main_mentions(task)
+    )
+
+
 def find_open_question(candidate: Candidate, context: Context, weights: Weights) -> Doubt:
-    probability = OPEN_QUESTION_WEIGHT * compute_probabilities(weights, [[], candidate.features])[1]
+    probability = compute_probabilities(weights, [[], candidate.features])[1]
+    if is_left_open(candidate.task):
+        probability = max(probability, MIN_FLAGGED_PROBABILITY)
+    anchor = candidate.task.anchor
+    if any(
+        cue.category == "reversal" and cue.position > anchor.position
+        for cue in anchor.sentence.cues
+    ):
+        return Doubt(1, "This was changed as it was said. Confirm what was decided.")
     if spoken_range := context.find_range(candidate.task):
         low, high = map(format_number, spoken_range.values)
         reason = f"The quantity was given as {low} to {high}. Confirm the number."
-        return Doubt(1 if candidate.quantity.reading is None else min(probability, 1), reason)
+        return Doubt(1 if candidate.quantity.reading is None else probability, reason)
     reason = next(
         (reason for feature, reason in REASONS_BY_FEATURE.items() if feature in candidate.features),
         "This may have been left open. Confirm that it is wanted, and its details.",
     )
-    return Doubt(min(probability, 1), reason)
+    return Doubt(probability, reason)
+
+
+def is_floor_area_for_walls(task: Task, source: SpokenMeasurement) -> bool:
+    measurement = source.measurement
+    is_floor_plan = measurement.kind == "dimensions" and measurement.unit is None
+    is_elsewhere = source.sentence is not task.anchor.sentence
+    return is_floor_plan and is_elsewhere and task.work_object.name in WALL_COVERINGS
 
 
 def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
@@ -53,15 +77,17 @@ def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
         heard_as = quantity.source.measurement.heard_as
         return Doubt(1, f"“{heard_as}” was read as a number. Confirm the quantity.")
     if quantity.reading is None and is_room_walls(task):
-        terms = [
-            term
+        if any(
+            term.measurement and term.measurement.kind == "dimensions"
             for sentence in context.list_nearby_sentences(task, 1, 1)
+            if context.route[sentence.index] == context.route[task.anchor.sentence.index]
             for term in sentence.terms
-        ]
-        if any(term.measurement and term.measurement.kind == "dimensions" for term in terms):
+        ):
             return Doubt(1, "The room’s size was given without its height. Confirm the wall area.")
+    if quantity.source and quantity.reading and is_floor_area_for_walls(task, quantity.source):
+        return Doubt(1, "This is the room’s floor area. Confirm the area of the walls or ceiling.")
     reason = "It was not clear which number belongs to this item. Confirm the quantity."
-    return Doubt(QUANTITY_WEIGHT * (1 - quantity.probability), reason)
+    return Doubt(1 - quantity.probability, reason)
 
 
 def find_flag_reason(

@@ -18,6 +18,10 @@ def can_merge(earlier: Candidate, later: Candidate) -> bool:
         return False
     distance = second.anchor.sentence.index - first.mentions[-1].sentence.index
     if first.work_object.is_related_to(second.work_object):
+        if second.anchor.conjunct_of in first.mentions or (
+            "open" not in (earlier.stance, later.stance) and first.area != second.area
+        ):
+            return False
         if earlier.stance == later.stance == "ordered" and first.stage == second.stage:
             return (
                 first.work_object is second.work_object
@@ -25,15 +29,39 @@ def can_merge(earlier: Candidate, later: Candidate) -> bool:
                 and compare_quantities(earlier, later) != "different"
             )
         return distance <= MAX_ADJACENT_SENTENCE_DISTANCE or len(stages - {""}) <= 1
+    if "" not in stages:
+        is_swap = (first.stage, second.stage) == (
+            "remove",
+            "install",
+        ) and earlier.trade != "Landscaping"
+        is_fitted = (
+            second.anchor.preposition in ("with", "on") or not second.anchor.has_named_action
+        )
+        return distance == 0 and (
+            is_swap
+            or (
+                is_fitted
+                and second.anchor.conjunct_of is None
+                and second.anchor.origin == "noun"
+                and not second.anchor.count
+            )
+        )
     anchor = second.anchor
-    if anchor.conjunct_of and (
+    is_listed = anchor.conjunct_of and (
         anchor.count or anchor.determiner in ("a", "an") or earlier.trade != later.trade
-    ):
-        return False
+    )
+    is_separate = (
+        later.stance != "open"
+        and (distance > 0 or earlier.stance != "open")
+        and anchor.preposition != "with"
+    )
+    is_separate |= (
+        "flooring" in set(first.work_object.parent_names) & set(second.work_object.parent_names)
+        and "alternatives" not in later.features
+    )
     are_both_measured = compare_quantities(earlier, later) == "different"
-    return (
-        distance <= (0 if "" not in stages else MAX_ADJACENT_SENTENCE_DISTANCE)
-        and not are_both_measured
+    return distance <= MAX_ADJACENT_SENTENCE_DISTANCE and not (
+        is_listed or is_separate or are_both_measured
     )
 
 

@@ -117,7 +117,10 @@ def find_alternatives(task: Task, context: Context) -> list[Modifier]:
     """Return the two selections of "quartz or granite", if the talk about the task has them."""
     for sentence in context.list_nearby_sentences(task, 0, 2):
         for position, term in enumerate(sentence.terms):
-            if term.text != "or" or not context.relate(task, sentence, position).is_on_topic:
+            is_choice = term.text == "or" or (
+                term.text == "and" and get_term(sentence.terms, position - 2).text == "between"
+            )
+            if not is_choice or not context.relate(task, sentence, position).is_on_topic:
                 continue
             before = [other.modifier for other in sentence.terms[max(position - 2, 0) : position]]
             after = [other.modifier for other in sentence.terms[position + 1 : position + 5]]
@@ -143,3 +146,21 @@ def find_tiled_surface(task: Task, context: Context) -> Modifier | None:
         if mention.name.work_object.name in TILED_SURFACES
     ]
     return Modifier(min(surfaces)[1], "noun") if surfaces else None
+
+
+def is_owner_supplied(task: Task, context: Context) -> bool:
+    return any(
+        cue.category == "owner_supply" and context.relate(task, sentence, cue.position).is_on_topic
+        for sentence in context.list_nearby_sentences(task, 0, 1)
+        for cue in sentence.cues
+    )
+
+
+def list_new_materials(task: Task, modifiers: Sequence[Modifier]) -> list[Modifier]:
+    """Return the selections that were given apart from the noun, if they end in a material."""
+    selections = [
+        modifier
+        for modifier in modifiers
+        if modifier.kind in SELECTION_KINDS and modifier not in task.anchor.modifiers
+    ]
+    return selections if any(modifier.kind == "material" for modifier in selections) else []

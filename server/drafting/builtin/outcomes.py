@@ -8,6 +8,7 @@ from drafting.builtin.stances import Stance
 # A "part" belongs to agreed work that another candidate states better.
 OUTCOME_NAMES = ("talk", "item", "part", "excluded")
 SETTLED_PROBABILITY = 0.9
+LISTED_PROBABILITY = 0.45
 MIN_AGREED_PROBABILITY = 0.4
 MIN_EXCLUDED_PROBABILITY = 0.2
 
@@ -46,4 +47,6 @@ def estimate_outcome(features: Features, stance: Stance, weights: Weights) -> Ou
     _, item, part, excluded = compute_probabilities(weights, list_outcome_options(features))
     if stance == "ordered":
         return Outcome(item=max(item, SETTLED_PROBABILITY))
+    if stance == "listed":
+        return Outcome(max(item, LISTED_PROBABILITY), part)
     return Outcome(item, part, excluded)

@@ -5,6 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import reduce
 
+from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context
 from drafting.builtin.corrections import apply_corrections
 from drafting.builtin.model import Features, Weights, compute_probabilities
@@ -46,9 +47,33 @@ class Quantity:
     probability: float
 
 
-def can_measure(task: Task, spoken: SpokenMeasurement, reading: Reading) -> bool:
+def belongs_elsewhere(task: Task, context: Context, spoken: SpokenMeasurement) -> bool:
+    """Return whether the measurement is the size of another room, or the count of another task."""
+    area = context.route[spoken.sentence.index]
+    is_other_room = (
+        not is_same_area(area, task.area) and area != context.route[task.anchor.sentence.index]
+    )
+    if spoken.measurement.is_surface:
+        return is_other_room and not (
+            spoken.relation.is_on_topic and spoken.relation.sentence_distance <= 1
+        )
+    for mention in context.list_mentions_in(spoken.sentence):
+        other = context.task_by_mention[mention]
+        if mention.count is spoken.measurement and other not in (task, spoken.revisit):
+            is_stated = (other.stage or mention.conjunct_of) and context.probabilities[other] > 0.5
+            return bool(
+                is_stated
+                and other.work_object.name not in ("stairs", "tread")
+                and not other.work_object.is_related_to(task.work_object)
+            )
+    return False
+
+
+def can_measure(task: Task, context: Context, spoken: SpokenMeasurement, reading: Reading) -> bool:
     """Return whether the unit suits the task. An unusual one must be spoken right at the task."""
     relation = spoken.relation
+    if belongs_elsewhere(task, context, spoken):
+        return False
     is_adjacent = 0 <= relation.sentence_distance <= 2 and relation.intervening_count <= 1
     is_usual = reading.unit in task.work_object.units
     return is_usual or (is_adjacent and reading.unit not in ("day", "gal"))
@@ -86,7 +111,8 @@ def list_combinations(
 def narrow_options(task: Task, options: Sequence[QuantityOption]) -> list[QuantityOption]:
     """Return the options that remain when the wording names the source, or else no option.
 
-    "Six outlets" takes its own count or a later one. "Same footage" takes the one before it.
+    "Six outlets" takes its own count or a later one, and a surface the size in its own sentence.
+    "Same footage" takes the one before it.
     """
     anchor, count = task.anchor, task.anchor.count
     pairs = [(option, option.source) for option in options if option.source]
@@ -103,6 +129,21 @@ def narrow_options(task: Task, options: Sequence[QuantityOption]) -> list[Quanti
             option
             for option, source in pairs
             if source.offset > anchor.offset and (source.relation.is_on_topic or source.revisit)
+        ]
+    own_sizes = [
+        option
+        for option, source in pairs
+        if source.sentence is anchor.sentence
+        and source.measurement.is_surface
+        and option.reading
+        and classify_fit(task, source, option.reading) == "unit"
+    ]
+    if own_sizes:
+        return own_sizes + [
+            option
+            for option, source in pairs
+            if source.sentence.index > anchor.sentence.index
+            and (source.relation.is_on_topic or source.revisit)
         ]
     has_number = any(term.measurement for term in anchor.sentence.terms)
     if "same_quantity" in anchor.sentence.cue_categories and not has_number:
@@ -124,7 +165,7 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
         for spoken in measurements
         for reading in list_readings(task, context, spoken)
     ]
-    usable_pairs = [pair for pair in pairs if can_measure(task, *pair)]
+    usable_pairs = [pair for pair in pairs if can_measure(task, context, *pair)]
     features_by_source = {
         spoken: describe_measurement(task, context, spoken) for spoken in dict(usable_pairs)
     }

@@ -45,7 +45,10 @@ def can_be_made_of(work_object: WorkObject, material: Modifier) -> bool:
 
 def can_apply(action: Action, work_object: WorkObject) -> bool:
     if action.trade == "Painting":
-        return work_object.trade not in UNPAINTED_TRADES
+        return work_object.trade not in UNPAINTED_TRADES and work_object.name not in (
+            "wallpaper",
+            "carpet",
+        )
     implied = OBJECTS.get(action.implied_object_name or "")
     if implied is None or action.family in ("repair", "clean", "haul", "caulk", "finish"):
         return True
@@ -82,7 +85,13 @@ def score_antecedent(reference: Reference, antecedent: Mention) -> float:
         score -= 2
     if implied and implied.is_related_to(work_object):
         score += 1.5
+    elif implied and distance and families and not reference.pronoun:
+        score -= 1.5
     return score
+
+
+def is_removed(mention: Mention) -> bool:
+    return any(action.family == "remove" for action in mention.actions)
 
 
 def list_antecedents(reference: Reference, history: Sequence[Mention]) -> list[Mention]:
@@ -93,7 +102,7 @@ def list_antecedents(reference: Reference, history: Sequence[Mention]) -> list[M
         if reference.sentence.index - mention.sentence.index <= MAX_SENTENCE_DISTANCE
         and (material is None or can_be_made_of(mention.name.work_object, material))
         and (
-            mention.sentence is reference.sentence
+            (mention.sentence is reference.sentence and not is_removed(mention))
             or all(can_apply(action, mention.name.work_object) for action in reference.actions)
         )
     ]
@@ -127,8 +136,12 @@ def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Menti
         return build_mention(reference, get_implied_name(implied), origin, None)
     if antecedent is None or scores[antecedent] < threshold - 1.5:
         return None
+    is_narrowed = (
+        implied and reference.phrase and antecedent.name.work_object.name in implied.parent_names
+    )
+    name = get_implied_name(implied) if implied and is_narrowed else antecedent.name
     mention = build_mention(
-        reference, antecedent.name, "ellipsis" if reference.phrase else "pronoun", antecedent
+        reference, name, "ellipsis" if reference.phrase else "pronoun", antecedent
     )
     mention.salience = scores[antecedent]
     return mention
@@ -145,6 +158,33 @@ def repeats_work(sentence: Sentence, mentions: Sequence[Mention]) -> bool:
     return "repetition" in sentence.cue_categories or (has_area and has_size)
 
 
+def get_surface_kind(mention: Mention) -> str:
+    work_object = mention.name.work_object
+    return work_object.name if work_object.trade == "Painting" else work_object.trade
+
+
+def inherit_actions(mentions: Sequence[Mention], history: Sequence[Mention]) -> None:
+    """Give the stairs of "the stairs too" the action that was stated just before."""
+    for mention in mentions:
+        trail = [
+            term.text
+            for term in mention.sentence.terms[mention.position + 1 : mention.position + 3]
+        ]
+        if (
+            mention.actions
+            or mention.preposition
+            or not (trail[:1] == ["too"] or trail == ["as", "well"])
+        ):
+            continue
+        stated = [
+            other
+            for other in history[-MAX_HISTORY_LENGTH:]
+            if other.has_named_action and mention.sentence.index - other.sentence.index <= 4
+        ]
+        if stated:
+            mention.actions, mention.verb_position = stated[-1].actions, mention.position
+
+
 def repeat_recent_work(sentence: Sentence, history: Sequence[Mention]) -> Iterator[Mention]:
     """Yield the latest work again, preferring work on floors, walls and ceilings."""
     cue_positions = [cue.position for cue in sentence.cues if cue.category == "repetition"]
@@ -153,7 +193,9 @@ def repeat_recent_work(sentence: Sentence, history: Sequence[Mention]) -> Iterat
     stated = [
         mention
         for mention in history[-MAX_HISTORY_LENGTH:]
-        if mention.actions and not mention.conjunct_of
+        if (mention.actions or mention.name.work_object.trade == "Painting")
+        and not mention.is_location
+        and mention.origin != "unknown"
     ]
     surfaces = [
         mention
@@ -162,7 +204,7 @@ def repeat_recent_work(sentence: Sentence, history: Sequence[Mention]) -> Iterat
         and mention.name.work_object.units[:1] == ("sq ft",)
     ]
     latest = {
-        (mention.name.work_object.trade, mention.actions[-1].family == "remove"): mention
+        (get_surface_kind(mention), is_removed(mention)): mention
         for mention in surfaces or (stated[-1:] if cue_positions else [])
     }
     for mention in sorted(latest.values(), key=lambda item: item.offset)[-REPEATED_TASK_COUNT:]:
@@ -183,6 +225,7 @@ def find_mentions(sentences: Sequence[Sentence]) -> list[Mention]:
     history: list[Mention] = []
     for sentence in sentences:
         mentions, references = parse_clauses(sentence)
+        inherit_actions(mentions, history)
         if not references and repeats_work(sentence, mentions):
             mentions += repeat_recent_work(sentence, history)
         first_index = len(history)

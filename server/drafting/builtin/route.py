@@ -9,6 +9,7 @@ from collections.abc import Sequence
 
 from drafting.builtin.area_mentions import GENERAL_AREA, AreaMention, fits_area, is_same_area
 from drafting.builtin.mentions import Mention
+from drafting.parsing.sentences import Sentence, is_dictation
 
 # By the role of an area mention: the evidence for being there, and the cost of moving there.
 ROLE_SCORES = {"heading": 2.5, "place": 0.6, "modifier": 0.7, "passing": 0.4, "indefinite": 0.05}
@@ -20,6 +21,7 @@ OBJECT_SCORE = 1.2
 LOCATION_OBJECT_SCORE = 0.5
 OBJECT_MOVE_COST = 3.5
 MOVE_COST = 5.0
+DICTATION_COST_FACTOR = 0.25
 START_COST = 2.0
 # For each sentence that is spent in the job's main area, on stairs, or in an area not yet named.
 MAIN_AREA_SCORE = 0.05
@@ -37,7 +39,9 @@ OPENING_SENTENCE_COUNT = 12
 class Evidence:
     """What a transcript says about its areas. Dictionary keys are (sentence index, area)."""
 
-    def __init__(self, area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]) -> None:
+    def __init__(
+        self, sentence_count: int, area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]
+    ) -> None:
         rooms = [item for item in area_mentions if item.kind not in ("general", "level")]
         usual_areas = filter(None, (mention.name.work_object.default_area for mention in mentions))
         names = dict.fromkeys([*(item.name for item in rooms), *usual_areas, GENERAL_AREA])
@@ -49,19 +53,21 @@ class Evidence:
         self.scores: defaultdict[tuple[int, str], float] = defaultdict(float)
         self.move_costs: dict[tuple[int, str], float] = {}
         self.first_indexes: dict[str, int] = {}
-        self.prominence: defaultdict[str, float] = defaultdict(float, {GENERAL_AREA: 0.1})
+        self.prominence: defaultdict[str, float] = defaultdict(float, {GENERAL_AREA: 0.75})
         for item in rooms:
-            self.add_area_mention(item)
+            self.add_area_mention(item, min(OPENING_SENTENCE_COUNT, sentence_count // 3 + 1))
         for mention in mentions:
             if mention.origin == "noun":
                 self.add_object(mention)
         self.main_area = max(self.prominence, key=lambda area: self.prominence[area])
 
-    def add_area_mention(self, item: AreaMention) -> None:
+    def add_area_mention(self, item: AreaMention, opening_length: int) -> None:
         index, is_first = item.sentence.index, item.name not in self.first_indexes
         self.first_indexes.setdefault(item.name, index)
-        if item.kind != "passage":
-            self.prominence[item.name] += 3 if index < OPENING_SENTENCE_COUNT else 1
+        if item.kind != "passage" and item.role != "modifier":
+            self.prominence[item.name] += (
+                3 if index < opening_length else 0.5 if item.role == "passing" else 1
+            )
             self.prominence[item.name] += is_first and item.name in UNFINISHED_AREAS
         score = ROLE_SCORES[item.role] * (0.5 if item.name == "Roof" else 1)
         cost = ROLE_MOVE_COSTS[item.role] - FIRST_MENTION_DISCOUNT * is_first
@@ -88,29 +94,34 @@ class Evidence:
                 self.scores[index, area] += score * (1 if area == usual_area else 0.97)
                 self.prominence[area] += 0.5 * is_same_area(area, usual_area)
 
-    def score_stay(self, index: int, area: str) -> float:
-        score = self.scores.get((index, area), 0) - PASSAGE_COST * (area in self.passages)
+    def score_stay(self, index: int, area: str, passage_cost: float) -> float:
+        score = self.scores.get((index, area), 0) - passage_cost * (area in self.passages)
         if area == self.main_area:
             return score + MAIN_AREA_SCORE
         return score - UNNAMED_AREA_COST * (index < self.first_indexes.get(area, 0))
 
 
 def find_route(
-    sentence_count: int, area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]
+    sentences: Sequence[Sentence], area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]
 ) -> list[str]:
-    evidence = Evidence(area_mentions, mentions)
+    evidence = Evidence(len(sentences), area_mentions, mentions)
     free_starts = (evidence.main_area, GENERAL_AREA)
     totals = {area: 0 if area in free_starts else -START_COST for area in evidence.areas}
+    # A short dictation jumps from area to area, and holds too little evidence to pay full cost.
+    cost_factor, passage_cost = (
+        (DICTATION_COST_FACTOR, 1) if is_dictation(sentences) else (1, PASSAGE_COST)
+    )
     origins: list[dict[str, str]] = []
-    for index in range(sentence_count):
+    for index in range(len(sentences)):
         leaders = sorted(totals.items(), key=lambda pair: -pair[1])[:2]
         origins.append({})
         for area in evidence.areas:
             origin, total = leaders[-1] if leaders[0][0] == area else leaders[0]
-            total -= evidence.move_costs.get((index, area), MOVE_COST)
+            cost = evidence.move_costs.get((index, area), MOVE_COST)
+            total -= min(cost, cost * cost_factor)
             if total > totals[area]:
                 totals[area], origins[-1][area] = total, origin
-            totals[area] += evidence.score_stay(index, area)
+            totals[area] += evidence.score_stay(index, area, passage_cost)
 
     area = max(totals, key=lambda name: totals[name])
     route = []

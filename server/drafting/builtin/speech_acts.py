@@ -1,12 +1,15 @@
 """Classifies what a speaker does with a mention: commit to it, ask about it, tell a story."""
 
 import re
+from itertools import takewhile
 
 from drafting.builtin.mentions import Mention
-from drafting.lexicon.tables import AUXILIARIES
 from drafting.parsing.terms import get_term
 
 CLAUSE_BOUNDARIES = frozenset([",", "but", "so", "because", "and", "then", "though", "since"])
+STATE_VERBS = frozenset(
+    "is are was were 's has have keeps looks seems leaks drips sticks runs will would does".split()
+)
 # The first pattern that matches the words before the verb or the noun phrase decides.
 LEAD_PATTERNS = [
     (act, re.compile(pattern))
@@ -62,6 +65,10 @@ def classify_speech_act(mention: Mention) -> str:
         return "place"
     if mention.has_named_action:
         return "order" if len(lead.split()) <= 1 else "action"
-    if get_term(mention.sentence.terms, mention.position + 1).text in AUXILIARIES:
+    rest = takewhile(
+        lambda term: term.text not in CLAUSE_BOUNDARIES,
+        mention.sentence.terms[mention.position + 1 : mention.position + 7],
+    )
+    if any(term.text in STATE_VERBS for term in rest):
         return "description"
     return "fragment" if len(lead.split()) <= 1 else "aside"

@@ -9,7 +9,7 @@ from drafting.builtin.mentions import Mention
 from drafting.builtin.speech_acts import classify_speech_act, get_lead
 from drafting.builtin.tasks import Task
 
-Stance = Literal["ordered", "refused", "recapped", "open"]
+Stance = Literal["ordered", "listed", "refused", "recapped", "open"]
 
 MIN_RECAP_LENGTH = 3
 VERDICT_SENTENCE_COUNT = 6
@@ -17,12 +17,15 @@ OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "co
 UNDECIDED_CUES = frozenset(["indecision", "option", "unknown"])
 VERDICT_CUES = OPPOSING_CUES | UNDECIDED_CUES | {"acceptance"}
 REFUSING_LEAD_PATTERN = re.compile(
-    r"\b(scratch|skip|skipping|forget|cancel|nix|never mind|(we|i) (are|am|will)( be)? keep(ing)?)( about)?$"
+    r"\b(scratch|skip|skipping|forget|cancel|nix|never mind|((we|i|they) (are|am|will)( be)?|(wants?|like|going|decided) to|(he|she) (is|'s)) keep(ing)?)( about)?$"
     r"|\b(do|does|will|would) not (need|want|touch|do)( to)?$"
-    r"|\b(are|am) not (doing|touching)$"
+    r"|(^|\b(are|am|is|'s) )not (doing|touching)$"
 )
 NEGATED_VERB_PATTERN = re.compile(
     r"(^|\b(we|i|us) (\w+ )?)(do |are |am |will )?not( going to| be)?$"
+)
+SATISFIED_TRAIL_PATTERN = re.compile(
+    r"((in|on) (\S+ ){1,3})?(is|are|'s|looks?) (fine|okay|good)( \.|$| , leave)"
 )
 REFUSING_TRAIL_PATTERN = re.compile(
     r"(((is|are|'s) )?(staying|stays?)( put| as is| as they are)?( [,.]|$)"
@@ -31,7 +34,7 @@ REFUSING_TRAIL_PATTERN = re.compile(
 )
 
 
-def is_refusal(mention: Mention) -> bool:
+def is_refusal(mention: Mention, context: Context) -> bool:
     """Return whether the mention is "skip the tub", "the tub stays" or "we'll paint ourselves"."""
     terms = mention.sentence.terms
     lead = get_lead(mention)
@@ -44,22 +47,28 @@ def is_refusal(mention: Mention) -> bool:
         and trail in (".", "", "then .", ", then .")
     )
     is_negated_verb = mention.has_named_action and NEGATED_VERB_PATTERN.search(lead)
-    is_noun = mention.origin == "noun"
+    is_noun = mention.origin in ("noun", "implied")
+    if context.is_dictation and not mention.actions and SATISFIED_TRAIL_PATTERN.match(trail):
+        return True
     return bool(
         is_bare_no
         or (is_noun and (is_negated_verb or REFUSING_LEAD_PATTERN.search(lead)))
-        or (mention.origin in ("noun", "implied") and REFUSING_TRAIL_PATTERN.match(trail))
+        or ((is_noun or "sel" in trail) and REFUSING_TRAIL_PATTERN.match(trail))
     )
 
 
 def is_order(mention: Mention, context: Context) -> bool:
     """Return whether the mention is "we will replace the tub", "they want a new tub" or a list."""
     act = classify_speech_act(mention)
-    if mention.origin not in ("noun", "material") or mention.is_location:
+    if mention.origin not in ("noun", "material", "implied") or mention.is_location:
         return False
     if mention.has_named_action:
         is_verb_first = (mention.verb_position or 0) < mention.position
-        return act == "commitment" or (act == "order" and is_verb_first)
+        return (
+            act == "commitment"
+            or (context.is_dictation and act in ("plan", "need", "wish"))
+            or (act == "order" and is_verb_first)
+        )
     if not context.is_dictation:
         return False
     return act in ("commitment", "need", "wish") or (
@@ -124,7 +133,7 @@ def classify_stance(task: Task, context: Context) -> Stance:
     if is_discussed and not is_restated and is_in_recap(task, context):
         return "recapped"
     for mention in reversed(list_later_mentions(task, context)):
-        if is_refusal(mention) and (
+        if is_refusal(mention, context) and (
             mention in task.mentions
             or not task.stage
             or mention.determiner in ("no", "that")
@@ -133,6 +142,15 @@ def classify_stance(task: Task, context: Context) -> Stance:
             return "refused"
         if mention.has_named_action or mention.is_new:
             break
-    if is_order(task.anchor, context) and OPPOSING_CUES.isdisjoint(list_verdicts(task, context)):
+    if not OPPOSING_CUES.isdisjoint(list_verdicts(task, context)):
+        return "open"
+    if is_order(task.anchor, context):
         return "ordered"
-    return "open"
+    is_listed = act in ("fragment", "possible", "order") or (
+        act == "description" and task.anchor.sentence.cue_categories & {"defect"}
+    )
+    return (
+        "listed"
+        if context.is_dictation and is_listed and task.anchor.origin != "ellipsis"
+        else "open"
+    )

@@ -1,11 +1,12 @@
 """Groups the mentions of one piece of work into a candidate task."""
 
 from bisect import bisect_left
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass, field
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.mentions import SELECTION_KINDS, Mention
+from drafting.builtin.speech_acts import classify_speech_act
 from drafting.lexicon.entries import Action, WorkObject
 
 NEARBY_SENTENCE_DISTANCE = 6
@@ -25,6 +26,7 @@ STAGES = {
     "level": "repair",
     "haul": "remove",
 }
+ROOM_SURFACES = frozenset(["wall", "ceiling", "flooring", "shower wall", "shower floor"])
 STAGE_PRIORITY = ("finish", "skim", "caulk", "grout", "install", "repair")
 
 
@@ -75,7 +77,7 @@ def get_mention_stage(mention: Mention) -> str:
     return get_stage(mention.actions) or ("install" if mention.is_new else "")
 
 
-def is_companion(mention: Mention) -> bool:
+def is_companion(mention: Mention, is_measured: bool) -> bool:
     """Return whether the mention shares a line with the head of its list: "carpet and pad"."""
     head = mention.conjunct_of
     if head is None or mention.count or mention.determiner in ("a", "an") or head.is_location:
@@ -83,17 +85,19 @@ def is_companion(mention: Mention) -> bool:
     stage = get_mention_stage(head)
     if not stage or mention.actions != head.actions:
         return False
-    if stage in ("remove", "move", "repair"):
+    if stage in ("remove", "move"):
         return True
     first, second = head.name.work_object, mention.name.work_object
     if mention.modifiers or mention.position - head.position > 3:
         return False
-    are_fixtures = first.units[:1] == second.units[:1] == ("each",)
-    return (
-        first.is_related_to(second)
-        or stage == "finish"
-        or (first.trade == second.trade and not are_fixtures)
-    )
+    if first is second:
+        return True
+    if first.units[:1] != second.units[:1] or first.units[:1] == ("each",):
+        return False
+    # Walls, ceilings and floors differ in area, so each needs a line once there is a measurement.
+    if {first.name, second.name} <= ROOM_SURFACES:
+        return stage == "finish" and not is_measured
+    return stage == "finish" or first.trade == second.trade
 
 
 def is_other_kind(mention: Mention, task: Task) -> bool:
@@ -116,6 +120,7 @@ def can_join(mention: Mention, task: Task, has_area_change: bool) -> bool:
     is_selection = (
         mention.determiner in ("a", "an")
         or mention.actions
+        or (mention.count and mention.name.work_object is not task.work_object)
         or any(modifier.kind in SELECTION_KINDS for modifier in mention.modifiers)
     )
     if task.stage == "remove" and not stage and is_later_sentence and is_selection:
@@ -134,19 +139,28 @@ def find_linked_task(mention: Mention, task_by_mention: Mapping[Mention, Task]) 
     if mention.antecedent not in task_by_mention:
         return None
     task, stage = task_by_mention[mention.antecedent], get_mention_stage(mention)
-    is_same_sentence = mention.sentence is task.anchor.sentence
+    is_same_sentence = (
+        mention.sentence is task.anchor.sentence and classify_speech_act(task.anchor) != "negated"
+    )
     is_compatible = task.stage in ("", stage) or (not stage and task.stage != "remove")
     is_moved = mention.area != task.area
     return task if (is_compatible or is_same_sentence) and not is_moved else None
 
 
-def group_mentions(mentions: Sequence[Mention], area_offsets: Sequence[int]) -> list[Task]:
-    """`area_offsets` holds the sorted offsets of the terms that name an area."""
+def group_mentions(
+    mentions: Sequence[Mention], area_offsets: Sequence[int], surface_size_indexes: Set[int]
+) -> list[Task]:
+    """`area_offsets` holds the sorted offsets of the terms that name an area.
+
+    `surface_size_indexes` holds the indexes of the sentences that give the size of a surface.
+    """
     tasks: list[Task] = []
     open_tasks: list[Task] = []
     task_by_mention: dict[Mention, Task] = {}
     for mention in mentions:
-        if mention.conjunct_of in task_by_mention and is_companion(mention):
+        index = mention.sentence.index
+        is_measured = not surface_size_indexes.isdisjoint(range(index - 2, index + 3))
+        if mention.conjunct_of in task_by_mention and is_companion(mention, is_measured):
             task_by_mention[mention.conjunct_of].companions.append(mention)
             continue
         open_tasks = [

@@ -117,7 +117,10 @@ def read_amount(words: Sequence[Word], start: int) -> tuple[Measurement, int]:
     previous = get_word(words, start - 1).text
     if previous == "r":
         return Measurement("size", (value,), "R-value"), start + 1
-    if previous in NON_QUANTITY_INTRODUCERS:
+    is_room_number = previous in ("bedroom", "bathroom", "bath") and unit is None and value <= 6
+    if previous in NON_QUANTITY_INTRODUCERS or (
+        is_room_number and get_word(words, end).text in (",", ".", "is", "'s")
+    ):
         return Measurement("other", (value,)), end
     following = get_word(words, end).text
     is_extent = following in EXTENT_WORDS or (following, get_word(words, end + 1).text) == (

@@ -14,6 +14,7 @@ from drafting.parsing.terms import Term, find_terms
 from drafting.parsing.words import Word, split_sentences, split_words
 from transcription.schema import Segment
 
+MAX_DICTATION_SENTENCE_COUNT = 18
 QUESTION_PATTERN = re.compile(
     r"(what|how) about|how much|(can|could|should|would|do|does|is|are) (we|you|i|there|they)\b"
 )
@@ -69,6 +70,11 @@ def parse_sentences(segments: Sequence[Segment]) -> list[Sentence]:
         sentences.append(Sentence(index, offset, terms, cues, categories, is_question(terms)))
         offset += len(terms)
     return sentences
+
+
+def is_dictation(sentences: Sequence[Sentence]) -> bool:
+    """Return whether the transcript is a short list of work, in which little is idle talk."""
+    return len(sentences) <= MAX_DICTATION_SENTENCE_COUNT
 
 
 def find_numbers(text: str) -> list[float]:

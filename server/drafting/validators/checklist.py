@@ -8,10 +8,8 @@ from drafting.parsing.sentences import Sentence
 from drafting.schema import MAX_DESCRIPTION_LENGTH, MAX_LABEL_LENGTH, ChecklistTask, DraftItem
 from drafting.validators.subjects import Subject, read_subject
 
-NOT_MENTIONED_REASON = "From the template, and not mentioned in the walkthrough. Keep or delete it."
-NOT_AGREED_REASON = (
-    "From the template. It came up, but no work on it was agreed. Keep or delete it."
-)
+NOT_MENTIONED_REASON = "From the template, and not mentioned in the walkthrough."
+NOT_AGREED_REASON = "From the template. It came up, but no work on it was agreed."
 STAGES_BY_FAMILY = {
     "remove": {"remove"},
     "replace": {"remove", "install"},
