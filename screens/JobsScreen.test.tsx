@@ -72,6 +72,13 @@ describe('the list', () => {
     expect(screen.queryByText('Dana Ortiz')).toBeNull();
   });
 
+  test('offers no filters while every job has the same status', async () => {
+    seedJob(account);
+    await renderApp(phone);
+    await screen.findByText('Dana Ortiz');
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
   test('a pull brings a job made on another phone', async () => {
     seedJob(account);
     await renderApp(phone);

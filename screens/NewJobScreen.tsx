@@ -47,7 +47,7 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>): ReactElemen
       header={<Header title="New job" onBack={navigation.goBack} />}
       footer={<Button label="Start" icon={Mic01Icon} onPress={() => submitForm('Recorder')} />}
     >
-      <JobDetailsFields form={form} isNameRequired hasJobType />
+      <JobDetailsFields form={form} isNameRequired hasJobType shouldFocusName />
       <Button
         label="Write scope myself"
         icon={PencilEdit02Icon}

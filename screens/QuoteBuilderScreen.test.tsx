@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { seedItem, seedJob, seedRate } from '@/dev/testing/factories';
 import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInPhone';
 import { renderApp } from '@/jest/renderApp';
-import { pressButton, pressControl } from '@/jest/userActions';
+import { enterText, pressButton, pressControl } from '@/jest/userActions';
 import type { Job, ScopeItem } from '@/types/records';
 import { createUnpricedLine, setPrice, toQuoteLine } from '@/utils/draftLine';
 import { computeScopeHash } from '@/utils/scopeHash';
@@ -27,7 +27,7 @@ beforeEach(async () => {
 async function openQuoteBuilder() {
   await renderApp(phone);
   fireEvent.press(await screen.findByText('Dana Ortiz'));
-  await pressButton(/^(Build|Edit) quote$/);
+  await pressButton(/^(Build|Edit|Update) quote$/);
 }
 
 function enterPrice(description: string, text: string) {
@@ -107,6 +107,45 @@ test('saving a typed price to the rate card prices the same work in another room
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 200 }]));
 });
 
+describe('saving all typed prices to the rate card', () => {
+  beforeEach(() => {
+    seedItem(account, job.id);
+    seedItem(account, job.id, HEATER);
+  });
+
+  test('adds a rate for each price', async () => {
+    await openQuoteBuilder();
+    enterPrice('Paint walls', '2');
+    enterPrice('Install water heater', '900');
+    await pressButton('Save 2 prices to rate card');
+    await waitFor(() =>
+      expect(account.list('rate')).toMatchObject([{ unitPrice: 200 }, { unitPrice: 90_000 }]),
+    );
+  });
+
+  test('leaves out an override of a stored rate', async () => {
+    seedRate(account, TOILET_RATE);
+    seedItem(account, job.id, { ...HEATER, description: 'Install toilet' });
+    await openQuoteBuilder();
+    enterPrice('Paint walls', '2');
+    enterPrice('Install water heater', '900');
+    enterPrice('Install toilet', '400');
+    expect(screen.getByRole('button', { name: 'Save 2 prices to rate card' })).toBeOnTheScreen();
+  });
+});
+
+test('an empty rate card offers no rate to choose', async () => {
+  seedItem(account, job.id);
+  await openQuoteBuilder();
+  expect(screen.queryByText('Choose a rate')).toBeNull();
+});
+
+test('an empty price field names its unit', async () => {
+  seedItem(account, job.id);
+  await openQuoteBuilder();
+  expect(screen.getByPlaceholderText('/ sq ft')).toBeOnTheScreen();
+});
+
 test('Undo restores a rate that a typed price updated', async () => {
   seedRate(account);
   seedItem(account, job.id);
@@ -122,6 +161,16 @@ test('a missing quantity is flagged', async () => {
   seedItem(account, job.id, { quantity: null });
   await openQuoteBuilder();
   expect(screen.getByText('No quantity – counted as 1')).toBeOnTheScreen();
+});
+
+test('a missing quantity can be entered without losing typed prices', async () => {
+  seedItem(account, job.id, { quantity: null });
+  await openQuoteBuilder();
+  enterPrice('Paint walls', '2');
+  await pressButton('Edit item');
+  await enterText('Quantity', '300');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('Total $600.00')).toBeOnTheScreen();
 });
 
 test('typing a price leaves the other rows unrendered', async () => {

@@ -64,6 +64,22 @@ describe('Recorder', () => {
     expect(await findScopeReview()).toBeOnTheScreen();
   });
 
+  test('the details sheet opens with the customer name focused', async () => {
+    await renderApp(phone);
+    await pressButton('Record now');
+    await captureAudio(30);
+    await pressButton('Stop');
+    expect(await screen.findByLabelText('Customer name')).toHaveProp('autoFocus', true);
+  });
+
+  test('the job card says that its recording is running', async () => {
+    await openJob();
+    await pressButton('Record');
+    await captureAudio(5);
+    await pressButton('Back');
+    expect(await screen.findByText('Recording now')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Allow the microphone', { microphone: false, notifications: false }],
     ['Allow notifications', { microphone: true, notifications: false }],

@@ -169,6 +169,25 @@ describe('Flag review', () => {
     );
   });
 
+  test('the last decision confirms that a flagged exclusion is not included', async () => {
+    await openScope([WALLS, { ...COUNTERS, isExcluded: true }]);
+
+    await pressButton('1 open flag');
+
+    const decisions = screen.getAllByRole('button', { name: /^(Remove|Include|Not included)$/ });
+    expect(decisions.at(-1)).toHaveTextContent('Not included');
+  });
+
+  test('approving withdraws the Undo of the last decision', async () => {
+    await openScope([WALLS, ...TEMPLATE_TASKS]);
+    await pressButton('2 open flags');
+    await pressButton('Remove all');
+
+    await pressButton('Approve');
+
+    expect(queryButton('Undo')).toBeNull();
+  });
+
   test('Undo returns to the flag that was just removed', async () => {
     await openScope([COUNTERS, ...TEMPLATE_TASKS], RECORDED_JOB);
     await pressButton('3 open flags');

@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { ICON_SIZES } from '@/constants/theme';
 import { useItems, useQuote } from '@/hooks/useLocalData';
-import { useJobRecording } from '@/hooks/useRecording';
+import { useJobRecording, useRecorderState } from '@/hooks/useRecording';
 import type { Job } from '@/types/records';
 import { formatDay } from '@/utils/formatTime';
 import { getJobTitle } from '@/utils/jobDetails';
@@ -29,8 +29,16 @@ function JobCardFooter({ job }: { job: Job }): ReactElement {
   const documents = { items: useItems(job.id), quote: useQuote(job.id) };
   const hasUnfinishedRecording = useJobRecording(job.id)?.status === 'unfinished';
   const { text, needsAttention, quoteTotal } = summarizeJob(job, documents, hasUnfinishedRecording);
+  const isRecording = useRecorderState((state) => state.activeJobId === job.id);
   const attentionColor = job.status === 'failed' ? 'danger' : 'warning';
 
+  if (isRecording) {
+    return (
+      <Text variant="label" color="info">
+        Recording now
+      </Text>
+    );
+  }
   if (job.status === 'transcribing' || job.status === 'drafting') {
     return (
       <View className="flex-1 gap-2">

@@ -10,6 +10,7 @@ interface JobDetailsFieldsProps {
   form: UseFormReturn<JobDetailsInput, unknown, JobDetailsOutput>;
   isNameRequired: boolean;
   hasJobType: boolean;
+  shouldFocusName: boolean;
 }
 
 // Autofill is off: it would offer the contractor's own details in place of the customer's.
@@ -17,6 +18,7 @@ export function JobDetailsFields({
   form,
   isNameRequired,
   hasJobType,
+  shouldFocusName,
 }: JobDetailsFieldsProps): ReactElement {
   return (
     <>
@@ -26,6 +28,7 @@ export function JobDetailsFields({
         label="Customer name"
         isRequired={isNameRequired}
         placeholder="Who is the work for?"
+        autoFocus={shouldFocusName}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

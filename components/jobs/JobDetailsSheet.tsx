@@ -61,7 +61,12 @@ export function JobDetailsSheet({
       hasSaveFailed={Boolean(form.formState.errors.root)}
       onSubmit={form.handleSubmit(saveDetails)}
     >
-      <JobDetailsFields form={form} isNameRequired={isNameRequired} hasJobType={hasJobType} />
+      <JobDetailsFields
+        form={form}
+        isNameRequired={isNameRequired}
+        hasJobType={hasJobType}
+        shouldFocusName={job.customerName === ''}
+      />
     </FormSheet>
   );
 }

@@ -37,6 +37,8 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
   const padding = useContentPadding({ hasFloatingAction: true });
   const listRef = useRef<FlashListRef<JobListRow>>(null);
   const isSearching = query.trim() !== '';
+  // "All" and a single status would list the same jobs.
+  const hasFilters = filterOptions.length > 2 || filter !== 'all';
 
   function changeQuery(text: string): void {
     // A search covers every job, whichever filter was selected before it.
@@ -65,7 +67,7 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
   const header = (
     <View className="gap-2 pb-2">
       {isSearching ? <ContentSearchNotice search={contentSearch} /> : <JobNotices />}
-      {filterOptions.length > 1 && (
+      {hasFilters && (
         <View className="-mx-4">
           <FilterPills options={filterOptions} value={filter} onChange={setFilter} />
         </View>

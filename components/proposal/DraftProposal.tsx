@@ -17,6 +17,7 @@ import { findDraft } from '@/utils/proposalRevisions';
 import { countDefaultedLines, countUnpricedLines } from '@/utils/quoteStatus';
 
 import { BlockedPreview } from './BlockedPreview';
+import { describeSendFailure } from './describeSendFailure';
 import { DraftFooter } from './DraftFooter';
 import { EmailFields } from './EmailFields';
 import { ExportButtons } from './ExportButtons';
@@ -54,6 +55,8 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
   const [confirmedQuoteTime, setConfirmedQuoteTime] = useState<string | null>(null);
   const sendBlocker = findSendBlocker(job);
   const isBlocked = previewBlocker !== null || sendBlocker !== null;
+  // On a small phone, the failure's banner would otherwise cover the address that it is about.
+  const pageHeightRatio = describeSendFailure(sending.outcome, draft) ? 0.26 : 0.38;
 
   // A blocker replaces the refusal that revealed it, which must not return once it is fixed.
   useEffect(() => {
@@ -128,7 +131,7 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
         <BlockedPreview jobId={job.id} blocker={previewBlocker} />
       ) : (
         <>
-          <ProposalPages state={filesState} heightRatio={0.38} />
+          <ProposalPages state={filesState} heightRatio={pageHeightRatio} />
           <EmailFields emailForm={emailForm} isEditable={!isSending} />
           <QuoteRow jobId={job.id} quote={quote} />
         </>

@@ -23,6 +23,7 @@ import { QuoteNotices } from './QuoteNotices';
 import { QuoteOptionFields } from './QuoteOptionFields';
 import { QuoteTotalBar } from './QuoteTotalBar';
 import { QuoteTotalsCard } from './QuoteTotalsCard';
+import { SaveNewRatesButton } from './SaveNewRatesButton';
 import { useSaveLineRate } from './useSaveLineRate';
 
 interface QuoteEditorProps {
@@ -80,13 +81,14 @@ export function QuoteEditor({
         ref={listRef}
         store={store}
         matcher={matcher}
-        onChooseRate={picker.open}
+        onChooseRate={hasRates ? picker.open : undefined}
         onSaveRate={saveLineRate}
         header={
           <QuoteNotices store={store} job={job} isOutOfDate={isOutOfDate} hasRates={hasRates} />
         }
         footer={
           <View className="gap-4">
+            <SaveNewRatesButton store={store} rates={rates} />
             <QuoteTotalsCard store={store} />
             <QuoteOptionFields store={store} />
           </View>

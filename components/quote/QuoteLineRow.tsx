@@ -1,6 +1,7 @@
 import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
 import Tag01Icon from '@hugeicons/core-free-icons/Tag01Icon';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,6 +14,7 @@ import { type DraftLine, getPriceError, setPrice, typePrice } from '@/utils/draf
 import { formatMoney } from '@/utils/money';
 import { formatQuantity } from '@/utils/quantity';
 import { computeLineTotal } from '@/utils/quoteTotals';
+import { formatPerUnit } from '@/utils/rateList';
 import type { RateMatcher } from '@/utils/rateMatching';
 
 import { AmountInput } from './AmountInput';
@@ -20,7 +22,8 @@ import { LineNotice } from './LineNotice';
 import { PriceNotice } from './PriceNotice';
 
 export interface LineHandlers {
-  onChooseRate: (line: DraftLine) => void;
+  /** Undefined while the rate card is empty. */
+  onChooseRate?: (line: DraftLine) => void;
   onSaveRate: (line: DraftLine) => void;
 }
 
@@ -35,6 +38,26 @@ function getRateLabel({ rate, item }: DraftLine, matcher: RateMatcher): string {
   if (rate) return rate.name;
   const candidateCount = matcher.findCandidates(item).length;
   return candidateCount > 1 ? `Choose from ${candidateCount} rates` : 'Choose a rate';
+}
+
+/** Names the unit, so that a whole line's price is not typed as the price of one square foot. */
+function getPricePlaceholder({ quantity, unit }: DraftLine['item']): string {
+  return quantity !== null && unit ? formatPerUnit(unit) : 'Price';
+}
+
+function MissingQuantityNotice({ item }: Pick<DraftLine, 'item'>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <LineNotice
+      tone="info"
+      icon={InformationCircleIcon}
+      label="No quantity – counted as 1"
+      action={{
+        label: 'Edit item',
+        onPress: () => navigation.navigate('ItemEditor', { jobId: item.jobId, itemId: item.id }),
+      }}
+    />
+  );
 }
 
 export const QuoteLineRow = memo(function QuoteLineRow({
@@ -82,22 +105,28 @@ export const QuoteLineRow = memo(function QuoteLineRow({
           )}
         </View>
         <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-          <Pressable
-            role="button"
-            aria-label={`Rate for ${item.description}: ${rateLabel}`}
-            onPress={() => onChooseRate(line)}
-            className="min-h-touch grow basis-28 flex-row items-center gap-1.5 active:opacity-60"
-          >
-            <Icon icon={Tag01Icon} color="primary" size={16} />
-            <Text variant="label" color="primary" numberOfLines={2} className="shrink">
-              {rateLabel}
+          {onChooseRate ? (
+            <Pressable
+              role="button"
+              aria-label={`Rate for ${item.description}: ${rateLabel}`}
+              onPress={() => onChooseRate(line)}
+              className="min-h-touch grow basis-28 flex-row items-center gap-1.5 active:opacity-60"
+            >
+              <Icon icon={Tag01Icon} color="primary" size={16} />
+              <Text variant="label" color="primary" numberOfLines={2} className="shrink">
+                {rateLabel}
+              </Text>
+              <Icon icon={ArrowDown01Icon} color="primary" size={16} />
+            </Pressable>
+          ) : (
+            <Text color="muted" className="grow">
+              Unit price
             </Text>
-            <Icon icon={ArrowDown01Icon} color="primary" size={16} />
-          </Pressable>
+          )}
           <AmountInput
             label={`Unit price for ${item.description}`}
             prefix="$"
-            placeholder="Price"
+            placeholder={getPricePlaceholder(item)}
             value={line.priceText}
             isInvalid={priceError !== undefined}
             onChangeText={(text) => editLine((current) => typePrice(current, text))}
@@ -113,9 +142,7 @@ export const QuoteLineRow = memo(function QuoteLineRow({
         ) : (
           <PriceNotice line={line} onEdit={editLine} onSaveRate={() => onSaveRate(line)} />
         )}
-        {item.quantity === null && (
-          <LineNotice tone="info" icon={InformationCircleIcon} label="No quantity – counted as 1" />
-        )}
+        {item.quantity === null && <MissingQuantityNotice item={item} />}
       </GroupRow>
     </View>
   );

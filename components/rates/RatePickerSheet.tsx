@@ -80,7 +80,7 @@ function RateOptions({
   if (entries.length === 0 && query === '') {
     return (
       <Text color="muted" className="px-5 py-4">
-        Your rate card is empty. Add your rates on the Rates tab, or type a price in the quote.
+        Your rate card is empty. Add your rates on the Rates tab.
       </Text>
     );
   }
@@ -94,7 +94,7 @@ function RateOptions({
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="muted" className="p-6 text-center">
-            No rates match your search
+            No matching rates
           </Text>
         }
       />

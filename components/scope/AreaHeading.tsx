@@ -1,4 +1,4 @@
-import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
+import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ export const AreaHeading = memo(function AreaHeading({
         action={
           onOpenMenu && (
             <IconButton
-              icon={MoreHorizontalIcon}
+              icon={MoreVerticalIcon}
               label={`Options for area ${title}`}
               color="muted"
               size={ICON_SIZES.row}

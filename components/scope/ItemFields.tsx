@@ -10,6 +10,9 @@ import { QuantityFields } from './QuantityFields';
 import { RateLinkField } from './RateLinkField';
 import { TradeField } from './TradeField';
 
+// Most descriptions are one line, and a taller box would push the quantity out of view.
+const DESCRIPTION_STYLE = { minHeight: 52 };
+
 interface ItemFieldsProps {
   form: UseFormReturn<ItemFormValues>;
   storedItem: ItemContent;
@@ -27,6 +30,7 @@ export function ItemFields({ form, storedItem, areas }: ItemFieldsProps): ReactE
         placeholder="What will you do?"
         isRequired
         multiline
+        style={DESCRIPTION_STYLE}
         autoFocus={storedItem.description === ''}
       />
       <QuantityFields control={control} storedItem={storedItem} />

@@ -9,6 +9,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { StickyFooter } from '@/components/ui/StickyFooter';
 import { Text } from '@/components/ui/Text';
+import { hideToast } from '@/components/ui/Toast';
 import { ICON_SIZES } from '@/constants/theme';
 import { useQuote } from '@/hooks/useLocalData';
 import { useActions } from '@/hooks/useWorkspace';
@@ -42,6 +43,13 @@ function ReviewActions({
   const blocker = getApprovalBlocker(items);
   const missedLabel = `${missedLineCount} possibly missed`;
   const hasMissedLines = missedLineCount > 0;
+
+  function approveScope(): void {
+    // An edit's Undo would stay above Send, where a stray tap would change the approved scope.
+    hideToast();
+    actions.approveJob(job.id);
+  }
+
   return (
     <>
       {blocker !== null && (
@@ -86,7 +94,7 @@ function ReviewActions({
           isDisabled={blocker !== null}
           accessibilityHint={blocker ?? undefined}
           className="grow"
-          onPress={() => actions.approveJob(job.id)}
+          onPress={approveScope}
         />
       </View>
     </>
@@ -96,30 +104,37 @@ function ReviewActions({
 function ApprovedActions({ job, items }: ScopeProps): ReactElement {
   const navigation = useNavigation();
   const quote = useQuote(job.id);
-  const isCurrent = useMemo(() => quote !== null && isQuoteCurrent(quote, items), [quote, items]);
+  const isOutOfDate = useMemo(
+    () => quote !== null && !isQuoteCurrent(quote, items),
+    [quote, items],
+  );
+  const quoteLabel = quote ? 'Edit quote' : 'Build quote';
   const params = { jobId: job.id };
   return (
     <>
       {quote && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text color="muted">{quote.kind === 'estimate' ? 'Estimate' : 'Quote'}</Text>
-          {isCurrent ? (
-            <Text variant="amount">{formatMoney(quote.total)}</Text>
-          ) : (
+          {isOutOfDate ? (
             <Text variant="label" color="warning">
               Out of date
             </Text>
+          ) : (
+            <Text variant="amount">{formatMoney(quote.total)}</Text>
           )}
         </View>
       )}
       <ButtonRow>
         <Button
-          label={quote ? 'Edit quote' : 'Build quote'}
-          variant="secondary"
+          label={isOutOfDate ? 'Update quote' : quoteLabel}
+          variant={isOutOfDate ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('QuoteBuilder', params)}
         />
+        {/* One word keeps both buttons on one row of a small phone. */}
         <Button
-          label="Preview proposal"
+          label={job.status === 'sent' ? 'Proposal' : 'Preview'}
+          accessibilityLabel="Preview proposal"
+          variant={isOutOfDate ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('ProposalPreview', params)}
         />
       </ButtonRow>

@@ -1,4 +1,4 @@
-import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
+import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -49,7 +49,7 @@ export const ScopeItemRow = memo(function ScopeItemRow({
         className="gap-1"
         action={
           <IconButton
-            icon={MoreHorizontalIcon}
+            icon={MoreVerticalIcon}
             label={`Options for ${item.description}`}
             color="muted"
             size={ICON_SIZES.row}

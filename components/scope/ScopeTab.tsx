@@ -68,7 +68,8 @@ function ListFooter({ jobId, ...props }: AddActions & { jobId: string }): ReactE
           onPress={props.onAddItem}
         />
         <Button
-          label="Add from rate card"
+          label="From rate card"
+          accessibilityLabel="Add from rate card"
           icon={Tag01Icon}
           variant="tinted"
           size="compact"

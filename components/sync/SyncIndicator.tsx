@@ -23,7 +23,7 @@ export function SyncIndicator(): ReactElement | null {
   const changes =
     pendingCount > 0
       ? `${formatCount(pendingCount, 'change')} waiting to sync`
-      : 'Your work is saved on this phone';
+      : 'Work is saved on this phone';
   return (
     <View className="mx-4 mb-2 flex-row items-center gap-2 rounded-button bg-neutral-soft pl-3">
       <Icon icon={isOnline ? CloudAlertIcon : WifiDisconnected01Icon} color="neutral" size={16} />

@@ -75,7 +75,7 @@ function SearchableTranscript({
   const emptyState = query ? (
     <EmptyState
       illustration="search"
-      title="No lines match"
+      title="No matching lines"
       message="Try fewer words, or one that sounds the same."
     />
   ) : (

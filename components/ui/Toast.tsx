@@ -37,6 +37,10 @@ export function showToast(options: ToastOptions): void {
   );
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactElement {
   const { title, detail, variant = 'success', onUndo } = props;
   const { tone, icon } = NOTICE_STYLES[variant];

@@ -154,6 +154,10 @@ test('first quote, offline', async ({ page, account }) => {
   await openQuoteBuilder(page);
   await page.context().setOffline(true);
   await captureScreen(page, 'quote-no-rates-offline');
+  await getPriceField(page, 'Paint walls').fill('2.50');
+  await getPriceField(page, 'Paint ceiling').fill('1.85');
+  await getButton(page, 'Save 2 prices to rate card').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'quote-first-prices');
 });
 
 test('a scope that another phone edits while its quote is open', async ({ page, account }) => {

@@ -11,7 +11,7 @@ import { computeScopeHash } from '@/utils/scopeHash';
 import { draftFromAudio, KITCHEN_TEMPLATE_ID, openScope } from '../support/review';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, getField } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
 const CUSTOMER = { customerName: 'Dana Ortiz', siteAddress: '418 Alder Lane, Portland' };
@@ -86,6 +86,11 @@ test('editing', async ({ page, account }) => {
   await captureScreen(page, 'scope-merge-area');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Discard').click();
+  await getButton(page, 'Job options').click();
+  await getButton(page, 'Save as template').click();
+  await getField(page, 'Template name').waitFor();
+  await captureScreen(page, 'scope-save-as-template');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Reorder').click();
   await captureScreen(page, 'scope-reorder');
   await getButton(page, 'Done').click();
@@ -157,6 +162,17 @@ test('refused approval', async ({ page, account }) => {
   await page.context().setOffline(false);
   await expect(getButton(page, 'Dismiss')).toBeVisible();
   await captureScreen(page, 'scope-approval-refused');
+});
+
+test('a flagged exclusion', async ({ page, account }) => {
+  const flagReason = 'This seemed to be left out. Confirm that it is not included.';
+  await account.createJob(CUSTOMER, [
+    {},
+    { description: 'Paint pantry', isExcluded: true, flag: 'unclear', flagReason },
+  ]);
+  await openScope(page, account);
+  await getButton(page, '1 open flag').click();
+  await captureScreen(page, 'scope-flag-exclusion');
 });
 
 test('loading', async ({ page, account }) => {

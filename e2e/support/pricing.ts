@@ -26,7 +26,7 @@ export async function createApprovedJob(
 
 export async function openQuoteBuilder(page: Page, customerName = 'Dana Ortiz'): Promise<void> {
   await page.getByText(customerName).click();
-  await getButton(page, /^(Build|Edit) quote$/).click();
+  await getButton(page, /^(Build|Edit|Update) quote$/).click();
   await expect(page.getByLabel(/^Total /)).toBeVisible();
 }
 
