@@ -60,7 +60,7 @@ def get_spoken_actions(task: Task) -> list[Action]:
 
 
 def is_fixture_removal(task: Task) -> bool:
-    """Return whether the task is "that has to go" about a thing that is usually replaced."""
+    """Return whether the task is "that has to go" about an object that is usually replaced."""
     verbs = [action.verb for action in get_spoken_actions(task)]
     verb_position = task.anchor.verb_position or 0
     is_implicit = task.anchor.sentence.terms[verb_position].text.split()[-1] in (
@@ -140,6 +140,7 @@ def list_trade_options(
 ) -> list[LabelOption]:
     """List the trades of the object, of the actions and of the neighboring tasks."""
     work_object, action = task.work_object, actions[-1]
+    is_unknown = task.anchor.origin == "unknown"
     sources = {
         "neighbors": [other.work_object.trade for other in context.list_neighbors(task, 3)],
         "action": [action.trade for action in actions if action.trade],
@@ -156,7 +157,7 @@ def list_trade_options(
                 f"trade={trade}&object_trade={work_object.trade}",
                 f"trade={trade}&verb={action.verb}",
                 f"trade={trade}&family={action.family}",
-                f"neighbor_count={sources['neighbors'].count(trade)}&origin={task.anchor.origin == 'unknown'}",
+                f"neighbor_count={sources['neighbors'].count(trade)}&unknown={is_unknown}",
                 *(
                     feature
                     for source, source_trades in sources.items()

@@ -5,23 +5,19 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-from drafting.lexicon.tables import AREAS
+from drafting.lexicon.tables import AREAS, WORD_CLASSES
 from drafting.parsing.numbers import format_number
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
 GENERAL_AREA = "General"
-QUALIFIERS = frozenset(
-    "front back rear second third middle small big upper lower corner end north south".split()
-)
+QUALIFIERS = WORD_CLASSES["area_qualifiers"]
 FLOOR_LEVELS = frozenset(["basement", "attic", "upstairs", "downstairs"])
-OPENING_WORDS = frozenset(
-    "okay ok so and now then the this that next last all right , oh well yeah first good "
-    "but our your my back in out up down for here".split()
-)
+OPENING_WORDS = WORD_CLASSES["openers"]
 HEADING_PATTERN = re.compile(
     r"(\b(this|here) (is|'s|one 's|will be|is going to be)"
-    r"|(?<!can )\b(go|going|head|heading|mov\w+|walk\w*|step\w*|com\w+|back|start\w*|on|over|now|are|am)"
+    r"|(?<!can )\b(go|going|head|heading|mov\w+|walk\w*|step\w*"
+    r"|com\w+|back|start\w*|on|over|now|are|am)"
     r"( \w+)? (in|into|to|with|at|on|out|up|down|through)"
     r"|\b(see|look at|about|show me|show you|then|leaves|onto)"
     r")( ,)?( (the|our|your|my|her|his|their))?$"

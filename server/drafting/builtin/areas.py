@@ -104,7 +104,8 @@ class AreaMap:
 
 def describe_nearby_area(mention: Mention, item: AreaMention) -> list[str]:
     distance = abs(item.sentence.index - mention.sentence.index)
-    side = f"{'before' if item.offset <= mention.offset else 'after'}_{get_bucket(distance, (0, 1, 3))}"
+    direction = "before" if item.offset <= mention.offset else "after"
+    side = f"{direction}_{get_bucket(distance, (0, 1, 3))}"
     usual_area = mention.name.work_object.default_area
     features = [
         f"{side}&role={item.role}",

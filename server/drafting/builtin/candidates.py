@@ -74,9 +74,10 @@ def describe_quantity(task: Task, quantity: Quantity) -> list[str]:
         return [
             f"quantity=none&unit={task.work_object.units[:1]}&plural={task.anchor.name.is_plural}"
         ]
+    certainty = get_bucket(quantity.probability, (0.5, 0.7, 0.9))
     return [
         f"quantity={quantity.source.relation.label}",
-        f"quantity_probability={get_bucket(quantity.probability, (0.5, 0.7, 0.9))}&acted={bool(task.stage)}",
+        f"quantity_probability={certainty}&acted={bool(task.stage)}",
     ]
 
 
@@ -84,10 +85,11 @@ def build_candidate(task: Task, context: Context, model: Model) -> Candidate:
     actions = choose_actions(task, context, model["verb"])
     trade = choose_label(list_trade_options(task, actions, context), model["trade"])
     quantity = choose_quantity(list_quantity_options(task, context), model["quantity"])
+    is_noun = task.anchor.origin == "noun"
     features = [
         *describe_task(task, context),
         *describe_quantity(task, quantity),
-        f"verb={actions[-1].verb}&spoken={task.anchor.has_named_action}&origin={task.anchor.origin == 'noun'}",
+        f"verb={actions[-1].verb}&spoken={task.anchor.has_named_action}&noun={is_noun}",
         f"verb={actions[-1].verb}&default={task.work_object.default_verb}",
     ]
     return Candidate(

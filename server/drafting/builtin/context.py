@@ -170,9 +170,9 @@ class Context:
         for sentence in self.list_nearby_sentences(task, 0, 3):
             for position, term in enumerate(sentence.terms):
                 measurement = term.measurement
-                if measurement and measurement.kind == "range" and measurement.unit != "price":
-                    if self.relate(task, sentence, position).is_on_topic:
-                        return measurement
+                is_range = measurement and measurement.kind == "range"
+                if is_range and self.relate(task, sentence, position).is_on_topic:
+                    return measurement
         return None
 
     def list_tasks_between(self, first_offset: int, second_offset: int) -> set[Task]:

@@ -12,7 +12,8 @@ from drafting.parsing.terms import get_term
 MAX_SENTENCE_DISTANCE = 7
 RATIO_RANGE = (0.45, 2.6)
 LEAD_PATTERN = re.compile(
-    r"(\b(make|makes|call) (that|it)|that makes|\b(bump|take|takes|bring|brings|puts|change)\b.* (to|at)"
+    r"(\b(make|makes|call) (that|it)|that makes"
+    r"|\b(bump|take|takes|bring|brings|puts|change)\b.* (to|at)"
     r"|\bso( (that|it|we|\w+) ('s|is|are at))?|\b(actually|no|sorry|mean)( ,)?( (it|that) 's)?"
     r"|\b(better|let us) (do|say|go|make it)|\bthat one 's)( (about|really|all))?$"
 )

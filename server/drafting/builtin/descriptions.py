@@ -60,7 +60,7 @@ class ScopeLine:
     family: str
     work_object: WorkObject
     offset: int
-    sentence_index: int
+    is_accessory: bool
     is_verb_spoken: bool
 
     @property
@@ -114,7 +114,7 @@ def get_named_mention(task: Task) -> Mention:
 
 
 def describe_replacement(task: Task, context: Context) -> str | None:
-    """Return "laminate countertops with quartz" if both the old and the new thing were named."""
+    """Return "laminate countertops with quartz" if both the old and the new object were named."""
     new = next((mention for mention in task.mentions if mention.replaces), None)
     if new is None or new.replaces is None:
         return None
@@ -123,6 +123,8 @@ def describe_replacement(task: Task, context: Context) -> str | None:
     new_phrase = format_noun_phrase(new, [*new.modifiers, *list_loose_modifiers(task, context)])
     if new.origin != "noun" and new.name.work_object is old.name.work_object:
         new_phrase = new_phrase.removesuffix(new.name.text).strip()
+        if new_phrase and all(modifier.kind != "material" for modifier in new.modifiers):
+            new_phrase += " model"
     old_phrase = format_noun_phrase(old, get_own_modifiers(old))
     return f"{old_phrase} with {new_phrase}" if new_phrase and new_phrase != old_phrase else None
 
@@ -179,7 +181,7 @@ def write_scope_line(task: Task, actions: Sequence[Action], context: Context) ->
         family=family,
         work_object=task.work_object,
         offset=task.anchor.offset,
-        sentence_index=task.anchor.sentence.index,
+        is_accessory=task.anchor.preposition == "with" and task.anchor.origin == "noun",
         is_verb_spoken=task.anchor.has_named_action,
     )
 
@@ -197,9 +199,7 @@ def combine_lines(main: ScopeLine, other: ScopeLine) -> str | None:
         adds_step = are_verbs_spoken and not are_supplied and first.family != second.family
         verbs = dict.fromkeys(re.split(r", | and ", f"{first.verbs}, {second.verbs.lower()}"))
         return f"{join_words(list(verbs))} {main.noun_phrase}" if adds_step else None
-    is_accessory = (
-        are_supplied and other is second and second.sentence_index == first.sentence_index
-    )
+    is_accessory = are_supplied and other is second and second.is_accessory
     if is_accessory and other.noun_phrase.split()[-1] not in main.text:
         return f"{main.verbs} {main.noun_phrase} with {other.noun_phrase.removeprefix('new ')}"
     return None

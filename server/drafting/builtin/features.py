@@ -1,19 +1,12 @@
 """Describes a task by the named features that the outcome and the flag are decided on."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context, get_main_mentions, is_topic
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
-from drafting.builtin.speech_acts import classify_speech_act
-from drafting.builtin.stances import (
-    OPPOSING_CUES,
-    UNDECIDED_CUES,
-    classify_stance,
-    is_in_recap,
-    list_verdicts,
-)
+from drafting.builtin.summary import summarize_discussion
 from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.terms import Term, get_symbol, get_term
@@ -91,7 +84,7 @@ def describe_discussion(task: Task, context: Context) -> Iterator[str]:
     yield f"sentence_count={get_bucket(sentence_count)}"
 
 
-def has_alternatives(terms: list[Term] | tuple[Term, ...], position: int) -> bool:
+def has_alternatives(terms: Sequence[Term], position: int) -> bool:
     def is_selection(term: Term) -> bool:
         return bool(term.modifier or term.object_name)
 
@@ -132,7 +125,8 @@ def describe_related_tasks(task: Task, context: Context) -> Iterator[str]:
 def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
     """Describe the nearby tasks, of which this one may be a part, a place or a duplicate."""
     anchor = task.anchor
-    yield f"sentence_topics={get_bucket(sum(map(is_topic, context.list_mentions_in(anchor.sentence))), (1, 2, 3, 4))}"
+    topic_count = sum(map(is_topic, context.list_mentions_in(anchor.sentence)))
+    yield f"sentence_topics={get_bucket(topic_count, (1, 2, 3, 4))}"
     start = max(anchor.sentence.index - 4, 0)
     for sentence in context.sentences[start : anchor.sentence.index + 5]:
         for mention in context.list_mentions_in(sentence):
@@ -154,90 +148,14 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
             ):
                 yield f"shares_verb={side}"
             if mention.segment_index == anchor.segment_index:
-                yield f"same_segment={compare_tasks(task, other, context)}&trade={other.work_object.trade == task.work_object.trade}"
-
-
-def is_retracted(task: Task, context: Context) -> bool:
-    """Return whether the same object is later refused, as in "scratch that sliding door"."""
-    return any(
-        revisit.work_object is task.work_object
-        and is_same_area(revisit.area, task.area)
-        and (
-            classify_speech_act(revisit.anchor) == "negated"
-            or not revisit.anchor.sentence.cue_categories.isdisjoint(
-                {"refusal", "deferral", "delegation"}
-            )
-        )
-        for revisit in context.list_revisits(task)
-    )
-
-
-def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
-    """Describe the course of the talk: who said what about the task, and how it ended."""
-    anchor, mentions = task.anchor, get_main_mentions(task)
-    act = classify_speech_act(anchor)
-    speaker = context.speakers[anchor.sentence.index]
-    verdicts = list_verdicts(task, context)
-    opposing = [verdict for verdict in verdicts if verdict in OPPOSING_CUES]
-    verdict = verdicts[-1] if verdicts else "none"
-    is_specified = bool(
-        anchor.count or anchor.is_new or any(m.kind != "condition" for m in anchor.modifiers)
-    )
-    yield f"stance={classify_stance(task, context)}"
-    if is_retracted(task, context):
-        yield "retracted"
-    yield f"act={act}"
-    yield f"act={act}&speaker={speaker}"
-    yield f"act={act}&named={anchor.has_named_action}"
-    yield f"act={act}&opposed={bool(opposing)}"
-    yield f"act={act}&specified={is_specified}"
-    yield f"act={act}&origin={anchor.origin == 'noun'}"
-    yield f"speaker={speaker}"
-    yield f"speaker={speaker}&named={anchor.has_named_action}"
-    yield f"verdict={verdict}"
-    yield f"verdict={verdict}&speaker={speaker}"
-    yield f"opposed={min(len(opposing), 2)}"
-    yield f"undecided={min(sum(verdict in UNDECIDED_CUES for verdict in verdicts), 2)}"
-    yield from (f"any_verdict={verdict}" for verdict in verdicts)
-    yield f"conditional={not anchor.sentence.cue_categories.isdisjoint({'condition', 'possibility'})}"
-    yield f"range={context.find_range(task) is not None}"
-    yield f"first_act={classify_speech_act(mentions[0])}"
-    yield f"last_act={classify_speech_act(mentions[-1])}"
-    yield f"speakers={sorted({context.speakers[m.sentence.index] for m in mentions})}"
-    yield f"recap={is_in_recap(task, context)}"
-    yield from (f"any_act={classify_speech_act(mention)}" for mention in mentions)
-    for revisit in context.list_revisits(task):
-        if revisit.work_object is task.work_object:
-            yield f"revisit_act={classify_speech_act(revisit.anchor)}&recap={is_in_recap(revisit, context)}"
-    for sentence in context.sentences[anchor.sentence.index + 1 : anchor.sentence.index + 4]:
-        if sentence.terms[0].segment_index != anchor.segment_index:
-            reply_speaker = context.speakers[sentence.index]
-            yield f"reply={sentence.terms[0].text}&asked={act in ('question', 'proposal')}"
-            yield f"reply_speaker={reply_speaker}&speaker={speaker}"
-            break
-    for sentence in context.list_nearby_sentences(task, 0, 3):
-        if (
-            any(map(is_price, sentence.terms))
-            and context.relate(task, sentence, 0).intervening_count == 0
-        ):
-            yield f"priced&speaker={speaker}"
-
-
-def is_price(term: Term) -> bool:
-    measurement = term.measurement
-    if measurement is None or measurement.unit not in (None, "price"):
-        return False
-    is_round = (
-        bool(measurement.values)
-        and measurement.values[-1] >= 300
-        and measurement.values[-1] % 50 == 0
-    )
-    return measurement.unit == "price" or term.text.startswith("$") or is_round
+                is_same_trade = other.work_object.trade == task.work_object.trade
+                yield f"same_segment={compare_tasks(task, other, context)}&trade={is_same_trade}"
 
 
 def describe_task(task: Task, context: Context) -> list[str]:
     mentions = get_main_mentions(task)
     anchor, work_object = task.anchor, task.work_object
+    remaining_count = len(context.sentences) - mentions[0].sentence.index
     features = {
         "bias",
         f"object={work_object.name}",
@@ -258,7 +176,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"has_noun={any(mention.origin == 'noun' for mention in mentions)}",
         f"range={context.find_range(task) is not None}",
         f"is_early={anchor.sentence.index < 5}&short={context.is_dictation}",
-        f"is_late={len(context.sentences) - mentions[0].sentence.index < 7}&short={context.is_dictation}",
+        f"is_late={remaining_count < 7}&short={context.is_dictation}",
         f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
         *(f"anchor_{feature}" for feature in describe_phrase(anchor)),
         *(f"any_{feature}" for mention in mentions for feature in describe_phrase(mention)),

@@ -11,6 +11,7 @@ from drafting.builtin.outcomes import Outcome
 from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.spoken_measurements import SpokenMeasurement, is_room_walls
 from drafting.builtin.tasks import Task
+from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.numbers import format_number
 
 MIN_FLAGGED_PROBABILITY = 0.43
@@ -59,7 +60,7 @@ def find_open_question(candidate: Candidate, context: Context, weights: Weights)
         return Doubt(1 if candidate.quantity.reading is None else probability, reason)
     reason = next(
         (reason for feature, reason in REASONS_BY_FEATURE.items() if feature in candidate.features),
-        "This may have been left open. Confirm that it is wanted, and its details.",
+        "This may have been left open. Confirm the work and its details.",
     )
     return Doubt(probability, reason)
 
@@ -71,19 +72,30 @@ def is_floor_area_for_walls(task: Task, source: SpokenMeasurement) -> bool:
     return is_floor_plan and is_elsewhere and task.work_object.name in WALL_COVERINGS
 
 
+def has_room_dimensions(task: Task, context: Context) -> bool:
+    return any(
+        term.measurement and term.measurement.kind == "dimensions"
+        for sentence in context.list_nearby_sentences(task, 1, 1)
+        if context.route[sentence.index] == context.route[task.anchor.sentence.index]
+        for term in sentence.terms
+    )
+
+
+def find_outcome_doubt(task: Task, item_probability: float) -> Doubt:
+    noun = task.anchor.name.text
+    if task.anchor.origin == "unknown" and not all(word in WORD_COUNTS for word in noun.split()):
+        return Doubt(1, f"“{noun}” may have been misheard. Confirm what this work is.")
+    reason = "This came up but was not clearly agreed. Confirm that it is part of the job."
+    return Doubt(OUTCOME_WEIGHT * (1 - item_probability), reason)
+
+
 def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
     task, quantity = candidate.task, candidate.quantity
     if quantity.source and quantity.source.measurement.heard_as:
         heard_as = quantity.source.measurement.heard_as
         return Doubt(1, f"“{heard_as}” was read as a number. Confirm the quantity.")
-    if quantity.reading is None and is_room_walls(task):
-        if any(
-            term.measurement and term.measurement.kind == "dimensions"
-            for sentence in context.list_nearby_sentences(task, 1, 1)
-            if context.route[sentence.index] == context.route[task.anchor.sentence.index]
-            for term in sentence.terms
-        ):
-            return Doubt(1, "The room’s size was given without its height. Confirm the wall area.")
+    if quantity.reading is None and is_room_walls(task) and has_room_dimensions(task, context):
+        return Doubt(1, "The room’s size was given without its height. Confirm the wall area.")
     if quantity.source and quantity.reading and is_floor_area_for_walls(task, quantity.source):
         return Doubt(1, "This is the room’s floor area. Confirm the area of the walls or ceiling.")
     reason = "It was not clear which number belongs to this item. Confirm the quantity."
@@ -102,10 +114,7 @@ def find_flag_reason(
     doubts = [
         max(questions, key=lambda doubt: doubt.probability),
         find_quantity_doubt(measured, context),
-        Doubt(
-            OUTCOME_WEIGHT * (1 - item_probability),
-            "This came up but was not clearly agreed. Confirm that it is part of the job.",
-        ),
+        find_outcome_doubt(measured.task, item_probability),
     ]
     if 1 - math.prod(1 - doubt.probability for doubt in doubts) < MIN_FLAGGED_PROBABILITY:
         return None

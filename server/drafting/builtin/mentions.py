@@ -4,18 +4,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from drafting.lexicon.entries import Action, Modifier, ObjectName, WorkObject
-from drafting.lexicon.tables import DETERMINERS, LOCATION_PREPOSITIONS, PREPOSITIONS
+from drafting.lexicon.tables import DETERMINERS, LOCATION_PREPOSITIONS, PREPOSITIONS, WORD_CLASSES
 from drafting.parsing.measurements import Measurement, format_size
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import Term, get_term
 
-ADJECTIVES = frozenset(
-    "new little big small large tall short nice good real regular plain basic proper simple fresh "
-    "bigger smaller wider taller better brand more extra additional actual standard cheap".split()
-)
-POSITIONS = frozenset(
-    "front back rear side bottom left right middle end north south east west".split()
-)
+ADJECTIVES = WORD_CLASSES["adjectives"]
+POSITIONS = WORD_CLASSES["positions"]
 PROFORMS = frozenset(["one", "ones", "unit", "kind", "stuff", "model"])
 SELECTION_KINDS = frozenset(["size", "dimensions", "color", "finish", "style", "material"])
 OMITTED_NAME = ObjectName(WorkObject("", "General", "Install"), "")
@@ -26,8 +21,9 @@ APPROXIMATORS = frozenset(["about", "around", "roughly", "approximately", "just"
 class Mention:
     """One reference to an object: the terms from `start` to the head noun at `position`.
 
-    `origin` is "noun", "ellipsis" (a new one), "material" (quartz for countertops), "pronoun", "implied" (the walls of
-    "we will paint"), "unknown" (a noun outside the lexicon) or "repeated" ("same in here").
+    `origin` is "noun", "pronoun", "ellipsis" ("a new one"), "material" ("quartz" for countertops),
+    "implied" (the walls of "we will paint"), "unknown" (a noun outside the lexicon) or "repeated"
+    ("same in here"). `salience` is how well a reference fits its `antecedent`, 0 at best.
     """
 
     sentence: Sentence

@@ -9,7 +9,8 @@ from drafting.lexicon.entries import Modifier
 from drafting.parsing.terms import get_term
 
 MODIFIER_ORDER = (
-    "condition", "size", "dimensions", "color", "finish", "style", "material", "position", "area", "noun",
+    "condition", "size", "dimensions", "color", "finish", "style", "material",
+    "position", "area", "noun",
 )  # fmt: skip
 REPEATABLE_KINDS = frozenset(["style", "noun", "finish"])
 EXISTING_DETERMINERS = frozenset(["this", "that", "these", "those"])
@@ -75,7 +76,7 @@ def is_existing(mention: Mention) -> bool:
 def list_modifiers_of_new(
     task: Task, named: Mention, context: Context, keeps_condition: bool
 ) -> list[Modifier]:
-    """Return what describes the thing to be installed, and not the one that it replaces."""
+    """Return what describes the object to be installed, and not the one that it replaces."""
     anchor = task.anchor
     others = [
         mention

@@ -25,7 +25,7 @@ def is_plural(task: Task) -> bool:
 
 
 def is_product_size(spoken: SpokenMeasurement) -> bool:
-    """Return whether the measurement is the "three by six" of subway tile, or a "six-foot" fence."""
+    """Return whether the measurement is that of "three by six" tile or a "six-foot" fence."""
     measurement, terms = spoken.measurement, spoken.sentence.terms
     if measurement.kind != "dimensions":
         return measurement.kind == "size"
@@ -136,13 +136,14 @@ def describe_reading(
 ) -> list[str]:
     work_object, relation = task.work_object, spoken.relation
     fit = classify_fit(task, spoken, reading)
+    distance = get_bucket(abs(relation.sentence_distance), (0, 1, 3, 8))
     rival_count = min(count_rivals(task, context, spoken, reading.unit), 2)
     side = f"{'revisit_' if spoken.revisit else ''}{relation.direction}"
     return [
         f"fit={fit}",
         f"fit={fit}&on_topic={relation.is_on_topic}",
         f"fit={fit}&side={side}&rivals={rival_count}",
-        f"fit={fit}&side={side}&sentences={get_bucket(abs(relation.sentence_distance), (0, 1, 3, 8))}",
+        f"fit={fit}&side={side}&sentences={distance}",
         f"side={side}&relation={relation.label}",
         f"side={side}&rivals={rival_count}",
         f"holder={describe_holder(task, context, spoken)}",
@@ -177,7 +178,8 @@ def describe_sequence(pair: Pair, earlier: Sequence[Pair], later: Sequence[Pair]
         yield "later_in_sentence"
     values = [other.value for _, other in previous if other.unit == reading.unit]
     if values:
-        yield f"ratio={get_bucket(reading.value / values[-1], (0.5, 0.99, 1, 1.6, 3))}&on_topic={on_topic}"
+        ratio = get_bucket(reading.value / values[-1], (0.5, 0.99, 1, 1.6, 3))
+        yield f"ratio={ratio}&on_topic={on_topic}"
     recent = [other.value for _, other in earlier if other.unit == reading.unit][-4:]
     if any(first + second == reading.value for first in recent[:-1] for second in recent[-1:]):
         yield "is_total"

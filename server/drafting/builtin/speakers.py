@@ -1,7 +1,7 @@
 """Estimates which sentences the contractor spoke, since a transcript has no speaker labels."""
 
 from collections.abc import Sequence
-from itertools import groupby
+from itertools import groupby, pairwise
 
 from drafting.builtin.model import Features, Weights, compute_probabilities, get_bucket
 from drafting.parsing.sentences import Sentence
@@ -23,7 +23,7 @@ def describe_turn(turn: Sequence[Sentence]) -> list[str]:
         f"question={turn[-1].is_question}",
         *{f"symbol={symbol}" for symbol in symbols},
         *{f"word={term.text}" for term in terms if term.is_plain_word},
-        *{f"pair={first} {second}" for first, second in zip(symbols, symbols[1:], strict=False)},
+        *{f"pair={first} {second}" for first, second in pairwise(symbols)},
         *{f"cue={category}" for sentence in turn for category in sentence.cue_categories},
     ]
 

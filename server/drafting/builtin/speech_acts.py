@@ -4,12 +4,11 @@ import re
 from itertools import takewhile
 
 from drafting.builtin.mentions import Mention
+from drafting.lexicon.tables import WORD_CLASSES
 from drafting.parsing.terms import get_term
 
 CLAUSE_BOUNDARIES = frozenset([",", "but", "so", "because", "and", "then", "though", "since"])
-STATE_VERBS = frozenset(
-    "is are was were 's has have keeps looks seems leaks drips sticks runs will would does".split()
-)
+STATE_VERBS = WORD_CLASSES["state_verbs"]
 # The first pattern that matches the words before the verb or the noun phrase decides.
 LEAD_PATTERNS = [
     (act, re.compile(pattern))

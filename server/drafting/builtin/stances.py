@@ -17,7 +17,8 @@ OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "co
 UNDECIDED_CUES = frozenset(["indecision", "option", "unknown"])
 VERDICT_CUES = OPPOSING_CUES | UNDECIDED_CUES | {"acceptance"}
 REFUSING_LEAD_PATTERN = re.compile(
-    r"\b(scratch|skip|skipping|forget|cancel|nix|never mind|((we|i|they) (are|am|will)( be)?|(wants?|like|going|decided) to|(he|she) (is|'s)) keep(ing)?)( about)?$"
+    r"\b(scratch|skip|skipping|forget|cancel|nix|never mind)( about)?$"
+    r"|\b((we|i|they) (are|am|will)( be)?|(wants?|like|going|decided) to|s?he (is|'s)) keep(ing)?$"
     r"|\b(do|does|will|would) not (need|want|touch|do)( to)?$"
     r"|(^|\b(are|am|is|'s) )not (doing|touching)$"
 )
@@ -110,7 +111,7 @@ def is_in_recap(task: Task, context: Context) -> bool:
 
 
 def list_later_mentions(task: Task, context: Context) -> list[Mention]:
-    """Return the task's mentions from its anchor on, and those of later talk about the same work."""
+    """Return the task's mentions from its anchor on, and those of later talk about it."""
     revisits = [
         revisit.anchor
         for revisit in context.list_revisits(task)
@@ -146,8 +147,10 @@ def classify_stance(task: Task, context: Context) -> Stance:
         return "open"
     if is_order(task.anchor, context):
         return "ordered"
-    is_listed = act in ("fragment", "possible", "order") or (
-        act == "description" and task.anchor.sentence.cue_categories & {"defect"}
+    is_listed = (
+        task.anchor.origin == "repeated"
+        or act in ("fragment", "possible", "order")
+        or (act == "description" and task.anchor.sentence.cue_categories & {"defect"})
     )
     return (
         "listed"

@@ -133,10 +133,10 @@ def can_join(mention: Mention, task: Task, has_area_change: bool) -> bool:
 
 
 def find_linked_task(mention: Mention, task_by_mention: Mapping[Mention, Task]) -> Task | None:
-    """Return the task of the thing that the mention replaces or refers back to."""
-    if mention.replaces in task_by_mention:
+    """Return the task of the object that the mention replaces or refers back to."""
+    if mention.replaces and mention.replaces in task_by_mention:
         return task_by_mention[mention.replaces]
-    if mention.antecedent not in task_by_mention:
+    if mention.antecedent is None or mention.antecedent not in task_by_mention:
         return None
     task, stage = task_by_mention[mention.antecedent], get_mention_stage(mention)
     is_same_sentence = (
@@ -160,8 +160,9 @@ def group_mentions(
     for mention in mentions:
         index = mention.sentence.index
         is_measured = not surface_size_indexes.isdisjoint(range(index - 2, index + 3))
-        if mention.conjunct_of in task_by_mention and is_companion(mention, is_measured):
-            task_by_mention[mention.conjunct_of].companions.append(mention)
+        head = mention.conjunct_of
+        if head and head in task_by_mention and is_companion(mention, is_measured):
+            task_by_mention[head].companions.append(mention)
             continue
         open_tasks = [
             task

@@ -10,8 +10,9 @@ from drafting.parsing.numbers import format_number
 from drafting.parsing.words import Word
 
 SIZE_UNITS = frozenset(
-    "inch amp volt ton CFM BTU HP SEER PSI mil pound gauge watt coat bulb R-value".split()
-)
+    ["inch", "amp", "volt", "ton", "CFM", "BTU", "HP", "SEER", "PSI", "mil", "pound", "gauge",
+     "watt", "coat", "bulb", "R-value"]
+)  # fmt: skip
 LUMBER_THICKNESSES = (1, 2)
 NON_QUANTITY_INTRODUCERS = MONTHS | {"phase", "since", "number", "level", "schedule", "cat"}
 RANGE_CONNECTORS = frozenset(
@@ -90,7 +91,7 @@ def read_dimensions(words: Sequence[Word], start: int) -> tuple[Measurement, int
 def read_range(words: Sequence[Word], start: int) -> tuple[Measurement, int] | None:
     """Read "two or three", "14 to 18", "two days, maybe three" or "between 30 and 50 feet"."""
     low, low_unit, index = read_length(words, start)
-    connectors = []
+    connectors: list[str] = []
     is_between = get_word(words, start - 1).text == "between"
     while len(connectors) < MAX_RANGE_CONNECTOR_COUNT and (
         get_word(words, index).text in RANGE_CONNECTORS

@@ -56,8 +56,8 @@ def repair_by_sound(words: Sequence[Word]) -> list[Word]:
     texts = [word.text for word in words]
     is_taken = [not (text.isalpha() or text == "'s") or text in NUMBER_WORDS for text in texts]
     for start in range(len(texts)):
-        if match := find_phrase(texts, start):
-            is_taken[start : match[1]] = [True] * (match[1] - start)
+        if known := find_phrase(texts, start):
+            is_taken[start : known[1]] = [True] * (known[1] - start)
     matches = [
         (*match, start, end)
         for start in range(len(texts))

@@ -101,7 +101,7 @@ def find_phrase(texts: Sequence[str], start: int) -> tuple[Phrase, int] | None:
 
 def match_terms(words: Sequence[Word]) -> list[Term]:
     texts = [word.text for word in words]
-    terms = []
+    terms: list[Term] = []
     index = 0
     while index < len(words):
         segment_index = words[index].segment_index

@@ -1,0 +1,85 @@
+"""Links the noun phrases of one sentence to each other: lists, replacements and recipients."""
+
+import re
+from collections import Counter
+from collections.abc import Sequence
+from itertools import pairwise
+
+from drafting.builtin.mentions import Mention
+from drafting.lexicon.tables import ACTIONS, AUXILIARIES
+from drafting.parsing.terms import get_term
+
+# A longer list is a recap, whose members each have their own action.
+MAX_LIST_LENGTH = 4
+LIST_CONNECTORS = frozenset([",", "and", "plus", "or"])
+RECEIVING_PATTERN = re.compile(
+    r"(^|, (so )?(it )?)((is|are|'s|will|all|just|also|both|each) )*(gets?|getting|needs?|wants)$"
+)
+REMOVAL_PARTICLES = frozenset(["out", "off", "goes", "gone"])
+
+
+def list_words_between(first: Mention, second: Mention) -> list[str]:
+    return [term.text for term in first.sentence.terms[first.position + 1 : second.start]]
+
+
+def link_lists(mentions: Sequence[Mention]) -> None:
+    """Link the members of "the carpet, pad and tack strip" to the first of them."""
+    for previous, mention in pairwise(mentions):
+        between = list_words_between(previous, mention)
+        following = get_term(mention.sentence.terms, mention.position + 1)
+        has_verb = following.text in AUXILIARIES or following.verb_form
+        starts_clause = "," in between and (has_verb or previous.is_location)
+        if between and LIST_CONNECTORS.issuperset(between) and not starts_clause:
+            mention.conjunct_of = previous.conjunct_of or previous
+            mention.preposition = previous.preposition
+
+
+def link_recipients(mentions: Sequence[Mention]) -> None:
+    """Read the walls of "the walls get batts" as the place of the work, not as its object."""
+    for subject, mention in pairwise(mention for mention in mentions if not mention.preposition):
+        is_other = mention.name.work_object is not subject.name.work_object
+        is_idle = not (subject.actions or subject.is_new)
+        between = " ".join(list_words_between(subject, mention))
+        if mention.origin == "noun" and is_other and is_idle and RECEIVING_PATTERN.search(between):
+            subject.preposition, mention.recipient = "at", subject
+
+
+def bind_particles(mentions: Sequence[Mention]) -> None:
+    """Read the verbless "carpet out, plank in" and "the old toilet goes"."""
+    for mention in mentions:
+        terms = mention.sentence.terms
+        index = mention.position + 1
+        index += get_term(terms, index).text in ("is", "'s", "are")
+        particle = get_term(terms, index).text
+        ends_clause = get_term(terms, index + 1).text in (",", ".", "and", "")
+        is_idle = not (mention.actions or mention.preposition)
+        if is_idle and ends_clause and particle in REMOVAL_PARTICLES | {"in"}:
+            action = ACTIONS["Install" if particle == "in" else "Remove"]
+            mention.actions, mention.verb_position = [action], index
+
+
+def names_replacement(mention: Mention) -> bool:
+    """Return whether the phrase can be the Y of "replace X with Y" or "swap X for a Y"."""
+    is_indefinite = mention.preposition in ("for", "to", "into") and mention.determiner != "the"
+    return not mention.actions and (mention.preposition == "with" or is_indefinite)
+
+
+def share_actions(mentions: Sequence[Mention]) -> None:
+    """Give the members of a list the actions of its head, and link "replace X with Y"."""
+    for mention in mentions:
+        head = mention.conjunct_of
+        if head and mention.actions and not head.actions:
+            head.actions, head.verb_position = mention.actions, mention.verb_position
+    list_lengths = Counter(mention.conjunct_of for mention in mentions)
+    replaced: Mention | None = None
+    for mention in mentions:
+        head = mention.conjunct_of
+        if head and not mention.actions and list_lengths[head] < MAX_LIST_LENGTH:
+            mention.actions, mention.verb_position = head.actions, head.verb_position
+            mention.is_new |= head.is_new and not mention.determiner
+        elif replaced and names_replacement(mention):
+            mention.actions, mention.verb_position = replaced.actions, replaced.verb_position
+            mention.replaces, replaced = replaced, None
+            continue
+        if any(action.family == "replace" for action in mention.actions):
+            replaced = mention
