@@ -36,14 +36,14 @@ def has_subscription(user: User) -> bool:
 def update_plan(user_id: UUID) -> None:
     """Stripe is read under the lock, so of two concurrent calls the later state is stored last."""
     with lock_account(user_id):
-        customer = BillingCustomer.objects.select_related("user").filter(user=user_id).first()
+        customer = BillingCustomer.objects.select_related("user__plan").filter(user=user_id).first()
         if customer is None:
             return
         subscriptions = stripe_api.list_subscriptions(customer.stripe_customer_id)
         statuses = {subscription.status for subscription in subscriptions}
         customer.has_subscription = bool(statuses - UNSTARTED_STATUSES)
         customer.save(update_fields=["has_subscription"])
-        customer.user.plan_id = _choose_plan_id(subscriptions, customer.user.plan_id)
+        customer.user.plan_id = _choose_plan_id(subscriptions, customer.user.plan.id)
         customer.user.save(update_fields=["plan"])
         release_over_limit_jobs(customer.user)
 
