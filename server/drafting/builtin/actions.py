@@ -6,7 +6,6 @@ from drafting.builtin.context import Context
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
 from drafting.builtin.references import UNPAINTED_TRADES
-from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action
 from drafting.lexicon.tables import ACTIONS
@@ -32,7 +31,7 @@ UNSPOKEN_VERBS = ("Install", "Replace", "Remove", "Paint", "Repair")
 
 
 def is_painting_step(task: Task, mention: Mention, action: Action) -> bool:
-    is_stated = classify_speech_act(mention) not in ("negated", "question", "conditional")
+    is_stated = mention.speech_act not in ("negated", "question", "conditional")
     return task.stage == "finish" and action.verb in ("Prime", "Paint") and is_stated
 
 

@@ -23,7 +23,7 @@ from drafting.builtin.stances import Stance, classify_stance
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
 
-MIN_CANDIDATE_PROBABILITY = 0.04
+MIN_CANDIDATE_PROBABILITY = 0.12
 
 
 @dataclass(frozen=True, slots=True, eq=False)

@@ -83,6 +83,7 @@ class Context:
         self.surface_size_indexes = find_surface_sizes(sentences)
         self.relations: dict[tuple[Task, int], Relation] = {}
         self.is_dictation = is_dictation(sentences)
+        self.related_tasks: dict[Task, list[Task]] = {}
         self.recap_by_index: dict[int, bool] = {}
         self.probabilities = probabilities
         tasks = list(probabilities)
@@ -103,7 +104,10 @@ class Context:
             mention: task for task in tasks for mention in [*task.mentions, *task.companions]
         }
         self.mentions = sorted(self.task_by_mention, key=lambda mention: mention.offset)
-        self.mention_offsets = [mention.offset for mention in self.mentions]
+        self.mentions_by_index: dict[int, list[Mention]] = {}
+        for mention in self.mentions:
+            self.mentions_by_index.setdefault(mention.sentence.index, []).append(mention)
+        self.main_mentions = {task: get_main_mentions(task) for task in tasks}
         self.noun_phrase_offsets = {
             mention.sentence.offset + position
             for mention in self.mentions
@@ -112,6 +116,11 @@ class Context:
 
     def list_related_tasks(self, task: Task) -> list[Task]:
         """Return the nearest other tasks, before and after, on the same or a related object."""
+        if task not in self.related_tasks:
+            self.related_tasks[task] = self.find_related_tasks(task)
+        return self.related_tasks[task]
+
+    def find_related_tasks(self, task: Task) -> list[Task]:
         related: dict[Task, None] = {}
         for name in (task.work_object.name, *task.work_object.parent_names):
             tasks = self.tasks_by_name[name]
@@ -134,9 +143,7 @@ class Context:
         ]
 
     def list_mentions_in(self, sentence: Sentence) -> list[Mention]:
-        start = bisect_left(self.mention_offsets, sentence.offset)
-        end = bisect_left(self.mention_offsets, sentence.offset + len(sentence.terms))
-        return self.mentions[start:end]
+        return self.mentions_by_index.get(sentence.index, [])
 
     def get_next_mention(self, mention: Mention) -> Mention | None:
         """Return the mention that follows `mention` in its sentence."""
@@ -146,7 +153,7 @@ class Context:
     def list_nearby_sentences(self, task: Task, before: int, after: int) -> list[Sentence]:
         indexes = {
             index
-            for mention in get_main_mentions(task)
+            for mention in self.main_mentions[task]
             for index in range(
                 max(mention.sentence.index - before, 0),
                 min(mention.sentence.index + after + 1, len(self.sentences)),
@@ -168,8 +175,8 @@ class Context:
     def find_range(self, task: Task) -> Measurement | None:
         """Return the "two or three" that was given for the task's quantity."""
         for sentence in self.list_nearby_sentences(task, 0, 3):
-            for position, term in enumerate(sentence.terms):
-                measurement = term.measurement
+            for position in sentence.measurement_positions:
+                measurement = sentence.terms[position].measurement
                 is_range = measurement and measurement.kind == "range"
                 if is_range and self.relate(task, sentence, position).is_on_topic:
                     return measurement
@@ -189,7 +196,7 @@ class Context:
 
     def find_relation(self, task: Task, sentence: Sentence, offset: int) -> Relation:
         mention = min(
-            get_main_mentions(task),
+            self.main_mentions[task],
             key=lambda mention: (
                 mention.sentence is not sentence,
                 offset - mention.offset

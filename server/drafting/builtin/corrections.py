@@ -1,6 +1,7 @@
 """Follows a quantity through the corrections after it: "four cans", then "make that six"."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import replace
 
 from drafting.builtin.context import Context
@@ -9,7 +10,7 @@ from drafting.builtin.tasks import Task
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
-MAX_SENTENCE_DISTANCE = 7
+MAX_SENTENCE_DISTANCE = 9
 RATIO_RANGE = (0.45, 2.6)
 LEAD_PATTERN = re.compile(
     r"(\b(make|makes|call) (that|it)|that makes"
@@ -62,8 +63,6 @@ def restate(task: Task, reading: Reading, sentence: Sentence, position: int) -> 
     ):
         return None
     value = measurement.values[0]
-    if not is_restatement(sentence, position) or is_count_of_other(task, sentence, position):
-        return None
     units = list_units(measurement.unit, task.work_object.units)
     if reading.unit == "sq ft" and units == ["sq yd"] and 0.8 <= 9 * value / reading.value <= 1.5:
         return Reading(value, "sq yd", reading.method)
@@ -73,24 +72,36 @@ def restate(task: Task, reading: Reading, sentence: Sentence, position: int) -> 
     return reading if value == reading.value else replace(reading, value=value, expression=None)
 
 
-def apply_corrections(
-    task: Task, context: Context, reading: Reading, source: Sentence, source_position: int
-) -> Reading:
-    """Return the last value that was given for `reading`, which was spoken at `source_position`."""
-    last_index = source.index
-    for sentence in context.sentences[source.index : source.index + 2 * MAX_SENTENCE_DISTANCE]:
-        is_later = sentence is not source
-        if sentence.index - last_index > MAX_SENTENCE_DISTANCE or (
-            is_later and starts_other_work(task, context, sentence)
-        ):
+def list_restatements(
+    task: Task, context: Context, source: Sentence, source_position: int
+) -> list[tuple[Sentence, int]]:
+    """Return the sentence and position of each restated number that can still be about the task."""
+    restatements = []
+    for sentence in context.sentences[source.index : source.index + MAX_SENTENCE_DISTANCE + 1]:
+        if sentence is source:
+            positions = [item for item in sentence.measurement_positions if item > source_position]
+        elif starts_other_work(task, context, sentence):
             break
-        is_about_price = (
+        elif (
             "price"
-            in context.sentences[sentence.index - 1].cue_categories | sentence.cue_categories
-        )
-        if is_later and is_about_price:
+            in sentence.cue_categories | context.sentences[sentence.index - 1].cue_categories
+        ):
             continue
-        for position in range(0 if is_later else source_position + 1, len(sentence.terms)):
-            if restated := restate(task, reading, sentence, position):
-                reading, last_index = restated, sentence.index
+        else:
+            positions = list(sentence.measurement_positions)
+        restatements += [
+            (sentence, position)
+            for position in positions
+            if is_restatement(sentence, position)
+            and not is_count_of_other(task, sentence, position)
+        ]
+    return restatements
+
+
+def apply_corrections(
+    task: Task, reading: Reading, restatements: Sequence[tuple[Sentence, int]]
+) -> Reading:
+    """Return the last value that `restatements` give for `reading`."""
+    for sentence, position in restatements:
+        reading = restate(task, reading, sentence, position) or reading
     return reading

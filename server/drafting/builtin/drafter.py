@@ -60,14 +60,17 @@ def build_included_item(
 ) -> DraftItem:
     main = max(group, key=lambda item: outcomes[item].item + 0.3 * bool(item.task.stage))
     measured = find_measured(main, group)
+    description = join_scope_lines(main.line, [candidate.line for candidate in group])
     reading = get_reading(measured if measured.quantity.reading else main)
     reason = find_flag_reason(
         group, measured, estimate_item_probability(group, outcomes), context, model["open"]
     )
     return DraftItem(
         area=main.task.area,
-        trade=main.trade,
-        description=join_scope_lines(main.line, [candidate.line for candidate in group]),
+        trade=group[-1].trade
+        if description.startswith("Replace") and main.line.family == "remove"
+        else main.trade,
+        description=description,
         quantity=reading.value if reading else None,
         unit=reading.unit if reading else None,
         quantity_expression=reading.expression[:MAX_LABEL_LENGTH]

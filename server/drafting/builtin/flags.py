@@ -8,7 +8,6 @@ from drafting.builtin.candidates import Candidate
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.model import Weights, compute_probabilities
 from drafting.builtin.outcomes import Outcome
-from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.spoken_measurements import SpokenMeasurement, is_room_walls
 from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
@@ -39,7 +38,7 @@ class Doubt:
 
 def is_left_open(task: Task) -> bool:
     """Return whether the task was put as "we might", or with "they have not decided"."""
-    return classify_speech_act(task.anchor) == "possible" or any(
+    return task.anchor.speech_act == "possible" or any(
         "indecision" in mention.sentence.cue_categories for mention in get_main_mentions(task)
     )
 

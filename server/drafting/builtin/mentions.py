@@ -44,10 +44,11 @@ class Mention:
     recipient: "Mention | None" = None
     salience: float = 0.0
     area: str = ""
+    speech_act: str = ""
+    offset: int = field(init=False)
 
-    @property
-    def offset(self) -> int:
-        return self.sentence.offset + self.position
+    def __post_init__(self) -> None:
+        self.offset = self.sentence.offset + self.position
 
     @property
     def segment_index(self) -> int:

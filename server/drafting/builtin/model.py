@@ -6,6 +6,7 @@ from bisect import bisect_left
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
+from itertools import repeat
 from pathlib import Path
 
 Features = Sequence[str]
@@ -29,7 +30,7 @@ def load_model() -> Model:
 
 
 def compute_probabilities(weights: Weights, options: Sequence[Features]) -> list[float]:
-    scores = [sum([weights.get(feature, 0.0) for feature in option]) for option in options]
+    scores = [sum(map(weights.get, option, repeat(0.0))) for option in options]
     max_score = max(scores)
     exponentials = [math.exp(score - max_score) for score in scores]
     total = sum(exponentials)

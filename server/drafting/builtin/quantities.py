@@ -7,7 +7,7 @@ from functools import reduce
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context
-from drafting.builtin.corrections import apply_corrections
+from drafting.builtin.corrections import apply_corrections, list_restatements
 from drafting.builtin.model import Features, Weights, compute_probabilities
 from drafting.builtin.quantity_features import (
     Pair,
@@ -182,8 +182,9 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
             *describe_sequence((spoken, reading), earlier, later),
             f"fit={fit}&nearest={nearest_by_fit[fit] is spoken}",
         ]
+        restatements = list_restatements(task, context, spoken.sentence, spoken.position)
         for variant in [reading, *list_combinations(spoken, reading, earlier)]:
-            corrected = apply_corrections(task, context, variant, spoken.sentence, spoken.position)
+            corrected = apply_corrections(task, variant, restatements)
             variant_features = [*features, *describe_reading(task, context, spoken, variant)]
             options.append(QuantityOption(corrected, spoken, variant_features))
     absence = QuantityOption(None, None, describe_absence(task, context))

@@ -137,6 +137,7 @@ def describe_reading(
     work_object, relation = task.work_object, spoken.relation
     fit = classify_fit(task, spoken, reading)
     distance = get_bucket(abs(relation.sentence_distance), (0, 1, 3, 8))
+    holder = describe_holder(task, context, spoken)
     rival_count = min(count_rivals(task, context, spoken, reading.unit), 2)
     side = f"{'revisit_' if spoken.revisit else ''}{relation.direction}"
     return [
@@ -146,8 +147,8 @@ def describe_reading(
         f"fit={fit}&side={side}&sentences={distance}",
         f"side={side}&relation={relation.label}",
         f"side={side}&rivals={rival_count}",
-        f"holder={describe_holder(task, context, spoken)}",
-        f"fit={fit}&holder={describe_holder(task, context, spoken).split('_')[0]}",
+        f"holder={holder}",
+        f"fit={fit}&holder={holder.split('_')[0]}",
         f"method={reading.method}",
         f"method={reading.method}&trade={work_object.trade}",
         f"unit={reading.unit}&spoken={spoken.measurement.unit}",

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from drafting.builtin.clauses import Reference, get_implied_name, parse_clauses
 from drafting.builtin.mentions import Mention
+from drafting.builtin.speech_acts import classify_speech_act
 from drafting.lexicon.entries import Action, Modifier, ObjectName, WorkObject
 from drafting.lexicon.tables import OBJECTS
 from drafting.parsing.sentences import Sentence
@@ -233,4 +234,6 @@ def find_mentions(sentences: Sequence[Sentence]) -> list[Mention]:
         for reference in references:
             history += filter(None, [resolve_reference(reference, history)])
         history[first_index:] = sorted(history[first_index:], key=lambda item: item.position)
+    for mention in history:
+        mention.speech_act = classify_speech_act(mention)
     return history

@@ -18,10 +18,10 @@ from drafting.parsing.measurements import Measurement
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
-SENTENCES_BEFORE = 5
+SENTENCES_BEFORE = 4
 SENTENCES_AFTER = 8
 ROOM_SIZE_SENTENCE_DISTANCE = 40
-MAX_NEARBY_COUNT = 16
+MAX_NEARBY_COUNT = 9
 MAX_ROOM_SIZE_COUNT = 3
 MAX_REVISIT_COUNT = 4
 QUANTITY_CUES = frozenset(
@@ -83,7 +83,7 @@ def find_measurements(
             revisit,
         )
         for sentence in sentences
-        for position in range(len(sentence.terms))
+        for position in sentence.measurement_positions
         if (measurement := get_measurement(sentence, position))
     ]
 
@@ -109,10 +109,10 @@ def list_measurements(task: Task, context: Context) -> list[SpokenMeasurement]:
     sentences = context.list_nearby_sentences(task, SENTENCES_BEFORE, SENTENCES_AFTER)
     nearby = find_measurements(task, context, sentences)
     spoken = sorted(nearby, key=lambda item: abs(item.relation.term_distance))[:MAX_NEARBY_COUNT]
-    for revisit in context.list_revisits(task):
+    for revisit in context.list_revisits(task)[:MAX_REVISIT_COUNT]:
         later = context.list_nearby_sentences(revisit, 0, 3)
         found = find_measurements(task, context, later, revisit)
-        spoken += [item for item in found if item.relation.intervening_count <= 1][
+        spoken += [item for item in found if item.relation.intervening_count == 0][
             :MAX_REVISIT_COUNT
         ]
     if "sq ft" in task.work_object.units:

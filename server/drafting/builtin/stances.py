@@ -6,7 +6,7 @@ from typing import Literal
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.mentions import Mention
-from drafting.builtin.speech_acts import classify_speech_act, get_lead
+from drafting.builtin.speech_acts import get_lead
 from drafting.builtin.tasks import Task
 
 Stance = Literal["ordered", "listed", "refused", "recapped", "open"]
@@ -60,7 +60,7 @@ def is_refusal(mention: Mention, context: Context) -> bool:
 
 def is_order(mention: Mention, context: Context) -> bool:
     """Return whether the mention is "we will replace the tub", "they want a new tub" or a list."""
-    act = classify_speech_act(mention)
+    act = mention.speech_act
     if mention.origin not in ("noun", "material", "implied") or mention.is_location:
         return False
     if mention.has_named_action:
@@ -123,37 +123,55 @@ def list_later_mentions(task: Task, context: Context) -> list[Mention]:
     return sorted([*mentions, *revisits], key=lambda mention: mention.offset)
 
 
-def classify_stance(task: Task, context: Context) -> Stance:
-    is_discussed = any(
-        other.anchor.offset < task.anchor.offset for other in context.list_related_tasks(task)
+def is_listed(mention: Mention) -> bool:
+    """Return whether the mention is a likely entry of a dictated list, though not an order."""
+    cues = mention.sentence.cue_categories
+    is_faulty = mention.speech_act == "description" and "defect" in cues
+    is_undecided = mention.determiner in ("a", "an") and not UNDECIDED_CUES.isdisjoint(cues)
+    is_entry = mention.origin == "repeated" or mention.speech_act in (
+        "fragment",
+        "possible",
+        "order",
     )
-    act, opening = classify_speech_act(task.anchor), task.anchor.sentence.terms[0].text
-    is_restated = act in ("plan", "commitment") or (
-        act == "order" and opening not in ("so", "okay")
-    )
-    if is_discussed and not is_restated and is_in_recap(task, context):
-        return "recapped"
+    return mention.origin != "ellipsis" and (is_entry or is_faulty or is_undecided)
+
+
+def is_refused(task: Task, context: Context) -> bool:
+    """Return whether the last word on the task is a refusal."""
     for mention in reversed(list_later_mentions(task, context)):
+        # Later talk retracts stated work only by naming it: "scratch that door", "no island".
+        is_retraction = (
+            mention.determiner in ("no", "that") or "refusal" in mention.sentence.cue_categories
+        )
         if is_refusal(mention, context) and (
-            mention in task.mentions
-            or not task.stage
-            or mention.determiner in ("no", "that")
-            or "refusal" in mention.sentence.cue_categories
+            mention in task.mentions or not task.stage or is_retraction
         ):
-            return "refused"
+            return True
         if mention.has_named_action or mention.is_new:
-            break
+            return False
+    return False
+
+
+def is_recapped(task: Task, context: Context) -> bool:
+    anchor = task.anchor
+    opens_recap = anchor.sentence.terms[0].text in ("so", "okay")
+    if anchor.speech_act in ("plan", "commitment") or (
+        anchor.speech_act == "order" and not opens_recap
+    ):
+        return False
+    is_discussed = any(
+        other.anchor.offset < anchor.offset for other in context.list_related_tasks(task)
+    )
+    return is_discussed and is_in_recap(task, context)
+
+
+def classify_stance(task: Task, context: Context) -> Stance:
+    if is_recapped(task, context):
+        return "recapped"
+    if is_refused(task, context):
+        return "refused"
     if not OPPOSING_CUES.isdisjoint(list_verdicts(task, context)):
         return "open"
     if is_order(task.anchor, context):
         return "ordered"
-    is_listed = (
-        task.anchor.origin == "repeated"
-        or act in ("fragment", "possible", "order")
-        or (act == "description" and task.anchor.sentence.cue_categories & {"defect"})
-    )
-    return (
-        "listed"
-        if context.is_dictation and is_listed and task.anchor.origin != "ellipsis"
-        else "open"
-    )
+    return "listed" if context.is_dictation and is_listed(task.anchor) else "open"

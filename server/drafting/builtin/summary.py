@@ -4,7 +4,6 @@ from collections.abc import Iterator
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context, get_main_mentions
-from drafting.builtin.speech_acts import classify_speech_act
 from drafting.builtin.stances import (
     OPPOSING_CUES,
     UNDECIDED_CUES,
@@ -34,7 +33,7 @@ def is_retracted(task: Task, context: Context) -> bool:
         revisit.work_object is task.work_object
         and is_same_area(revisit.area, task.area)
         and (
-            classify_speech_act(revisit.anchor) == "negated"
+            revisit.anchor.speech_act == "negated"
             or not revisit.anchor.sentence.cue_categories.isdisjoint(
                 {"refusal", "deferral", "delegation"}
             )
@@ -46,7 +45,7 @@ def is_retracted(task: Task, context: Context) -> bool:
 def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     """Describe the course of the talk: who said what about the task, and how it ended."""
     anchor, mentions = task.anchor, get_main_mentions(task)
-    act = classify_speech_act(anchor)
+    act = anchor.speech_act
     speaker = context.speakers[anchor.sentence.index]
     verdicts = list_verdicts(task, context)
     opposing = [verdict for verdict in verdicts if verdict in OPPOSING_CUES]
@@ -72,14 +71,14 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     yield from (f"any_verdict={verdict}" for verdict in verdicts)
     yield f"conditional={bool(anchor.sentence.cue_categories & {'condition', 'possibility'})}"
     yield f"range={context.find_range(task) is not None}"
-    yield f"first_act={classify_speech_act(mentions[0])}"
-    yield f"last_act={classify_speech_act(mentions[-1])}"
+    yield f"first_act={mentions[0].speech_act}"
+    yield f"last_act={mentions[-1].speech_act}"
     yield f"speakers={sorted({context.speakers[m.sentence.index] for m in mentions})}"
     yield f"recap={is_in_recap(task, context)}"
-    yield from (f"any_act={classify_speech_act(mention)}" for mention in mentions)
+    yield from (f"any_act={mention.speech_act}" for mention in mentions)
     for revisit in context.list_revisits(task):
         if revisit.work_object is task.work_object:
-            revisit_act = classify_speech_act(revisit.anchor)
+            revisit_act = revisit.anchor.speech_act
             yield f"revisit_act={revisit_act}&recap={is_in_recap(revisit, context)}"
     for sentence in context.sentences[anchor.sentence.index + 1 : anchor.sentence.index + 4]:
         if sentence.terms[0].segment_index != anchor.segment_index:

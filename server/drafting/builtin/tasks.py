@@ -6,7 +6,6 @@ from dataclasses import dataclass, field
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.mentions import SELECTION_KINDS, Mention
-from drafting.builtin.speech_acts import classify_speech_act
 from drafting.lexicon.entries import Action, WorkObject
 
 NEARBY_SENTENCE_DISTANCE = 6
@@ -125,9 +124,10 @@ def can_join(mention: Mention, task: Task, has_area_change: bool) -> bool:
     )
     if task.stage == "remove" and not stage and is_later_sentence and is_selection:
         return False
-    if (has_area_change and not is_same_area(mention.area, task.area)) or is_other_kind(
-        mention, task
-    ):
+    is_area_guessed = not task.stage and task.area == task.work_object.default_area
+    if (
+        has_area_change and not is_area_guessed and not is_same_area(mention.area, task.area)
+    ) or is_other_kind(mention, task):
         return False
     return mention.name.work_object.is_related_to(task.work_object)
 
@@ -140,7 +140,7 @@ def find_linked_task(mention: Mention, task_by_mention: Mapping[Mention, Task]) 
         return None
     task, stage = task_by_mention[mention.antecedent], get_mention_stage(mention)
     is_same_sentence = (
-        mention.sentence is task.anchor.sentence and classify_speech_act(task.anchor) != "negated"
+        mention.sentence is task.anchor.sentence and task.anchor.speech_act != "negated"
     )
     is_compatible = task.stage in ("", stage) or (not stage and task.stage != "remove")
     is_moved = mention.area != task.area

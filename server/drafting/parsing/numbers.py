@@ -27,6 +27,7 @@ SCALES = {"hundred": 100, "thousand": 1000, "dozen": 12}
 FRACTIONS = {"half": 2, "quarter": 4, "quarters": 4, "eighth": 8, "eighths": 8}
 # Before one of these units, "two thirty" is a count and a size, not 230.
 SIZE_WORDS = frozenset(["inch", "gallon", "amp", "by", "pound", "watt"])
+NUMBER_OPENERS = frozenset([*SMALL_NUMBERS, *TENS, *SCALES, *PLURAL_NUMBERS, "a", "an", "half"])
 DIGITS_PATTERN = re.compile(r"(\d{0,12}\.?\d{1,12})(?:/([1-9]\d{0,3}))?")
 
 Reading = tuple[float, int]
@@ -116,7 +117,8 @@ def merge_numbers(words: Sequence[Word]) -> list[Word]:
     merged = []
     index = 0
     while index < len(words):
-        reading = read_number(texts, index)
+        can_start_number = texts[index] in NUMBER_OPENERS or texts[index][-1].isdigit()
+        reading = read_number(texts, index) if can_start_number else None
         if reading is None:
             merged.append(words[index])
             index += 1

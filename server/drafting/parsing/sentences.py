@@ -4,6 +4,7 @@ import re
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import accumulate
 
 from drafting.lexicon.tables import CUE_PATTERNS
@@ -14,6 +15,7 @@ from drafting.parsing.terms import Term, find_terms
 from drafting.parsing.words import Word, split_sentences, split_words
 from transcription.schema import Segment
 
+COUNT_WORDS = frozenset(["both", "pair", "couple", "each", "either", "another"])
 MAX_DICTATION_SENTENCE_COUNT = 18
 QUESTION_PATTERN = re.compile(
     r"(what|how) about|how much|(can|could|should|would|do|does|is|are) (we|you|i|there|they)\b"
@@ -30,7 +32,10 @@ class Cue:
 
 @dataclass(frozen=True, slots=True)
 class Sentence:
-    """`offset` is the number of terms in the transcript before this sentence."""
+    """`offset` is the number of terms in the transcript before this sentence.
+
+    `measurement_positions` holds the indexes of the numbers, and of words such as "both".
+    """
 
     index: int
     offset: int
@@ -38,6 +43,7 @@ class Sentence:
     cues: Sequence[Cue]
     cue_categories: frozenset[str]
     is_question: bool
+    measurement_positions: Sequence[int]
 
 
 def is_question(terms: Sequence[Term]) -> bool:
@@ -57,7 +63,13 @@ def find_cues(terms: Sequence[Term]) -> list[Cue]:
     ]
 
 
-def parse_sentences(segments: Sequence[Segment]) -> list[Sentence]:
+def parse_sentences(segments: Sequence[Segment]) -> Sequence[Sentence]:
+    return parse_transcript(tuple(segments))
+
+
+# The built-in drafter and then the validators parse the same transcript.
+@lru_cache(maxsize=1)
+def parse_transcript(segments: tuple[Segment, ...]) -> Sequence[Sentence]:
     sentences = []
     offset = 0
     term_lists = [
@@ -67,7 +79,14 @@ def parse_sentences(segments: Sequence[Segment]) -> list[Sentence]:
     for index, terms in enumerate(choose_senses(term_lists)):
         cues = find_cues(terms)
         categories = frozenset(cue.category for cue in cues)
-        sentences.append(Sentence(index, offset, terms, cues, categories, is_question(terms)))
+        positions = [
+            position
+            for position, term in enumerate(terms)
+            if term.measurement or term.text in COUNT_WORDS
+        ]
+        sentences.append(
+            Sentence(index, offset, terms, cues, categories, is_question(terms), positions)
+        )
         offset += len(terms)
     return sentences
 

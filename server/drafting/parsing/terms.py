@@ -31,6 +31,9 @@ PUNCTUATION = frozenset(",.?!")
 PHRASES = frozenset([*OBJECT_NAMES, *VERB_FORMS, *AREAS, *MODIFIERS, *IDIOMS])
 # Finds "back splash" as "backsplash", and "downspout" however the lexicon spaces it.
 PHRASES_BY_SPELLING = {"".join(phrase): phrase for phrase in sorted(PHRASES)}
+SPELLING_PREFIXES = frozenset(
+    spelling[:length] for spelling in PHRASES_BY_SPELLING for length in range(1, len(spelling) + 1)
+)
 PREFIX_WORDS = frozenset(["back", "down", "under", "over", "up", "water", "hand", "air", "side"])
 SEPARABLE_VERBS = frozenset(
     phrase[: phrase.index(GAP_MARKER)] for phrase in VERB_FORMS if GAP_MARKER in phrase
@@ -89,14 +92,20 @@ def is_word_part(text: str) -> bool:
 
 
 def find_phrase(texts: Sequence[str], start: int) -> tuple[Phrase, int] | None:
-    for end in range(min(start + MAX_TERM_LENGTH, len(texts)), start, -1):
-        phrase = tuple(texts[start:end])
-        if phrase in PHRASES:
-            return phrase, end
-        respelled = PHRASES_BY_SPELLING.get("".join(phrase))
-        if respelled and all(map(is_word_part, phrase)):
-            return respelled, end
-    return None
+    """Return the longest phrase of the lexicon at `start`, and the index of the word after it."""
+    match = None
+    spelling = ""
+    for end in range(start + 1, min(start + MAX_TERM_LENGTH, len(texts)) + 1):
+        spelling += texts[end - 1]
+        if spelling not in SPELLING_PREFIXES:
+            break
+        if respelled := PHRASES_BY_SPELLING.get(spelling):
+            phrase = tuple(texts[start:end])
+            if phrase in PHRASES:
+                match = phrase, end
+            elif all(map(is_word_part, phrase)):
+                match = respelled, end
+    return match
 
 
 def match_terms(words: Sequence[Word]) -> list[Term]:
