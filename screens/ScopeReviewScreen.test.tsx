@@ -85,6 +85,7 @@ describe('Scope Review', () => {
   test.each([
     ['$1,080.00', true],
     ['Out of date', false],
+    ['Update quote', false],
   ])('a saved quote shows as "%s"', async (expected, isCurrent) => {
     const { account, jobId, listItems, open } = await seedScope([WALLS], { status: 'approved' });
     account.save('quote', 'quote', {
@@ -107,6 +108,17 @@ describe('Scope Review', () => {
 
     expect(getButton(/^Paint walls.*Not included$/)).toBeOnTheScreen();
     expect(getButton('Approve')).toBeEnabled();
+  });
+
+  test('a job that another phone has recorded leads to its progress', async () => {
+    const { phone, account, jobId } = await openScope([WALLS]);
+    await act(async () => phone.device.isOnline.setValue(false));
+    account.updateJob(jobId, { ...RECORDED_JOB, status: 'transcribing' });
+    await act(async () => phone.device.isOnline.setValue(true));
+
+    await pressButton('See progress');
+
+    expect(await screen.findByText('Building your scope')).toBeOnTheScreen();
   });
 
   test('the arrows reorder items without dragging', async () => {

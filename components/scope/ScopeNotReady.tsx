@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { RejectedChanges } from '@/components/sync/RejectedChanges';
@@ -12,6 +12,8 @@ import { getJobTitle } from '@/utils/jobDetails';
 /** Shown when the job has left review, as it does when another phone has recorded it. */
 export function ScopeNotReady({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
+  const openProcessing = () =>
+    navigation.dispatch(StackActions.replace('Processing', { jobId: job.id }));
   return (
     <Screen>
       <Header title={getJobTitle(job)} onBack={navigation.goBack} />
@@ -20,8 +22,8 @@ export function ScopeNotReady({ job }: { job: Job }): ReactElement {
         <EmptyState
           illustration="scope"
           title="The scope isn’t ready"
-          message="Open the job from your list to see where it stands."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
+          message="This job was changed on another phone."
+          action={{ label: 'See progress', onPress: openProcessing }}
         />
       </ScrollContent>
     </Screen>

@@ -15,6 +15,25 @@ test('a job that another phone deletes while it is open', async ({ page, account
   await captureScreen(page, 'scope-deleted');
 });
 
+test('a job that another phone records while its scope is open', async ({ page, account }) => {
+  await account.createJob({}, []);
+  await openScope(page, account);
+  await page.context().setOffline(true);
+  await page.route('**/changes?*', async (route) => {
+    const response = await route.fetch({
+      url: route
+        .request()
+        .url()
+        .replace(/cursor=\d+/, 'cursor=0'),
+    });
+    const body = (await response.text()).replace('"status":"review"', '"status":"transcribing"');
+    await route.fulfill({ response, body });
+  });
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'See progress')).toBeVisible();
+  await captureScreen(page, 'scope-not-ready');
+});
+
 test('an expired session', async ({ page, account }) => {
   await openApp(page, account);
   await getButton(page, 'Record now').waitFor();

@@ -39,10 +39,9 @@ test('flag review', async ({ page, account }) => {
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'item-editor-flagged');
   await getButton(page, 'Back').click();
-  await expect(async () => {
-    await getButton(page, 'Keep').click({ timeout: 1000 });
-    await expect(getButton(page, 'Keep all')).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await getButton(page, 'Close').waitFor();
+  const confirmButton = getButton(page, /^(Keep|Not included)$/).last();
+  while (!(await getButton(page, 'Keep all').isVisible())) await confirmButton.click();
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'scope-assumed-tasks');
   await getButton(page, 'Keep 1').click();

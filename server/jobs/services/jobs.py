@@ -87,7 +87,7 @@ def _check_approval(job: Job, scope_hash: str) -> None:
         raise ApiError(409, "invalid_status", "This job has no scope to approve yet.")
     items = list(job.items.all())
     if compute_scope_hash(items) != scope_hash:
-        message = "The scope changed on another device. Review it and approve again."
+        message = "The scope changed on another phone. Review it and approve again."
         raise ApiError(409, "scope_changed", message)
     if any(item.flag != ItemFlag.NONE for item in items):
         raise ApiError(409, "open_flags", "Resolve every flagged item before approving.")
