@@ -1,0 +1,144 @@
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from drafting.lexicon.tables import AREAS, MODIFIERS, OBJECT_NAMES, STOP_WORDS, UNITS, VERB_FORMS
+from test_support.drafts import draft_lines, list_excluded_items, list_included_items
+
+
+def list_descriptions(*lines):
+    return [item.description for item in list_included_items(*lines)]
+
+
+def test_dictated_wishes_are_separate_items():
+    descriptions = list_descriptions("The client wants new quartz counters and a tile backsplash")
+
+    assert descriptions == ["Install new quartz countertops", "Install tile backsplash"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("So, uh, we'll put in a thirty-six inch vanity.", "Install 36-inch vanity"),
+        ("We'll rip out the carpet and pad.", "Tear out carpet and pad"),
+        ("Swap the laminate counters for quartz.", "Replace laminate countertops with quartz"),
+        ("We'll retile the surround, white subway.", "Tile surround in white subway"),
+        ("Sand and refinish the hardwood.", "Sand and refinish hardwood flooring"),
+    ],
+)
+def test_description_is_a_scope_line(text, expected):
+    assert list_descriptions(text) == [expected]
+
+
+def test_two_tasks_in_one_sentence_get_two_lines():
+    items = list_included_items("Patch two holes and paint the ceiling.")
+
+    assert [item.trade for item in items] == ["Drywall", "Painting"]
+
+
+def test_plain_order_is_not_flagged():
+    [item] = list_included_items("We will install a new dishwasher.")
+
+    assert item.flag == "none"
+
+
+def test_item_cites_the_segment_that_states_it():
+    [item] = list_included_items("Good morning.", "We will replace the faucet.")
+
+    assert item.source_segment_idx == 1
+
+
+def test_items_follow_the_rooms():
+    items = list_included_items(
+        "We're in the kitchen.", "Replace the faucet.", "Now the hall bath.", "Replace the faucet."
+    )
+
+    assert [item.area for item in items] == ["Kitchen", "Hall bath"]
+
+
+def test_same_in_the_next_room_repeats_the_work():
+    items = list_included_items(
+        "In the den, install vinyl plank, ten by twelve.", "Same thing in the office, ten by ten."
+    )
+
+    assert [(item.area, item.quantity) for item in items] == [("Den", 120), ("Office", 100)]
+
+
+def test_recap_adds_no_items():
+    descriptions = list_descriptions(
+        "Replace the toilet.",
+        "Replace the faucet.",
+        "Replace the mirror.",
+        "So that's the toilet, the faucet, and the mirror.",
+    )
+
+    assert descriptions == ["Replace toilet", "Replace faucet", "Replace mirror"]
+
+
+def test_undecided_material_is_unclear():
+    [item] = list_included_items(
+        "We need new counters, but they haven't decided, quartz or granite."
+    )
+
+    assert item.description.endswith("quartz or granite")
+    assert item.flag == "unclear"
+
+
+def test_possible_work_is_unclear():
+    [item] = list_included_items("We might replace the window.")
+
+    assert item.flag == "unclear"
+
+
+def test_misheard_noun_is_unclear():
+    items = list_included_items("We will replace the faucet and two chateaufalves.")
+
+    assert [item.flag for item in items] == ["none", "unclear"]
+
+
+def test_painting_by_the_owner_is_not_included():
+    [item] = draft_lines("We'll do the painting ourselves").items
+
+    assert (item.trade, item.is_excluded, item.flag) == ("Painting", True, "none")
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["Don't replace the toilet."],
+        ["She wants to keep the toilet."],
+        ["The toilet stays."],
+        ["The toilet can wait until next year."],
+        ["Replace the toilet.", "Actually, scratch the toilet."],
+    ],
+)
+def test_declined_work_is_not_included(lines):
+    assert list_included_items(*lines) == []
+    assert ["toilet" in item.description for item in list_excluded_items(*lines)] == [True]
+
+
+@pytest.mark.parametrize("lines", [[], [""], ["..."], ["Nice weather today."]])
+def test_transcript_without_work_gives_no_items(lines):
+    assert draft_lines(*lines).items == []
+
+
+PHRASES = [
+    " ".join(phrase)
+    for table in (OBJECT_NAMES, VERB_FORMS, AREAS, MODIFIERS, UNITS)
+    for phrase in table
+]
+NUMBERS = ["0", "1", "two", "12", "by", "1/0", "0.0001", "9" * 20, "a half", "hundred", "$5", "for"]
+WORDS = st.one_of(
+    st.sampled_from(PHRASES),
+    st.sampled_from(sorted(STOP_WORDS)),
+    st.sampled_from([*NUMBERS, ",", ".", "?", "the", "new", "same in here"]),
+    st.text(max_size=5),
+)
+
+
+@settings(derandomize=True, deadline=None, max_examples=150)
+@given(st.lists(st.lists(WORDS, max_size=14).map(" ".join), max_size=6))
+def test_any_text_gives_items_that_cite_a_segment(lines):
+    items = draft_lines(*lines).items
+
+    assert all(item.source_segment_idx in range(len(lines)) for item in items)

@@ -1,0 +1,90 @@
+import pytest
+
+from test_support.drafts import draft_lines, list_included_items
+
+
+def list_quantities(*lines):
+    return [(item.quantity, item.unit) for item in list_included_items(*lines)]
+
+
+def test_list_gives_each_item_its_own_quantity():
+    text = "One 30-inch vanity, 1,600 square feet of vinyl plank, and 80 of tile"
+
+    assert list_quantities(text) == [(1, "each"), (1600, "sq ft"), (80, "sq ft")]
+
+
+def test_corrected_side_is_multiplied():
+    [item] = list_included_items("The floor's twelve by fourteen, no, fifteen")
+
+    assert (item.quantity, item.unit, item.quantity_expression) == (180, "sq ft", "12 × 15")
+
+
+def test_wall_area_is_the_perimeter_times_the_height():
+    [item] = list_included_items(
+        "Paint the walls, the room's twelve by fourteen with eight-foot ceilings"
+    )
+
+    assert (item.quantity, item.quantity_expression) == (416, "2 × (12 + 14) × 8")
+    assert item.flag == "none"
+
+
+def test_walls_without_a_height_are_unclear():
+    [item] = list_included_items("Paint the walls, the room's twelve by fourteen")
+
+    assert (item.quantity, item.flag) == (None, "unclear")
+    assert "height" in item.flag_reason
+
+
+def test_walls_and_ceiling_of_one_room_get_their_own_areas():
+    text = "Paint the walls and ceiling, it's fifteen by twenty with eight foot ceilings."
+
+    assert sorted(list_quantities(text)) == [(300, "sq ft"), (560, "sq ft")]
+
+
+def test_number_repaired_from_a_homophone_is_unclear():
+    outlets, pulls = list_included_items("add to outlets and replace the cabinet poles")
+
+    assert (outlets.description, outlets.quantity, outlets.flag) == ("Add outlets", 2, "unclear")
+    assert pulls.description == "Replace cabinet pulls"
+
+
+def test_budget_gives_no_item():
+    assert draft_lines("We were hoping to stay under eight thousand").items == []
+
+
+def test_price_is_not_a_quantity():
+    assert list_quantities("Install 12 recessed lights at $85 each.") == [(12, "each")]
+
+
+def test_product_size_is_not_a_quantity():
+    assert list_quantities("Install a 36-inch vanity.") == [(1, "each")]
+
+
+def test_later_correction_replaces_the_quantity():
+    assert list_quantities("We'll add four cans.", "Actually, make that six.") == [(6, "each")]
+
+
+def test_same_footage_repeats_the_previous_quantity():
+    lines = ["Tear out the carpet, 300 square feet.", "Install laminate flooring, same footage."]
+
+    assert list_quantities(*lines) == [(300, "sq ft"), (300, "sq ft")]
+
+
+def test_count_of_another_task_is_not_borrowed():
+    lines = ["Replace the gutters.", "Replace three pipe boots."]
+
+    assert list_quantities(*lines) == [(None, None), (3, "each")]
+
+
+def test_size_of_another_room_is_not_borrowed():
+    lines = ["In the den, install carpet, ten by twelve.", "In the office, install hardwood."]
+
+    assert list_quantities(*lines) == [(120, "sq ft"), (None, None)]
+
+
+@pytest.mark.parametrize("spoken_range", ["two or three", "2 to 3"])
+def test_range_is_unclear(spoken_range):
+    [item] = list_included_items(f"Install {spoken_range} pendants.")
+
+    assert (item.quantity, item.flag) == (None, "unclear")
+    assert "2 to 3" in item.flag_reason
