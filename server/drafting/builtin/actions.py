@@ -5,10 +5,11 @@ from collections.abc import Sequence
 from drafting.builtin.context import Context
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
-from drafting.builtin.references import UNPAINTED_TRADES
+from drafting.builtin.references import is_paintable
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action
 from drafting.lexicon.tables import ACTIONS
+from drafting.parsing.sentences import Sentence
 
 SINGLE_VERB_FAMILIES = frozenset(["install", "remove"])
 MAX_VERB_COUNT = 3
@@ -52,7 +53,9 @@ def get_spoken_actions(task: Task) -> list[Action]:
     if "replace" in families or {"remove", "install"} <= families or is_renewed:
         return [next((a for a in actions if a.family == "replace"), ACTIONS["Replace"])]
     distinct = {
-        action.family if action.family in SINGLE_VERB_FAMILIES else action.verb: action
+        action.family
+        if action.family in SINGLE_VERB_FAMILIES
+        else action.verb.lower().split()[-1]: action
         for action in actions
     }
     return sorted(distinct.values(), key=lambda action: action.verb == "Paint")[-MAX_VERB_COUNT:]
@@ -79,6 +82,18 @@ def is_fixture_removal(task: Task) -> bool:
 
 def needs_verb(task: Task) -> bool:
     return not get_spoken_actions(task) or is_fixture_removal(task)
+
+
+def is_about_painting(neighbors: Sequence[Task], sentences: Sequence[Sentence]) -> bool:
+    has_finish = any(
+        term.modifier and term.modifier.kind in ("color", "finish")
+        for sentence in sentences
+        for term in sentence.terms
+    )
+    painted_count = sum(
+        other.stage == "finish" or other.work_object.trade == "Painting" for other in neighbors
+    )
+    return painted_count + has_finish >= 2
 
 
 def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
@@ -110,10 +125,12 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
         verbs = [work_object.default_verb]
     elif anchor.is_new:
         verbs = ["Install", "Replace"]
-    elif work_object.trade in UNPAINTED_TRADES:
+    elif not is_paintable(work_object):
         verbs.remove("Paint")
     elif anchor.conjunct_of and anchor.conjunct_of.name.work_object.default_verb == "Paint":
         verbs = ["Paint"]
+    elif not is_about_painting(neighbors, sentences):
+        verbs.remove("Paint")
     return [
         LabelOption(
             verb,
@@ -145,6 +162,10 @@ def list_trade_options(
         "action": [action.trade for action in actions if action.trade],
         "object": [work_object.trade],
     }
+    if action.verb in ("Demolish", "Gut"):
+        return [LabelOption("Demolition", [])]
+    if work_object.name in ("wall", "ceiling") and action.family == "repair":
+        return [LabelOption("Drywall", [])]
     trades = dict.fromkeys(
         [work_object.trade, *sources["action"], *sources["neighbors"], "Carpentry"]
     )
@@ -172,5 +193,6 @@ def list_trade_options(
         )
         for trade in trades
         if trade in (work_object.trade, *sources["action"])
-        or trade not in ("Demolition", "Painting")
+        or trade != "Demolition"
+        and (trade != "Painting" or action.family in ("clean", "prepare", "seal", "caulk"))
     ]

@@ -87,7 +87,7 @@ def classify_role(sentence: Sentence, start: int, end: int) -> str:
         return "indefinite"
     if (
         HEADING_PATTERN.search(lead)
-        or lead.startswith(("same ", "both"))
+        or re.match(r"both|same.* in\b", lead)
         or all(t.text in OPENING_WORDS or t.area or t.measurement for t in terms[:start])
     ):
         return "heading"

@@ -40,11 +40,11 @@ def starts_other_work(task: Task, context: Context, sentence: Sentence) -> bool:
     for mention in context.list_mentions_in(sentence):
         other = context.task_by_mention[mention]
         is_stated = mention is other.anchor and (other.stage or mention.count)
-        if (
-            is_stated
-            and context.probabilities[other] > 0.5
-            and not other.work_object.is_related_to(task.work_object)
-        ):
+        is_same_work = other.work_object.is_related_to(task.work_object) and other.stage in (
+            "",
+            task.stage,
+        )
+        if is_stated and context.probabilities[other] > 0.5 and not is_same_work:
             return True
     return False
 

@@ -21,7 +21,7 @@ from drafting.parsing.sentences import parse_sentences
 from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, DraftItem
 from transcription.schema import Segment
 
-MIN_ITEM_PROBABILITY = 0.35
+MIN_ITEM_PROBABILITY = 0.38
 MIN_BORROWED_QUANTITY_PROBABILITY = 0.6
 
 
@@ -34,6 +34,12 @@ def get_reading(candidate: Candidate) -> Reading | None:
     return Reading(1, "each") if is_single else None
 
 
+def is_recount(main: Candidate, other: Candidate) -> bool:
+    source = other.quantity.source
+    is_own = source is not None and source.sentence is other.task.anchor.sentence
+    return other is main or (is_own and other.task.work_object is main.task.work_object)
+
+
 def find_measured(main: Candidate, group: Sequence[Candidate]) -> Candidate:
     """Return the candidate whose quantity the item takes: the last that is sure of its own."""
     measured = [
@@ -41,7 +47,7 @@ def find_measured(main: Candidate, group: Sequence[Candidate]) -> Candidate:
         for candidate in group
         if candidate.quantity.source
         and candidate.quantity.probability >= MIN_BORROWED_QUANTITY_PROBABILITY
-        and (main.quantity.reading is None or candidate.task.work_object is main.task.work_object)
+        and (main.quantity.reading is None or is_recount(main, candidate))
     ]
     return measured[-1] if measured else main
 
@@ -50,6 +56,29 @@ def estimate_item_probability(
     group: Sequence[Candidate], outcomes: Mapping[Candidate, Outcome]
 ) -> float:
     return 1 - math.prod(1 - outcomes[candidate].item for candidate in group)
+
+
+def select_groups(
+    groups: Sequence[list[Candidate]], outcomes: Mapping[Candidate, Outcome]
+) -> list[list[Candidate]]:
+    """Keep the likely items, and the likely parts of work that no item on their line states."""
+    probabilities = [estimate_item_probability(group, outcomes) for group in groups]
+    covered_indexes = {
+        candidate.task.anchor.segment_index
+        for group, probability in zip(groups, probabilities, strict=True)
+        for candidate in group
+        if probability >= MIN_ITEM_PROBABILITY
+    }
+    selected = []
+    for group, probability in zip(groups, probabilities, strict=True):
+        outcome, index = outcomes[group[0]], group[0].task.anchor.segment_index
+        is_orphan = (
+            index not in covered_indexes and outcome.item + outcome.part / 2 >= MIN_ITEM_PROBABILITY
+        )
+        if probability >= MIN_ITEM_PROBABILITY or is_orphan:
+            selected.append(group)
+            covered_indexes.add(index)
+    return selected
 
 
 def build_included_item(
@@ -100,11 +129,8 @@ def build_items(candidates: Sequence[Candidate], context: Context, model: Model)
         item: estimate_outcome(item.features, item.stance, model["outcome"]) for item in candidates
     }
     included = [item for item in candidates if outcomes[item].is_agreed]
-    items = [
-        build_included_item(group, outcomes, context, model)
-        for group in merge_candidates(included, model["merge"])
-        if estimate_item_probability(group, outcomes) >= MIN_ITEM_PROBABILITY
-    ]
+    groups = select_groups(merge_candidates(included, outcomes, model["merge"]), outcomes)
+    items = [build_included_item(group, outcomes, context, model) for group in groups]
     excluded = {
         (item.task.area, item.task.work_object.name): item
         for item in reversed(candidates)

@@ -155,6 +155,10 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
 def describe_task(task: Task, context: Context) -> list[str]:
     mentions = get_main_mentions(task)
     anchor, work_object = task.anchor, task.work_object
+    is_discussed = any(
+        other.anchor.offset < anchor.offset and context.probabilities[other] > 0.6
+        for other in context.list_related_tasks(task)
+    )
     remaining_count = len(context.sentences) - mentions[0].sentence.index
     features = {
         "bias",
@@ -172,6 +176,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"mention_count={get_bucket(len(mentions), (1, 2, 3))}&acted={bool(task.stage)}",
         f"companions={bool(task.companions)}",
         f"dictation={context.is_dictation}",
+        f"is_late={remaining_count < 10}&discussed={is_discussed}&acted={bool(task.stage)}",
         f"salience={get_bucket(anchor.salience, (-3, -2, -1))}",
         f"has_noun={any(mention.origin == 'noun' for mention in mentions)}",
         f"range={context.find_range(task) is not None}",

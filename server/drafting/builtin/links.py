@@ -50,9 +50,10 @@ def bind_particles(mentions: Sequence[Mention]) -> None:
         terms = mention.sentence.terms
         index = mention.position + 1
         index += get_term(terms, index).text in ("is", "'s", "are")
+        head = mention.conjunct_of
         particle = get_term(terms, index).text
         ends_clause = get_term(terms, index + 1).text in (",", ".", "and", "")
-        is_idle = not (mention.actions or mention.preposition)
+        is_idle = not (mention.actions or mention.preposition or (head and head.has_named_action))
         if is_idle and ends_clause and particle in REMOVAL_PARTICLES | {"in"}:
             action = ACTIONS["Install" if particle == "in" else "Remove"]
             mention.actions, mention.verb_position = [action], index
@@ -68,13 +69,14 @@ def share_actions(mentions: Sequence[Mention]) -> None:
     """Give the members of a list the actions of its head, and link "replace X with Y"."""
     for mention in mentions:
         head = mention.conjunct_of
-        if head and mention.actions and not head.actions:
+        if head and mention.has_named_action and not head.has_named_action:
             head.actions, head.verb_position = mention.actions, mention.verb_position
     list_lengths = Counter(mention.conjunct_of for mention in mentions)
     replaced: Mention | None = None
     for mention in mentions:
         head = mention.conjunct_of
-        if head and not mention.actions and list_lengths[head] < MAX_LIST_LENGTH:
+        is_own_clause = mention.is_new and head and not head.is_new
+        if head and not (mention.actions or is_own_clause) and list_lengths[head] < MAX_LIST_LENGTH:
             mention.actions, mention.verb_position = head.actions, head.verb_position
             mention.is_new |= head.is_new and not mention.determiner
         elif replaced and names_replacement(mention):

@@ -1,13 +1,15 @@
 """Merges the candidates that make one line of the scope, such as a task and its correction."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.model import Features, Weights, choose_option, get_bucket
+from drafting.builtin.outcomes import Outcome
 from drafting.parsing.terms import get_symbol, get_term
 
 MAX_ADJACENT_SENTENCE_DISTANCE = 3
+MIN_DISTINCT_PROBABILITY = 0.6
 MAX_SEARCHED_CANDIDATE_COUNT = 60
 
 
@@ -133,12 +135,32 @@ def list_merge_options(candidate: Candidate, partners: Sequence[Candidate]) -> l
     return [["new"], *(describe_pair(partner, candidate) for partner in partners)]
 
 
-def merge_candidates(candidates: Sequence[Candidate], weights: Weights) -> list[list[Candidate]]:
+def are_distinct(
+    earlier: Candidate, later: Candidate, outcomes: Mapping[Candidate, Outcome]
+) -> bool:
+    """Return whether both are likely items of their own, so that merging would lose one."""
+    first, second = earlier.task, later.task
+    is_swap = (first.stage, second.stage) == ("remove", "install")
+    stages = {first.stage, second.stage} - {""}
+    is_same_work = first.work_object is second.work_object and len(stages) <= 1
+    probability = min(outcomes[earlier].item, outcomes[later].item)
+    return probability >= MIN_DISTINCT_PROBABILITY and not (is_swap or is_same_work)
+
+
+def merge_candidates(
+    candidates: Sequence[Candidate], outcomes: Mapping[Candidate, Outcome], weights: Weights
+) -> list[list[Candidate]]:
     groups: list[list[Candidate]] = []
     group_by_candidate: dict[Candidate, list[Candidate]] = {}
     for index, candidate in enumerate(candidates):
         earlier = candidates[max(index - MAX_SEARCHED_CANDIDATE_COUNT, 0) : index]
-        partners = list_partners(candidate, earlier)
+        partners = [
+            partner
+            for partner in list_partners(candidate, earlier)
+            if not any(
+                are_distinct(other, candidate, outcomes) for other in group_by_candidate[partner]
+            )
+        ]
         choice = choose_option(weights, list_merge_options(candidate, partners))
         if choice == 0:
             groups.append([])

@@ -16,6 +16,7 @@ from drafting.builtin.quantity_features import (
     describe_measurement,
     describe_reading,
     describe_sequence,
+    is_product_size,
 )
 from drafting.builtin.readings import Reading, combine_readings
 from drafting.builtin.spoken_measurements import (
@@ -74,6 +75,18 @@ def can_measure(task: Task, context: Context, spoken: SpokenMeasurement, reading
     relation = spoken.relation
     if belongs_elsewhere(task, context, spoken):
         return False
+    if reading.method == "area":
+        is_fixture = task.work_object.units == ("each",) and task.stage in ("install", "")
+        if is_fixture or is_product_size(spoken):
+            return False
+    following = get_term(spoken.sentence.terms, spoken.position + 1).object_name
+    if (
+        following
+        and following.is_plural
+        and spoken.measurement.unit is None
+        and reading.unit != "each"
+    ):
+        return spoken.measurement.kind == "dimensions"
     is_adjacent = 0 <= relation.sentence_distance <= 2 and relation.intervening_count <= 1
     is_usual = reading.unit in task.work_object.units
     return is_usual or (is_adjacent and reading.unit not in ("day", "gal"))

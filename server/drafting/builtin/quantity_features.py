@@ -33,7 +33,7 @@ def is_product_size(spoken: SpokenMeasurement) -> bool:
     is_attribute = (
         neighbors[1].text == "the"
         or neighbors[2].object_name
-        or any(term.modifier for term in neighbors)
+        or any(term.modifier and term.modifier.kind != "condition" for term in neighbors[1:])
     )
     return measurement.values in STOCK_SIZES and bool(is_attribute or measurement.values[0] <= 2)
 

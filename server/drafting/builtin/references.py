@@ -44,12 +44,15 @@ def can_be_made_of(work_object: WorkObject, material: Modifier) -> bool:
     return work_object.trade in material.trades and not is_other_covering
 
 
+def is_paintable(work_object: WorkObject) -> bool:
+    if work_object.trade in ("Flooring", "Tile", "HVAC"):
+        return work_object.name in ("flooring", "hardwood flooring", "radiator", "shower wall")
+    return work_object.trade not in UNPAINTED_TRADES and work_object.name != "wallpaper"
+
+
 def can_apply(action: Action, work_object: WorkObject) -> bool:
     if action.trade == "Painting":
-        return work_object.trade not in UNPAINTED_TRADES and work_object.name not in (
-            "wallpaper",
-            "carpet",
-        )
+        return is_paintable(work_object)
     implied = OBJECTS.get(action.implied_object_name or "")
     if implied is None or action.family in ("repair", "clean", "haul", "caulk", "finish"):
         return True

@@ -30,7 +30,7 @@ SATISFIED_TRAIL_PATTERN = re.compile(
 )
 REFUSING_TRAIL_PATTERN = re.compile(
     r"(((is|are|'s) )?(staying|stays?)( put| as is| as they are)?( [,.]|$)"
-    r"|(can|will have to) wait"
+    r"|(can|will have to) wait|(\S+ )?by (others|(the )?owner)"
     r"|(\S+ ){0,2}(my|our|him|her|them|your)sel(f|ves))"
 )
 
@@ -41,7 +41,13 @@ def is_refusal(mention: Mention, context: Context) -> bool:
     lead = get_lead(mention)
     if mention.sentence.is_question or mention.is_location or re.search(r"\bif\b", lead):
         return False
-    trail = " ".join(term.text for term in terms[mention.position + 1 : mention.position + 8])
+    members = [
+        other
+        for other in context.list_mentions_in(mention.sentence)
+        if other.conjunct_of is mention
+    ]
+    end = [mention, *members][-1].position
+    trail = " ".join(term.text for term in terms[end + 1 : end + 8])
     is_bare_no = (
         mention.determiner == "no"
         and mention.start <= 2
@@ -103,7 +109,9 @@ def is_in_recap(task: Task, context: Context) -> bool:
             for mention in mentions
         )
         comma_count = sum(term.text == "," for term in sentence.terms)
-        is_list = comma_count >= 2 and repeat_count >= max(MIN_RECAP_LENGTH, 0.6 * len(mentions))
+        is_list = (comma_count >= 2 or sentence.terms[0].text == "so") and repeat_count >= max(
+            MIN_RECAP_LENGTH, 0.5 * len(mentions)
+        )
         context.recap_by_index[sentence.index] = is_list and not any(
             term.text in ("will", "would") for term in sentence.terms[: mentions[0].position]
         )

@@ -9,15 +9,17 @@ from drafting.parsing.terms import Term
 
 SENTENCES_BEFORE = 6
 SENTENCES_AFTER = 1
-USUAL_SENSE_SCORE = 0.3
+USUAL_SENSE_SCORE = 0.8
 
 
 def get_senses(term: Term) -> Sequence[ObjectName]:
     return OBJECT_SENSES.get(tuple(term.text.split()), ()) if term.verb_form is None else ()
 
 
-def score_affinity(sense: WorkObject, neighbor: WorkObject) -> float:
-    shares_word = not set(sense.name.split()).isdisjoint(neighbor.name.split())
+def score_affinity(word: str, sense: WorkObject, neighbor: WorkObject) -> float:
+    shares_word = bool(
+        set(sense.name.split()) & set(neighbor.name.split()) - {word.removesuffix("s")}
+    )
     return 2 * (shares_word or sense.is_related_to(neighbor)) + (sense.trade == neighbor.trade)
 
 
@@ -26,7 +28,7 @@ def choose_sense(term: Term, neighbors: Sequence[tuple[WorkObject, int]]) -> Ter
     scores: dict[ObjectName | None, float] = {term.object_name: USUAL_SENSE_SCORE}
     for sense in get_senses(term):
         scores[sense] = scores.get(sense, 0) + sum(
-            score_affinity(sense.work_object, neighbor) / (1 + distance)
+            score_affinity(term.text, sense.work_object, neighbor) / (1 + distance)
             for neighbor, distance in neighbors
         )
     return replace(term, object_name=max(scores, key=lambda sense: scores[sense]))
