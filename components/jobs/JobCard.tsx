@@ -1,4 +1,5 @@
 import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon';
+import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { ICON_SIZES } from '@/constants/theme';
 import { useItems, useQuote } from '@/hooks/useLocalData';
@@ -29,16 +31,8 @@ function JobCardFooter({ job }: { job: Job }): ReactElement {
   const documents = { items: useItems(job.id), quote: useQuote(job.id) };
   const hasUnfinishedRecording = useJobRecording(job.id)?.status === 'unfinished';
   const { text, needsAttention, quoteTotal } = summarizeJob(job, documents, hasUnfinishedRecording);
-  const isRecording = useRecorderState((state) => state.activeJobId === job.id);
   const attentionColor = job.status === 'failed' ? 'danger' : 'warning';
 
-  if (isRecording) {
-    return (
-      <Text variant="label" color="info">
-        Recording now
-      </Text>
-    );
-  }
   if (job.status === 'transcribing' || job.status === 'drafting') {
     return (
       <View className="flex-1 gap-2">
@@ -75,19 +69,24 @@ export const JobCard = memo(function JobCard({
   onOpenMenu,
 }: JobCardProps): ReactElement {
   const title = getJobTitle(job);
+  const isRecording = useRecorderState((state) => state.activeJobId === job.id);
   return (
     <ListCard
       title={title}
       description={job.siteAddress ?? undefined}
       chips={
         <>
-          <JobStatusChip status={job.status} />
+          {isRecording ? (
+            <StatusChip tone="info" icon={Mic01Icon} label="Recording now" />
+          ) : (
+            <JobStatusChip status={job.status} />
+          )}
           <Text variant="caption" color="muted">
             {formatDay(job.createdAt)}
           </Text>
         </>
       }
-      footer={<JobCardFooter job={job} />}
+      footer={isRecording ? undefined : <JobCardFooter job={job} />}
       action={
         <IconButton
           icon={MoreVerticalIcon}
