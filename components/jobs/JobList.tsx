@@ -65,7 +65,7 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
   }
 
   const header = (
-    <View className="gap-2 pb-2">
+    <View className={`gap-2 ${hasFilters ? 'pb-2' : 'pb-3'}`}>
       {isSearching ? <ContentSearchNotice search={contentSearch} /> : <JobNotices />}
       {hasFilters && (
         <View className="-mx-4">
