@@ -127,7 +127,8 @@ def find_verb_object(
         if target or not actions[0].verb:
             return target
         target = read_unknown_object(sentence, last_index + 1, actions[-1].trade)
-        if target or any(term.text in PRONOUNS for term in terms[first_index + 1 : last_index + 2]):
+        following = {term.text for term in terms[first_index + 1 : last_index + 2]}
+        if target or not following.isdisjoint(PRONOUNS | {"the"}):
             return target
     if previous.area and not previous.object_name:
         return read_area_object(sentence, first_index - 1, actions)

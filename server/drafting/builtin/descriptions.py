@@ -97,7 +97,11 @@ def find_complement(task: Task, context: Context) -> str:
             and mention.sentence.terms[mention.position + 1].text not in (",", "and")
             and following.origin == "noun"
             and following.name.work_object is not task.work_object
-            and not (following.has_named_action or following.name.text in ("house", "room"))
+            and not (
+                following.has_named_action
+                or following.is_new
+                or following.name.text in ("house", "room")
+            )
         ):
             phrase = format_noun_phrase(following, get_own_modifiers(following))
             return f" {following.preposition} {phrase}"

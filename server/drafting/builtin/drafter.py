@@ -12,7 +12,8 @@ from drafting.builtin.candidates import (
 )
 from drafting.builtin.context import Context
 from drafting.builtin.descriptions import join_scope_lines
-from drafting.builtin.flags import find_exclusion_doubt, find_flag_reason
+from drafting.builtin.exclusions import build_excluded_items
+from drafting.builtin.flags import find_flag_reason
 from drafting.builtin.merging import merge_candidates
 from drafting.builtin.model import Model, load_model
 from drafting.builtin.outcomes import Outcome, estimate_outcome
@@ -111,19 +112,6 @@ def build_included_item(
     )
 
 
-def build_excluded_item(candidate: Candidate, outcome: Outcome) -> DraftItem:
-    reason = find_exclusion_doubt(outcome)
-    return DraftItem(
-        area=candidate.task.area,
-        trade=candidate.trade,
-        description=candidate.line.text,
-        flag="unclear" if reason else "none",
-        flag_reason=reason,
-        source_segment_idx=candidate.task.anchor.segment_index,
-        is_excluded=True,
-    )
-
-
 def build_items(candidates: Sequence[Candidate], context: Context, model: Model) -> list[DraftItem]:
     outcomes = {
         item: estimate_outcome(item.features, item.stance, model["outcome"]) for item in candidates
@@ -131,12 +119,7 @@ def build_items(candidates: Sequence[Candidate], context: Context, model: Model)
     included = [item for item in candidates if outcomes[item].is_agreed]
     groups = select_groups(merge_candidates(included, outcomes, model["merge"]), outcomes)
     items = [build_included_item(group, outcomes, context, model) for group in groups]
-    excluded = {
-        (item.task.area, item.task.work_object.name): item
-        for item in reversed(candidates)
-        if outcomes[item].is_excluded
-    }
-    items += [build_excluded_item(item, outcomes[item]) for item in excluded.values()]
+    items += build_excluded_items(candidates, outcomes)
     return sorted(items, key=lambda item: item.source_segment_idx or 0)
 
 

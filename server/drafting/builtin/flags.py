@@ -7,14 +7,12 @@ from dataclasses import dataclass
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.model import Weights, compute_probabilities
-from drafting.builtin.outcomes import Outcome
 from drafting.builtin.spoken_measurements import SpokenMeasurement, is_room_walls
 from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.numbers import format_number
 
 MIN_FLAGGED_PROBABILITY = 0.43
-MIN_CERTAIN_EXCLUSION_PROBABILITY = 0.5
 # Some of the doubt about an outcome is only about which candidate states it.
 OUTCOME_WEIGHT = 0.8
 
@@ -120,9 +118,3 @@ def find_flag_reason(
     doubts.sort(key=lambda doubt: -doubt.probability)
     others = [doubt for doubt in doubts[1:] if doubt.probability >= MIN_FLAGGED_PROBABILITY]
     return " ".join(doubt.reason for doubt in [doubts[0], *others])
-
-
-def find_exclusion_doubt(outcome: Outcome) -> str | None:
-    if outcome.excluded < MIN_CERTAIN_EXCLUSION_PROBABILITY:
-        return "This seemed to be left out. Confirm that it is not included."
-    return None

@@ -8,7 +8,7 @@ from drafting.builtin.stances import Stance
 # A "part" belongs to agreed work that another candidate states better.
 OUTCOME_NAMES = ("talk", "item", "part", "excluded")
 SETTLED_PROBABILITY = 0.9
-LISTED_PROBABILITY = 0.45
+LISTED_PROBABILITY = 0.6
 MIN_AGREED_PROBABILITY = 0.4
 MIN_EXCLUDED_PROBABILITY = 0.2
 

@@ -151,7 +151,14 @@ def narrow_options(task: Task, options: Sequence[QuantityOption]) -> list[Quanti
         and option.reading
         and classify_fit(task, source, option.reading) == "unit"
     ]
-    if own_sizes:
+    adjacent_sizes = [
+        option
+        for option in own_sizes
+        if option.source
+        and option.source.relation.is_on_topic
+        and option.source.offset > anchor.offset
+    ]
+    if own_sizes := adjacent_sizes or own_sizes:
         return own_sizes + [
             option
             for option, source in pairs

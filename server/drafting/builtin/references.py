@@ -127,7 +127,25 @@ def build_mention(
     return replace(mention, name=name, origin=origin, antecedent=antecedent)
 
 
+def name_debris(reference: Reference, history: Sequence[Mention]) -> ObjectName | None:
+    """Return "old water heater" for "haul away the old one" after its replacement."""
+    start = reference.position + 1
+    trail = [term.text for term in reference.sentence.terms[start : start + 3]]
+    replaced = [
+        mention
+        for mention in history[-MAX_HISTORY_LENGTH:]
+        if not mention.replaces
+        and any(action.family in ("replace", "remove") for action in mention.actions)
+    ]
+    is_hauled = any(action.family == "haul" for action in reference.actions)
+    if is_hauled and replaced and trail[1:] in (["old", "one"], ["old", "ones"]):
+        return ObjectName(OBJECTS["debris"], f"old {replaced[-1].name.text}")
+    return None
+
+
 def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Mention | None:
+    if debris_name := name_debris(reference, history):
+        return build_mention(reference, debris_name, "implied", None)
     scores = {
         item: score_antecedent(reference, item) for item in list_antecedents(reference, history)
     }

@@ -72,8 +72,8 @@ def is_order(mention: Mention, context: Context) -> bool:
     if mention.has_named_action:
         is_verb_first = (mention.verb_position or 0) < mention.position
         return (
-            act == "commitment"
-            or (context.is_dictation and act in ("plan", "need", "wish"))
+            act in ("commitment", "plan")
+            or (context.is_dictation and act in ("need", "wish"))
             or (act == "order" and is_verb_first)
         )
     if not context.is_dictation:

@@ -52,19 +52,28 @@ def repair_trade_words(words: Sequence[Word]) -> list[Word]:
 
 
 def repair_by_sound(words: Sequence[Word]) -> list[Word]:
-    """Replace each run of words that holds no term, but sounds like one, best match first."""
+    """Replace each run of words that sounds like a term, best match first.
+
+    A word that is a term already is never changed, though it may be part of a longer one.
+    """
     texts = [word.text for word in words]
     is_taken = [not (text.isalpha() or text == "'s") or text in NUMBER_WORDS for text in texts]
+    is_known = [False] * len(texts)
     for start in range(len(texts)):
         if known := find_phrase(texts, start):
-            is_taken[start : known[1]] = [True] * (known[1] - start)
+            is_known[start : known[1]] = [True] * (known[1] - start)
+    is_rare = [
+        WORD_COUNTS.get(text, 0) <= MAX_MISHEARD_WORD_COUNT and not is_term
+        for text, is_term in zip(texts, is_known, strict=True)
+    ]
     matches = [
         (*match, start, end)
         for start in range(len(texts))
         for end in range(start + 1, min(start + MAX_PHRASE_LENGTH, len(texts)) + 1)
         if not any(is_taken[start:end])
-        and min(WORD_COUNTS.get(text, 0) for text in texts[start:end]) <= MAX_MISHEARD_WORD_COUNT
+        and any(is_rare[start:end])
         and (match := find_similar_term(tuple(texts[start:end])))
+        and all(texts[index] in match[1] for index in range(start, end) if is_known[index])
     ]
     replacements = [[word] for word in words]
     for _, term, start, end in sorted(matches, reverse=True):
@@ -100,7 +109,7 @@ def is_misheard_number(texts: Sequence[str], index: int) -> bool:
     if following in ("hundred", "thousand"):
         return not is_number(texts, index - 1)
     unit = UNITS.get(tuple(texts[index + 1 : index + 3])) or UNITS.get((following,))
-    if unit in ("sq ft", "lin ft", "feet", "sheet", "inch", "coat", "yards"):
+    if unit in ("sq ft", "lin ft", "feet", "inch") or following in ("sheets", "coats", "yards"):
         return not is_number(texts, index - 1)
     is_count_of_pronoun = following == "of" and texts[index] not in ("free", "due", "ate", "won")
     if is_count_of_pronoun and not is_number(texts, index - 1):

@@ -39,7 +39,8 @@ MIN_KEY_LENGTH = 4
 SIMILARITY_WEIGHT = 7.0
 SAME_SOUND_WEIGHT = 1.5
 KEY_LENGTH_WEIGHT = 0.4
-HEARD_FREQUENCY_WEIGHT = -1.0
+HEARD_FREQUENCY_WEIGHT = -1.4
+UNKNOWN_WORD_WEIGHT = 0.5
 MIN_SCORE = 10.5
 MAX_SIMILARITY = 0.95
 
@@ -103,6 +104,7 @@ def find_similar_term(heard: Phrase) -> tuple[float, Phrase] | None:
             + HEARD_FREQUENCY_WEIGHT * get_frequency(heard)
             + SAME_SOUND_WEIGHT * (key == term_key)
             + KEY_LENGTH_WEIGHT * len(term_key)
+            + UNKNOWN_WORD_WEIGHT * (get_frequency(heard) == 0)
         )
         if score + SIMILARITY_WEIGHT * MAX_SIMILARITY >= MIN_SCORE:
             similarity = SequenceMatcher(None, "".join(heard), "".join(term)).ratio()

@@ -17,6 +17,7 @@ from drafting.lexicon.tables import (
     STOP_WORDS,
     VERB_FORMS,
     VERB_INTRODUCERS,
+    WORD_CLASSES,
     Phrase,
 )
 from drafting.parsing.measurements import Measurement, format_size, read_measurement
@@ -200,7 +201,8 @@ def is_used_as_verb(terms: Sequence[Term], index: int) -> bool:
 
 def choose_part_of_speech(terms: Sequence[Term], index: int) -> Term:
     term, previous, following = terms[index], get_term(terms, index - 1), get_term(terms, index + 1)
-    if term.text in VERB_LIKE_NOUNS and not is_used_as_noun(terms, index):
+    is_symptom = term.text in WORD_CLASSES["symptom_verbs"] and previous.object_name is not None
+    if is_symptom or (term.text in VERB_LIKE_NOUNS and not is_used_as_noun(terms, index)):
         return Term(term.text, term.segment_index)
     if term.verb_form is None:
         is_unlisted_verb = (

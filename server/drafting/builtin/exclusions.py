@@ -1,0 +1,75 @@
+"""Writes the work that was declined, postponed or left to others as "Not included" items."""
+
+from collections.abc import Mapping, Sequence
+
+from drafting.builtin.candidates import Candidate
+from drafting.builtin.outcomes import Outcome
+from drafting.builtin.tasks import STAGES
+from drafting.schema import DraftItem
+
+MIN_CERTAIN_PROBABILITY = 0.5
+MAX_REPEAT_SENTENCE_DISTANCE = 8
+DOUBT_REASON = "This seemed to be left out. Confirm that it is not included."
+
+
+def describe_exclusion(candidate: Candidate) -> str:
+    """Return the scope line, without a verb that would claim more than was said."""
+    line = candidate.line
+    if line.is_verb_spoken or candidate.task.anchor.is_new or line.family == "finish":
+        return line.text
+    if "summary:any_verdict=retention" in candidate.features and line.verbs == "Install":
+        return f"Replace {line.noun_phrase}"
+    if "summary:any_verdict=delegation" in candidate.features and line.verbs in (
+        "Build",
+        "Rebuild",
+    ):
+        return f"Work on {line.noun_phrase}"
+    return line.text
+
+
+def get_work_key(candidate: Candidate) -> tuple[str, str, str]:
+    family = STAGES.get(candidate.line.family, candidate.line.family)
+    return candidate.task.area, candidate.task.work_object.name, family
+
+
+def is_repeat(candidate: Candidate, earlier: Candidate) -> bool:
+    first, second = earlier.task, candidate.task
+    distance = second.anchor.sentence.index - first.anchor.sentence.index
+    head_nouns = {
+        item.line.noun_phrase.split()[-1].removesuffix("s") for item in (earlier, candidate)
+    }
+    is_nearby_synonym = distance <= MAX_REPEAT_SENTENCE_DISTANCE and len(head_nouns) == 1
+    return first.area == second.area and (
+        first.work_object is second.work_object or is_nearby_synonym
+    )
+
+
+def build_excluded_items(
+    candidates: Sequence[Candidate], outcomes: Mapping[Candidate, Outcome]
+) -> list[DraftItem]:
+    """Return one item for each excluded piece of work, however often it came up."""
+    agreed_work = {get_work_key(item) for item in candidates if outcomes[item].is_agreed}
+    probabilities: dict[Candidate, float] = {}
+    for candidate in candidates:
+        outcome = outcomes[candidate]
+        is_unnamed = all(mention.antecedent for mention in candidate.task.mentions)
+        is_unfounded = is_unnamed or get_work_key(candidate) in agreed_work
+        if outcome.is_excluded and (
+            outcome.excluded >= MIN_CERTAIN_PROBABILITY or not is_unfounded
+        ):
+            first = next(
+                (other for other in probabilities if is_repeat(candidate, other)), candidate
+            )
+            probabilities[first] = max(probabilities.get(first, 0), outcome.excluded)
+    return [
+        DraftItem(
+            area=candidate.task.area,
+            trade=candidate.trade,
+            description=describe_exclusion(candidate),
+            flag="none" if probability >= MIN_CERTAIN_PROBABILITY else "unclear",
+            flag_reason=None if probability >= MIN_CERTAIN_PROBABILITY else DOUBT_REASON,
+            source_segment_idx=candidate.task.anchor.segment_index,
+            is_excluded=True,
+        )
+        for candidate, probability in probabilities.items()
+    ]
