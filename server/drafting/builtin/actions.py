@@ -193,6 +193,8 @@ def list_trade_options(
         )
         for trade in trades
         if trade in (work_object.trade, *sources["action"])
-        or trade != "Demolition"
-        and (trade != "Painting" or action.family in ("clean", "prepare", "seal", "caulk"))
+        or (
+            trade != "Demolition"
+            and (trade != "Painting" or action.family in ("clean", "prepare", "seal", "caulk"))
+        )
     ]

@@ -23,7 +23,7 @@ from drafting.builtin.stances import Stance, classify_stance
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
 
-MIN_CANDIDATE_PROBABILITY = 0.12
+MIN_CANDIDATE_PROBABILITY = 0.15
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -51,10 +51,17 @@ def find_tasks(sentences: Sequence[Sentence], model: Model) -> Context:
     )
 
 
+def is_bare_location(task: Task) -> bool:
+    """Return whether the task was only ever a place for something else, as in "by the sink"."""
+    return all(mention.is_location and mention.determiner == "the" for mention in task.mentions)
+
+
 def screen_tasks(context: Context, weights: Weights) -> Context:
     """Return a context in which passing remarks no longer interrupt the talk about a task."""
     probabilities = {
-        task: compute_probabilities(weights, [[], describe_task(task, context)])[1]
+        task: 0.0
+        if is_bare_location(task)
+        else compute_probabilities(weights, [[], describe_task(task, context)])[1]
         for task in context.probabilities
     }
     return Context(context.sentences, context.speakers, context.route, probabilities)

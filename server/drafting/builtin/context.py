@@ -63,6 +63,12 @@ def find_surface_sizes(sentences: Sequence[Sentence]) -> set[int]:
     }
 
 
+def rate_distance(mention: Mention, sentence: Sentence, offset: int) -> tuple[bool, int]:
+    """Order mentions by how likely the term at `offset` is about them: an earlier one wins."""
+    distance = offset - mention.offset
+    return mention.sentence is not sentence, distance if distance >= 0 else -4 * distance
+
+
 def get_offset(task: Task) -> int:
     return task.anchor.offset
 
@@ -151,15 +157,15 @@ class Context:
         return next((other for other in mentions if other.position > mention.position), None)
 
     def list_nearby_sentences(self, task: Task, before: int, after: int) -> list[Sentence]:
-        indexes = {
-            index
-            for mention in self.main_mentions[task]
-            for index in range(
-                max(mention.sentence.index - before, 0),
-                min(mention.sentence.index + after + 1, len(self.sentences)),
+        sentences: list[Sentence] = []
+        end = 0
+        for mention in self.main_mentions[task]:
+            start, end = (
+                max(mention.sentence.index - before, end),
+                mention.sentence.index + after + 1,
             )
-        }
-        return [self.sentences[index] for index in sorted(indexes)]
+            sentences += self.sentences[start:end]
+        return sentences
 
     def get_topic_at(self, offset: int) -> Task | None:
         """Return the task that was last spoken of at `offset`."""
@@ -190,20 +196,16 @@ class Context:
     def relate(self, task: Task, sentence: Sentence, position: int) -> Relation:
         """Relate the term at `position` to the mention of `task` that it most likely goes with."""
         offset = sentence.offset + position
-        if (task, offset) not in self.relations:
-            self.relations[task, offset] = self.find_relation(task, sentence, offset)
-        return self.relations[task, offset]
+        relation = self.relations.get((task, offset))
+        if relation is None:
+            relation = self.relations[task, offset] = self.find_relation(task, sentence, offset)
+        return relation
 
     def find_relation(self, task: Task, sentence: Sentence, offset: int) -> Relation:
-        mention = min(
-            self.main_mentions[task],
-            key=lambda mention: (
-                mention.sentence is not sentence,
-                offset - mention.offset
-                if offset >= mention.offset
-                else 4 * (mention.offset - offset),
-            ),
-        )
+        mentions = self.main_mentions[task]
+        mention = mentions[0]
+        if len(mentions) > 1:
+            mention = min(mentions, key=lambda other: rate_distance(other, sentence, offset))
         reach = offset
         if sentence.index > mention.sentence.index:
             # In a later sentence, a term goes with any topic in the rest of its own clause.

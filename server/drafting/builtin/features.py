@@ -46,6 +46,14 @@ def describe_phrase(mention: Mention) -> Iterator[str]:
     yield from (f"family={action.family}" for action in mention.actions)
 
 
+def describe_phrases(task: Task) -> Iterator[str]:
+    for mention in get_main_mentions(task):
+        for feature in describe_phrase(mention):
+            yield f"any_{feature}"
+            if mention is task.anchor:
+                yield f"anchor_{feature}"
+
+
 def describe_cues(task: Task, context: Context) -> Iterator[str]:
     last_mention = get_main_mentions(task)[-1]
     for sentence in context.list_nearby_sentences(task, 1, SENTENCES_AFTER):
@@ -183,8 +191,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"is_early={anchor.sentence.index < 5}&short={context.is_dictation}",
         f"is_late={remaining_count < 7}&short={context.is_dictation}",
         f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
-        *(f"anchor_{feature}" for feature in describe_phrase(anchor)),
-        *(f"any_{feature}" for mention in mentions for feature in describe_phrase(mention)),
+        *describe_phrases(task),
         *(f"summary:{feature}" for feature in summarize_discussion(task, context)),
         *describe_cues(task, context),
         *describe_discussion(task, context),

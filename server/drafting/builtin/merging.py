@@ -15,11 +15,14 @@ MAX_SEARCHED_CANDIDATE_COUNT = 60
 
 def can_merge(earlier: Candidate, later: Candidate) -> bool:
     first, second = earlier.task, later.task
+    distance = second.anchor.sentence.index - first.mentions[-1].sentence.index
+    is_related = first.work_object.is_related_to(second.work_object)
+    if distance > MAX_ADJACENT_SENTENCE_DISTANCE and not is_related:
+        return False
     stages = {first.stage, second.stage}
     if "remove" in stages and len(stages - {""}) > 1 and first.work_object.units[:1] != ("each",):
         return False
-    distance = second.anchor.sentence.index - first.mentions[-1].sentence.index
-    if first.work_object.is_related_to(second.work_object):
+    if is_related:
         if second.anchor.conjunct_of in first.mentions or (
             "open" not in (earlier.stance, later.stance) and first.area != second.area
         ):

@@ -118,7 +118,7 @@ def find_route(
         for area in evidence.areas:
             origin, total = leaders[-1] if leaders[0][0] == area else leaders[0]
             cost = evidence.move_costs.get((index, area), MOVE_COST)
-            total -= min(cost, cost * cost_factor)
+            total -= cost * cost_factor if cost > 0 else cost
             if total > totals[area]:
                 totals[area], origins[-1][area] = total, origin
             totals[area] += evidence.score_stay(index, area, passage_cost)

@@ -17,7 +17,8 @@ from drafting.parsing.terms import find_phrase
 from drafting.parsing.words import Word
 
 MAX_PHRASE_LENGTH = 3
-MAX_MISHEARD_WORD_COUNT = 6
+MAX_MISHEARD_WORD_COUNT = 2
+SOUND_ALIKE_OPENERS = frozenset(phrase[0] for phrase in SOUND_ALIKES)
 NUMBER_WORDS = frozenset([*SMALL_NUMBERS, *TENS, "hundred", "thousand"])
 NUMBER_HOMOPHONES = {
     "free": "three",
@@ -37,6 +38,8 @@ COUNT_INTRODUCERS = frozenset(["about", "are", "these", "those", "all", "be", "o
 
 def repair_trade_words(words: Sequence[Word]) -> list[Word]:
     texts = [word.text for word in words]
+    if SOUND_ALIKE_OPENERS.isdisjoint(texts):
+        return list(words)
     repaired: list[Word] = []
     index = 0
     while index < len(words):
@@ -63,15 +66,17 @@ def repair_by_sound(words: Sequence[Word]) -> list[Word]:
         if known := find_phrase(texts, start):
             is_known[start : known[1]] = [True] * (known[1] - start)
     is_rare = [
-        WORD_COUNTS.get(text, 0) <= MAX_MISHEARD_WORD_COUNT and not is_term
+        text.isalpha() and WORD_COUNTS.get(text, 0) <= MAX_MISHEARD_WORD_COUNT and not is_term
         for text, is_term in zip(texts, is_known, strict=True)
     ]
+    if not any(is_rare):
+        return list(words)
     matches = [
         (*match, start, end)
         for start in range(len(texts))
         for end in range(start + 1, min(start + MAX_PHRASE_LENGTH, len(texts)) + 1)
-        if not any(is_taken[start:end])
-        and any(is_rare[start:end])
+        if any(is_rare[start:end])
+        and not any(is_taken[start:end])
         and (match := find_similar_term(tuple(texts[start:end])))
         and all(texts[index] in match[1] for index in range(start, end) if is_known[index])
     ]
