@@ -142,35 +142,50 @@ def list_nouns(task: Task, phrase: str) -> list[str]:
     return list(dict.fromkeys(nouns))[:MAX_NOUN_COUNT]
 
 
-def write_scope_line(task: Task, actions: Sequence[Action], context: Context) -> ScopeLine:
-    family, named = actions[-1].family, get_named_mention(task)
+def split_selections(
+    task: Task, action: Action, modifiers: Sequence[Modifier]
+) -> tuple[list[Modifier], str]:
+    """Return the modifiers that precede the noun, and the " with quartz" that follows it."""
+    preposition = SELECTION_PREPOSITIONS.get(action.verb)
+    selections = [item for item in modifiers if preposition and item.kind in SELECTION_KINDS]
+    if action.family == "replace" and not any(mention.replaces for mention in task.mentions):
+        preposition, selections = "with", list_new_materials(task, modifiers)
+    if not selections or task.work_object.name == "tile":
+        return list(modifiers), ""
+    others = [modifier for modifier in modifiers if modifier not in selections]
+    return others, f" {preposition} {' '.join(format_modifiers(selections, ''))}"
+
+
+def write_noun_phrase(
+    task: Task, action: Action, context: Context, alternatives: Sequence[Modifier]
+) -> tuple[str, str]:
+    """Return the phrase that names the task's object, and the complement that follows it."""
+    family, named = action.family, get_named_mention(task)
     if family in SUPPLY_FAMILIES:
         modifiers = list_modifiers_of_new(task, named, context, keeps_condition=family == "replace")
     else:
         modifiers = list_modifiers_of_existing(task, named)
-    complement = find_complement(task, context)
-    if not complement:
+    place = find_complement(task, context)
+    if not place:
         modifiers += filter(None, [find_tiled_surface(task, context)])
-    alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
-    modifiers = [modifier for modifier in modifiers if modifier not in alternatives]
-    preposition = SELECTION_PREPOSITIONS.get(actions[-1].verb)
-    selections = [
-        modifier for modifier in modifiers if preposition and modifier.kind in SELECTION_KINDS
-    ]
-    if family == "replace" and not any(mention.replaces for mention in task.mentions):
-        preposition, selections = "with", list_new_materials(task, modifiers)
-    if selections and named.name.work_object.name != "tile":
-        modifiers = [modifier for modifier in modifiers if modifier not in selections]
-        complement = f" {preposition} {' '.join(format_modifiers(selections, ''))}"
+    chosen = [modifier for modifier in modifiers if modifier not in alternatives]
+    modifiers, selection = split_selections(task, action, chosen)
     if family == "install" and named.name.text in ("floor", "floors"):
         named = replace(named, name=replace(named.name, text="flooring"))
     phrase = describe_replacement(task, context) or format_noun_phrase(named, modifiers)
-    if phrase.split()[-1] == actions[-1].verb.lower():
-        actions = [ACTIONS["Install"]]
     if family in ("install", "replace") and is_owner_supplied(task, context):
         phrase = f"owner-supplied {phrase}"
     elif family == "install" and task.anchor.is_new:
         phrase = f"new {phrase}"
+    return phrase, selection or place
+
+
+def write_scope_line(task: Task, actions: Sequence[Action], context: Context) -> ScopeLine:
+    family = actions[-1].family
+    alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
+    phrase, complement = write_noun_phrase(task, actions[-1], context, alternatives)
+    if phrase.split()[-1] == actions[-1].verb.lower():
+        actions = [ACTIONS["Install"]]  # Not "Tile tile".
     finishes = list_finishes(task, context) if family in ("finish", "seal") else []
     suffixes = [
         " or ".join(item.text for item in alternatives),

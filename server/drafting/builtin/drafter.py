@@ -23,6 +23,7 @@ from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, Draft
 from transcription.schema import Segment
 
 MIN_ITEM_PROBABILITY = 0.38
+STATED_ACTION_BONUS = 0.3
 MIN_BORROWED_QUANTITY_PROBABILITY = 0.6
 
 
@@ -88,24 +89,25 @@ def build_included_item(
     context: Context,
     model: Model,
 ) -> DraftItem:
-    main = max(group, key=lambda item: outcomes[item].item + 0.3 * bool(item.task.stage))
+    main = max(
+        group, key=lambda item: outcomes[item].item + STATED_ACTION_BONUS * bool(item.task.stage)
+    )
     measured = find_measured(main, group)
     description = join_scope_lines(main.line, [candidate.line for candidate in group])
     reading = get_reading(measured if measured.quantity.reading else main)
     reason = find_flag_reason(
         group, measured, estimate_item_probability(group, outcomes), context, model["open"]
     )
+    # A removal that was merged into a replacement belongs to the trade that installs.
+    is_swap = description.startswith("Replace") and main.line.family == "remove"
+    expression = reading.expression if reading else None
     return DraftItem(
         area=main.task.area,
-        trade=group[-1].trade
-        if description.startswith("Replace") and main.line.family == "remove"
-        else main.trade,
+        trade=group[-1].trade if is_swap else main.trade,
         description=description,
         quantity=reading.value if reading else None,
         unit=reading.unit if reading else None,
-        quantity_expression=reading.expression[:MAX_LABEL_LENGTH]
-        if reading and reading.expression
-        else None,
+        quantity_expression=expression and expression[:MAX_LABEL_LENGTH],
         flag="unclear" if reason else "none",
         flag_reason=reason,
         source_segment_idx=main.task.anchor.segment_index,

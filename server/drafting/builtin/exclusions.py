@@ -1,6 +1,7 @@
 """Writes the work that was declined, postponed or left to others as "Not included" items."""
 
 from collections.abc import Mapping, Sequence
+from itertools import islice
 
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.outcomes import Outcome
@@ -9,6 +10,7 @@ from drafting.schema import DraftItem
 
 MIN_CERTAIN_PROBABILITY = 0.5
 MAX_REPEAT_SENTENCE_DISTANCE = 8
+MAX_COMPARED_COUNT = 30
 DOUBT_REASON = "This seemed to be left out. Confirm that it is not included."
 
 
@@ -57,9 +59,8 @@ def build_excluded_items(
         if outcome.is_excluded and (
             outcome.excluded >= MIN_CERTAIN_PROBABILITY or not is_unfounded
         ):
-            first = next(
-                (other for other in probabilities if is_repeat(candidate, other)), candidate
-            )
+            recent = islice(reversed(probabilities), MAX_COMPARED_COUNT)
+            first = next((other for other in recent if is_repeat(candidate, other)), candidate)
             probabilities[first] = max(probabilities.get(first, 0), outcome.excluded)
     return [
         DraftItem(

@@ -13,61 +13,57 @@ MIN_DISTINCT_PROBABILITY = 0.6
 MAX_SEARCHED_CANDIDATE_COUNT = 60
 
 
+def can_be_repeat(earlier: Candidate, later: Candidate, distance: int) -> bool:
+    """Return whether two tasks on related objects can be the same work."""
+    first, second = earlier.task, later.task
+    are_settled = "open" not in (earlier.stance, later.stance)
+    if second.anchor.conjunct_of in first.mentions or (are_settled and first.area != second.area):
+        return False
+    if earlier.stance == later.stance == "ordered" and first.stage == second.stage:
+        is_same_object = first.work_object is second.work_object
+        return is_same_object and compare_quantities(earlier, later) != "different"
+    stages = {first.stage, second.stage} - {""}
+    return distance <= MAX_ADJACENT_SENTENCE_DISTANCE or len(stages) <= 1
+
+
+def can_be_one_step(earlier: Candidate, later: Candidate) -> bool:
+    """Return whether two stated tasks of one sentence are a swap, or an object and its fitting."""
+    anchor = later.task.anchor
+    is_swap = (earlier.task.stage, later.task.stage) == ("remove", "install")
+    is_attached = anchor.preposition in ("with", "on") or not anchor.has_named_action
+    is_lone_noun = anchor.origin == "noun" and not (anchor.conjunct_of or anchor.count)
+    return (is_swap and earlier.trade != "Landscaping") or (is_attached and is_lone_noun)
+
+
+def can_be_part(earlier: Candidate, later: Candidate, distance: int) -> bool:
+    """Return whether the one of two tasks that has no action can be a detail of the other."""
+    anchor = later.task.anchor
+    is_listed = anchor.conjunct_of and (
+        anchor.count or anchor.determiner in ("a", "an") or earlier.trade != later.trade
+    )
+    is_settled = later.stance != "open" and (distance > 0 or earlier.stance != "open")
+    are_two_floors = "alternatives" not in later.features and all(
+        "flooring" in candidate.task.work_object.parent_names for candidate in (earlier, later)
+    )
+    is_separate = is_listed or are_two_floors or (is_settled and anchor.preposition != "with")
+    return not is_separate and compare_quantities(earlier, later) != "different"
+
+
 def can_merge(earlier: Candidate, later: Candidate) -> bool:
     first, second = earlier.task, later.task
     distance = second.anchor.sentence.index - first.mentions[-1].sentence.index
     is_related = first.work_object.is_related_to(second.work_object)
     if distance > MAX_ADJACENT_SENTENCE_DISTANCE and not is_related:
         return False
-    stages = {first.stage, second.stage}
-    if "remove" in stages and len(stages - {""}) > 1 and first.work_object.units[:1] != ("each",):
+    # Removing a surface is priced apart from laying the new one.
+    stages = {first.stage, second.stage} - {""}
+    if "remove" in stages and len(stages) > 1 and first.work_object.units[:1] != ("each",):
         return False
     if is_related:
-        if second.anchor.conjunct_of in first.mentions or (
-            "open" not in (earlier.stance, later.stance) and first.area != second.area
-        ):
-            return False
-        if earlier.stance == later.stance == "ordered" and first.stage == second.stage:
-            return (
-                first.work_object is second.work_object
-                and first.area == second.area
-                and compare_quantities(earlier, later) != "different"
-            )
-        return distance <= MAX_ADJACENT_SENTENCE_DISTANCE or len(stages - {""}) <= 1
-    if "" not in stages:
-        is_swap = (first.stage, second.stage) == (
-            "remove",
-            "install",
-        ) and earlier.trade != "Landscaping"
-        is_fitted = (
-            second.anchor.preposition in ("with", "on") or not second.anchor.has_named_action
-        )
-        return distance == 0 and (
-            is_swap
-            or (
-                is_fitted
-                and second.anchor.conjunct_of is None
-                and second.anchor.origin == "noun"
-                and not second.anchor.count
-            )
-        )
-    anchor = second.anchor
-    is_listed = anchor.conjunct_of and (
-        anchor.count or anchor.determiner in ("a", "an") or earlier.trade != later.trade
-    )
-    is_separate = (
-        later.stance != "open"
-        and (distance > 0 or earlier.stance != "open")
-        and anchor.preposition != "with"
-    )
-    is_separate |= (
-        "flooring" in set(first.work_object.parent_names) & set(second.work_object.parent_names)
-        and "alternatives" not in later.features
-    )
-    are_both_measured = compare_quantities(earlier, later) == "different"
-    return distance <= MAX_ADJACENT_SENTENCE_DISTANCE and not (
-        is_listed or is_separate or are_both_measured
-    )
+        return can_be_repeat(earlier, later, distance)
+    if first.stage and second.stage:
+        return distance == 0 and can_be_one_step(earlier, later)
+    return can_be_part(earlier, later, distance)
 
 
 def list_partners(candidate: Candidate, earlier: Sequence[Candidate]) -> list[Candidate]:

@@ -14,11 +14,11 @@ from drafting.parsing.sentences import Sentence, is_dictation
 # By the role of an area mention: the evidence for being there, and the cost of moving there.
 ROLE_SCORES = {"heading": 2.5, "place": 0.6, "modifier": 0.7, "passing": 0.4, "indefinite": 0.05}
 ROLE_MOVE_COSTS = {"heading": -1.5, "place": 0.6, "modifier": 1, "passing": 1.5, "indefinite": 4}
-FIRST_MENTION_DISCOUNT = 1.0
+FIRST_MENTION_DISCOUNT = 0.5
 # People speak of the roof from anywhere.
 ROOF_MOVE_COST = 2.0
 OBJECT_SCORE = 1.2
-LOCATION_OBJECT_SCORE = 0.5
+LOCATION_OBJECT_SCORE = 0.9
 OBJECT_MOVE_COST = 3.5
 MOVE_COST = 5.0
 DICTATION_COST_FACTOR = 0.25

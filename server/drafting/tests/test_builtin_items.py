@@ -142,3 +142,21 @@ def test_any_text_gives_items_that_cite_a_segment(lines):
     items = draft_lines(*lines).items
 
     assert all(item.source_segment_idx in range(len(lines)) for item in items)
+
+
+def test_declined_request_is_listed_once():
+    items = list_excluded_items("Could we get a utility sink?", "No, forget the sink.")
+
+    assert len(items) == 1
+
+
+def test_hauling_names_the_replaced_object():
+    descriptions = list_descriptions("Replace the water heater.", "Haul away the old one.")
+
+    assert descriptions == ["Replace water heater", "Haul away old water heater"]
+
+
+def test_fixture_that_needs_a_part_is_not_replaced():
+    descriptions = list_descriptions("The toilet keeps running, it needs a new flapper.")
+
+    assert descriptions == ["Install new flapper at toilet"]
