@@ -148,7 +148,7 @@ def split_selections(
     """Return the modifiers that precede the noun, and the " with quartz" that follows it."""
     preposition = SELECTION_PREPOSITIONS.get(action.verb)
     selections = [item for item in modifiers if preposition and item.kind in SELECTION_KINDS]
-    if action.family == "replace" and not any(mention.replaces for mention in task.mentions):
+    if action.verb == "Replace" and not any(mention.replaces for mention in task.mentions):
         preposition, selections = "with", list_new_materials(task, modifiers)
     if not selections or task.work_object.name == "tile":
         return list(modifiers), ""

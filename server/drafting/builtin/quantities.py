@@ -158,7 +158,9 @@ def narrow_options(task: Task, options: Sequence[QuantityOption]) -> list[Quanti
         and option.source.relation.is_on_topic
         and option.source.offset > anchor.offset
     ]
-    if own_sizes := adjacent_sizes or own_sizes:
+    # In "carpet in the den and plank elsewhere, 600 square feet" the size is not the carpet's.
+    has_own_area = any(term.area for term in anchor.sentence.terms[anchor.position :])
+    if own_sizes := adjacent_sizes or ([] if has_own_area else own_sizes):
         return own_sizes + [
             option
             for option, source in pairs

@@ -25,6 +25,7 @@ REFUSING_LEAD_PATTERN = re.compile(
 NEGATED_VERB_PATTERN = re.compile(
     r"(^|\b(we|i|us) (\w+ )?)(do |are |am |will )?not( going to| be)?$"
 )
+REQUEST_PATTERN = re.compile(r"\b(can|could|would|will) (you|we)\b")
 SATISFIED_TRAIL_PATTERN = re.compile(
     r"((in|on) (\S+ ){1,3})?(is|are|'s|looks?) (fine|okay|good)( \.|$| , leave)"
 )
@@ -64,11 +65,24 @@ def is_refusal(mention: Mention, context: Context) -> bool:
     )
 
 
+def is_granted_request(mention: Mention, context: Context) -> bool:
+    """Return whether the mention is "can you replace the fan?", answered by "sure"."""
+    replies = context.sentences[mention.sentence.index + 1 : mention.sentence.index + 2]
+    is_request = mention.has_named_action and REQUEST_PATTERN.search(get_lead(mention)) is not None
+    return is_request and any(
+        cue.category == "acceptance" and cue.position <= 2
+        for reply in replies
+        for cue in reply.cues
+    )
+
+
 def is_order(mention: Mention, context: Context) -> bool:
     """Return whether the mention is "we will replace the tub", "they want a new tub" or a list."""
     act = mention.speech_act
     if mention.origin not in ("noun", "material", "implied") or mention.is_location:
         return False
+    if is_granted_request(mention, context):
+        return True
     if mention.has_named_action:
         is_verb_first = (mention.verb_position or 0) < mention.position
         return (

@@ -160,3 +160,9 @@ def test_fixture_that_needs_a_part_is_not_replaced():
     descriptions = list_descriptions("The toilet keeps running, it needs a new flapper.")
 
     assert descriptions == ["Install new flapper at toilet"]
+
+
+def test_granted_request_is_an_item():
+    descriptions = list_descriptions("Can you put in a ceiling fan?", "No problem.")
+
+    assert descriptions == ["Install ceiling fan"]
