@@ -7,6 +7,9 @@ import { TestAccount } from './testAccount';
 
 export { expect };
 
+/** Gives access to the app's storage before the app starts. */
+const BLANK_PAGE = '<link rel="icon" href="data:,">';
+
 export const test = baseTest.extend<{ account: TestAccount }>({
   // A test fails on any uncaught error in the app.
   page: async ({ page }, provide) => {
@@ -30,7 +33,10 @@ export const test = baseTest.extend<{ account: TestAccount }>({
 /** Launches the app, signed in when `account` is given. `page.reload()` is a restart. */
 export async function openApp(page: Page, account?: TestAccount): Promise<void> {
   if (account) {
-    await page.goto('/status');
+    await page.route('/blank', (route) =>
+      route.fulfill({ contentType: 'text/html', body: BLANK_PAGE }),
+    );
+    await page.goto('/blank');
     const session = JSON.stringify(createStoredSession(account.tokens));
     await page.evaluate((text) => localStorage.setItem('secret:session', text), session);
   }
