@@ -12,7 +12,7 @@ from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.numbers import format_number
 
-MIN_FLAGGED_PROBABILITY = 0.43
+MIN_FLAGGED_PROBABILITY = 0.4
 # Some of the doubt about an outcome is only about which candidate states it.
 OUTCOME_WEIGHT = 0.8
 
