@@ -70,6 +70,8 @@ def is_acting_verb(terms: Sequence[Term], index: int) -> bool:
     if not form.action.verb or is_motion_verb(terms[index]):
         return True
     lead = {term.text for term in terms[max(index - 3, 0) : index]}
+    if previous == "you" and get_term(terms, index - 2).text in ("can", "could", "would", "will"):
+        return True
     if previous in ("they", "you") or not lead.isdisjoint(SUBORDINATORS):
         return False
     if previous == "to" and get_previous_word(terms, index - 1) not in INFINITIVE_HEADS:
