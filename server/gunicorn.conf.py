@@ -1,5 +1,6 @@
 """gunicorn reads this file when it is started in this directory."""
 
+import gc
 import logging
 import os
 
@@ -16,6 +17,11 @@ preload_app = True
 keepalive = 75
 graceful_timeout = 60
 control_socket_disable = True
+
+
+def when_ready(server: object) -> None:
+    """Exempts the preloaded code from garbage collection, whose full passes stall requests."""
+    gc.freeze()
 
 
 def remove_request_uri(record: logging.LogRecord) -> bool:
