@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.contrib.postgres.search import SearchQuery
-from django.db.models import Expression, F, Window
+from django.db.models import BooleanField, F, Func, Q, Window
 from django.db.models.functions import RowNumber
 
 from jobs.models import STEM_SEARCH_CONFIG, WORD_SEARCH_CONFIG, Job, ScopeItem, TranscriptSegment
@@ -38,18 +38,21 @@ def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
         SearchQuery(last_word, config=STEM_SEARCH_CONFIG)
         | SearchQuery(f"{last_word}:*", search_type="raw", config=WORD_SEARCH_CONFIG)
     )
+    # The index covers every account, so for a common word it is slower than reading a few jobs.
+    # ts_match_vq is the function behind the @@ operator, and does not use the index.
+    row_match = Q(Func("search_vector", query, function="ts_match_vq", output_field=BooleanField()))
     all_ids = (
         Job.objects.filter(user_id=user_id).order_by("-created_at").values_list("id", flat=True)
     )
     recent_ids = list(all_ids[:RECENT_JOB_COUNT])
-    job_ids = _find_newest_matching_ids(recent_ids, query)
+    job_ids = _find_newest_matching_ids(recent_ids, row_match)
     if len(job_ids) < MAX_JOB_COUNT and len(recent_ids) == RECENT_JOB_COUNT:
-        job_ids = _find_newest_matching_ids(all_ids, query)
+        job_ids = _find_newest_matching_ids(all_ids, Q(search_vector=query))
 
-    segments = TranscriptSegment.objects.filter(
-        transcript_id__in=job_ids, search_vector=query
-    ).annotate(position=Window(RowNumber(), partition_by=F("transcript_id"), order_by="index"))
-    items = ScopeItem.objects.filter(job_id__in=job_ids, search_vector=query).annotate(
+    segments = TranscriptSegment.objects.filter(row_match, transcript_id__in=job_ids).annotate(
+        position=Window(RowNumber(), partition_by=F("transcript_id"), order_by="index")
+    )
+    items = ScopeItem.objects.filter(row_match, job_id__in=job_ids).annotate(
         position=Window(RowNumber(), partition_by=F("job_id"), order_by="sort_order")
     )
     results = [
@@ -62,9 +65,9 @@ def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
     return sorted(results, key=lambda result: job_ids.index(result.job_id))
 
 
-def _find_newest_matching_ids(job_ids: Iterable[UUID], query: Expression) -> list[UUID]:
-    segments = TranscriptSegment.objects.filter(transcript_id__in=job_ids, search_vector=query)
-    items = ScopeItem.objects.filter(job_id__in=job_ids, search_vector=query)
+def _find_newest_matching_ids(job_ids: Iterable[UUID], match: Q) -> list[UUID]:
+    segments = TranscriptSegment.objects.filter(match, transcript_id__in=job_ids)
+    items = ScopeItem.objects.filter(match, job_id__in=job_ids)
     matching_ids = (
         segments.order_by().values("transcript_id").union(items.order_by().values("job_id"))
     )
