@@ -46,7 +46,11 @@ Ctrl-C stops the API, the worker and Metro.
 
 const { result } = concurrently(
   [
-    { command: `${MANAGE_COMMAND} runserver 0.0.0.0:${API_PORT}` },
+    {
+      command: `${MANAGE_COMMAND} runserver 0.0.0.0:${API_PORT}`,
+      // A line for each request would scroll the addresses and the QR code out of view.
+      env: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING' },
+    },
     { command: `${MANAGE_COMMAND} run_worker` },
     {
       command: `expo start --port ${METRO_PORT}`,

@@ -127,6 +127,19 @@ test('editing an approved job offline returns it to review', async () => {
   expect(replica.data.jobs[job.id].status).toBe('review');
 });
 
+test('polling slows down while a processing job reports nothing', async () => {
+  jest.useFakeTimers();
+  const { phone, account } = await createSignedInPhone();
+  seedJob(account, { status: 'transcribing' });
+  await launchWorkspace(phone);
+  await jest.advanceTimersByTimeAsync(30_000);
+  phone.network.requestLog.length = 0;
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(phone.network.requestLog).toEqual(['GET /changes', 'GET /changes']);
+});
+
 test('a pull follows every page', async () => {
   const { phone, account } = await createSignedInPhone();
   account.pageSize = 2;

@@ -10,6 +10,9 @@ import type { Replica } from './replica';
 
 const RETRY_DELAYS_MS = [2_000, 10_000, 30_000, 120_000, 600_000];
 const PROCESSING_POLL_INTERVAL_MS = 750;
+/** Applies once a processing job has reported nothing for `MAX_UNCHANGED_POLL_COUNT` polls. */
+const SLOW_POLL_INTERVAL_MS = 5_000;
+const MAX_UNCHANGED_POLL_COUNT = 20;
 const IDLE_POLL_INTERVAL_MS = 60_000;
 
 export interface SyncState {
@@ -28,6 +31,7 @@ export class SyncEngine {
   private waitingExchange: Promise<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  private unchangedPollCount = 0;
   private isForeground = true;
 
   constructor(
@@ -76,8 +80,11 @@ export class SyncEngine {
   private async runExchange(): Promise<void> {
     clearTimeout(this.timer);
     const { signal } = this.abortController;
+    const previousCursor = this.replica.cursor;
     try {
       await exchangeChanges(this.replica, { client: this.client, signal });
+      const isUnchanged = this.replica.cursor === previousCursor;
+      this.unchangedPollCount = isUnchanged ? this.unchangedPollCount + 1 : 0;
       this.failureCount = 0;
       this.store.setState({ errorMessage: null });
     } catch (error) {
@@ -95,7 +102,8 @@ export class SyncEngine {
     if (this.failureCount > 0) {
       return RETRY_DELAYS_MS[Math.min(this.failureCount, RETRY_DELAYS_MS.length) - 1];
     }
-    const isProcessing = Object.values(this.replica.data.jobs).some(isJobProcessing);
-    return isProcessing ? PROCESSING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
+    if (!Object.values(this.replica.data.jobs).some(isJobProcessing)) return IDLE_POLL_INTERVAL_MS;
+    const isStalled = this.unchangedPollCount >= MAX_UNCHANGED_POLL_COUNT;
+    return isStalled ? SLOW_POLL_INTERVAL_MS : PROCESSING_POLL_INTERVAL_MS;
   }
 }

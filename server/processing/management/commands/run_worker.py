@@ -1,4 +1,5 @@
 import logging
+import signal
 from typing import Any
 
 from django.core.management import BaseCommand, CommandError, call_command
@@ -19,3 +20,5 @@ class Command(BaseCommand):
             raise CommandError(str(error)) from error
         logger.info("Worker ready")
         call_command("procrastinate", "worker")
+        # A supervisor may repeat the terminal's SIGINT while the recognizer processes are exiting.
+        signal.signal(signal.SIGINT, signal.SIG_IGN)
