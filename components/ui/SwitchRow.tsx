@@ -1,51 +1,20 @@
 import type { ReactElement } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
-import { Text } from './Text';
+import { ToggleRow, type ToggleRowProps } from './ToggleRow';
 
-export interface ToggleRowProps {
-  label: string;
-  description?: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  className?: string;
-}
-
-/** The whole row is the control. The switch only displays `value`. */
-export function SwitchRow({
-  label,
-  description,
-  value,
-  onChange,
-  className = '',
-}: ToggleRowProps): ReactElement {
+export function SwitchRow(props: ToggleRowProps): ReactElement {
   const colors = useThemeColors();
-  return (
-    <Pressable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      accessibilityHint={description}
-      onPress={() => onChange(!value)}
-      className={`min-h-touch flex-row items-center gap-3 active:opacity-70 ${className}`}
-    >
-      <View className="flex-1">
-        <Text variant="label">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="muted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
-        <Switch
-          value={value}
-          thumbColor={colors.onFill}
-          trackColor={{ false: colors.outline, true: colors.primary }}
-        />
-      </View>
-    </Pressable>
+  const indicator = (
+    <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <Switch
+        value={props.value}
+        thumbColor={colors.onFill}
+        trackColor={{ false: colors.outline, true: colors.primary }}
+      />
+    </View>
   );
+  return <ToggleRow role="switch" trailing={indicator} {...props} />;
 }

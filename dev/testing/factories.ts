@@ -1,5 +1,6 @@
 import { createId } from '@/lib/createId';
 import { NEW_JOB_STATE } from '@/lib/sync/applyOperation';
+import { ITEM_DEFAULTS } from '@/store/actions/itemActions';
 import { BLANK_PROFILE } from '@/store/actions/profileActions';
 import type { Job, Profile, Rate, ScopeItem } from '@/types/records';
 
@@ -36,6 +37,7 @@ export function seedItem(
   fields: Partial<ScopeItem> = {},
 ): ScopeItem {
   const item: ScopeItem = {
+    ...ITEM_DEFAULTS,
     id: createId(),
     jobId,
     area: 'Kitchen',
@@ -43,12 +45,6 @@ export function seedItem(
     description: 'Paint walls',
     quantity: 400,
     unit: 'sq ft',
-    quantityExpression: null,
-    flag: 'none',
-    flagReason: null,
-    sourceSegmentIdx: null,
-    rateId: null,
-    isExcluded: false,
     sortOrder: fields.sortOrder ?? account.listItems(jobId).length,
     updatedAt: UPDATED_AT,
     ...fields,

@@ -17,7 +17,7 @@ export interface ItemActions {
   reorderItems(jobId: string, itemIds: readonly string[]): boolean;
 }
 
-const ITEM_DEFAULTS = {
+export const ITEM_DEFAULTS = {
   quantity: null,
   unit: null,
   quantityExpression: null,
