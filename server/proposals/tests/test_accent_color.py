@@ -13,7 +13,7 @@ def encode_logo(color):
 
 
 def compute_contrast_on_white(color):
-    def linearize(channel):
+    def linearize_channel(channel):
         value = channel / 255
         return value / 12.92 if value <= 0.04045 else ((value + 0.055) / 1.055) ** 2.4
 
