@@ -17,7 +17,7 @@ def compute_contrast_on_white(color):
         value = channel / 255
         return value / 12.92 if value <= 0.04045 else ((value + 0.055) / 1.055) ** 2.4
 
-    red, green, blue = map(linearize, ImageColor.getrgb(color))
+    red, green, blue = map(linearize_channel, ImageColor.getrgb(color))
     return 1.05 / (0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05)
 
 
