@@ -6,7 +6,7 @@ from drafting.builtin.context import Context
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
 from drafting.builtin.references import is_paintable
-from drafting.builtin.tasks import Task
+from drafting.builtin.tasks import Task, get_likely_trade
 from drafting.lexicon.entries import Action
 from drafting.lexicon.tables import ACTIONS
 from drafting.parsing.sentences import Sentence
@@ -105,6 +105,8 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
         "bias",
         f"default={work_object.default_verb}",
         f"trade={work_object.trade}",
+        f"object={work_object.name}",
+        f"job={context.main_trade}",
         f"new={anchor.is_new}",
         f"first_determiner={task.mentions[0].determiner}",
         f"finish_count={get_bucket(sum(other.stage == 'finish' for other in neighbors))}",
@@ -129,7 +131,7 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
         verbs.remove("Paint")
     elif anchor.conjunct_of and anchor.conjunct_of.name.work_object.default_verb == "Paint":
         verbs = ["Paint"]
-    elif not is_about_painting(neighbors, sentences):
+    elif "damage" in anchor.sentence.cue_categories or not is_about_painting(neighbors, sentences):
         verbs.remove("Paint")
     return [
         LabelOption(
@@ -158,7 +160,8 @@ def list_trade_options(
     work_object, action = task.work_object, actions[-1]
     is_unknown = task.anchor.origin == "unknown"
     sources = {
-        "neighbors": [other.work_object.trade for other in context.list_neighbors(task, 3)],
+        "neighbors": [get_likely_trade(other) for other in context.list_neighbors(task, 3)],
+        "job": [context.main_trade],
         "action": [action.trade for action in actions if action.trade],
         "object": [work_object.trade],
     }
@@ -167,7 +170,7 @@ def list_trade_options(
     if work_object.name in ("wall", "ceiling") and action.family == "repair":
         return [LabelOption("Drywall", [])]
     trades = dict.fromkeys(
-        [work_object.trade, *sources["action"], *sources["neighbors"], "Carpentry"]
+        [work_object.trade, *sources["action"], *sources["neighbors"], *sources["job"], "Carpentry"]
     )
     return [
         LabelOption(
@@ -177,6 +180,10 @@ def list_trade_options(
                 f"trade={trade}&object_trade={work_object.trade}",
                 f"trade={trade}&verb={action.verb}",
                 f"trade={trade}&family={action.family}",
+                f"trade={trade}&job={context.main_trade}",
+                f"trade={trade}&family={action.family}&object_trade={work_object.trade}",
+                f"trade={trade}&family={action.family}&job={context.main_trade}",
+                *(f"trade={trade}&modifier={item.text}" for item in task.anchor.modifiers),
                 f"neighbor_count={sources['neighbors'].count(trade)}&unknown={is_unknown}",
                 *(
                     feature
@@ -195,6 +202,6 @@ def list_trade_options(
         if trade in (work_object.trade, *sources["action"])
         or (
             trade != "Demolition"
-            and (trade != "Painting" or action.family in ("clean", "prepare", "seal", "caulk"))
+            and (trade != "Painting" or action.family not in ("install", "replace"))
         )
     ]

@@ -83,7 +83,8 @@ def classify_role(sentence: Sentence, start: int, end: int) -> str:
     if following.object_name and following.text not in ("floor", "walls", "carpet", "ceiling"):
         return "modifier"
     is_indefinite = any(term.text in ("a", "an", "no") for term in terms[max(start - 2, 0) : start])
-    if is_indefinite or sum(term.area is not None for term in terms) > 2:
+    is_comparison = re.search(r"\b(as|like|than|from|match|matches|matching)( the)?$", lead)
+    if is_indefinite or is_comparison or sum(term.area is not None for term in terms) > 2:
         return "indefinite"
     if (
         HEADING_PATTERN.search(lead)

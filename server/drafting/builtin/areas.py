@@ -12,7 +12,7 @@ from drafting.builtin.area_mentions import (
 )
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
-from drafting.builtin.route import find_route
+from drafting.builtin.route import OPENING_SENTENCE_COUNT, find_route, is_misplaced
 from drafting.parsing.sentences import Sentence
 
 MAX_SENTENCES_BEFORE = 8
@@ -31,6 +31,10 @@ class AreaMap:
     def __init__(self, sentences: Sequence[Sentence], mentions: Sequence[Mention]) -> None:
         self.area_mentions = find_area_mentions(sentences)
         self.route = find_route(sentences, self.area_mentions, mentions)
+        self.is_whole_house_job = any(
+            item.kind == "general" and item.sentence.index < OPENING_SENTENCE_COUNT
+            for item in self.area_mentions
+        )
 
     def list_nearby(self, mention: Mention) -> list[AreaMention]:
         index = bisect_right(self.area_mentions, mention.offset, key=lambda item: item.offset)
@@ -65,6 +69,17 @@ class AreaMap:
                 return item.name
         return None
 
+    def is_house_wide(self, mention: Mention) -> bool:
+        """Return whether the mention is in "all the trim and the doors" of a whole-house job."""
+        head = mention.conjunct_of or mention
+        terms = head.sentence.terms
+        return (
+            self.is_whole_house_job
+            and terms[head.start].text in ("all", "every")
+            and head.name.work_object.default_area is None
+            and not any(term.area or term.text == "here" for term in terms)
+        )
+
     def list_options(self, mention: Mention) -> list[LabelOption]:
         work_object, sentence = mention.name.work_object, mention.sentence
         route_area, usual_area = self.route[sentence.index], work_object.default_area
@@ -73,6 +88,8 @@ class AreaMap:
             return [
                 LabelOption(route_area if is_short_form(named_area, route_area) else named_area, [])
             ]
+        if self.is_house_wide(mention):
+            return [LabelOption(GENERAL_AREA, [])]
         options = {
             route_area: ["route", f"route&usual={usual_area}&at_home={is_at_home}"],
         }
@@ -91,6 +108,8 @@ class AreaMap:
         ):
             del options[route_area]
         for item in self.list_nearby(mention):
+            if item.sentence is not sentence and is_misplaced(work_object, item.name):
+                continue
             features = options.setdefault(
                 route_area if is_short_form(item.name, route_area) else item.name, []
             )

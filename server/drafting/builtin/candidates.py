@@ -16,14 +16,19 @@ from drafting.builtin.model import (
     compute_probabilities,
     get_bucket,
 )
-from drafting.builtin.quantities import Quantity, choose_quantity, list_quantity_options
-from drafting.builtin.references import find_mentions
+from drafting.builtin.quantities import (
+    Quantity,
+    choose_quantity,
+    list_quantity_options,
+    revise_quantity,
+)
+from drafting.builtin.references import can_apply, find_mentions
 from drafting.builtin.speakers import estimate_speakers
 from drafting.builtin.stances import Stance, classify_stance
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
 
-MIN_CANDIDATE_PROBABILITY = 0.15
+MIN_CANDIDATE_PROBABILITY = 0.08
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -92,11 +97,17 @@ def build_candidate(task: Task, context: Context, model: Model) -> Candidate:
     actions = choose_actions(task, context, model["verb"])
     trade = choose_label(list_trade_options(task, actions, context), model["trade"])
     quantity = choose_quantity(list_quantity_options(task, context), model["quantity"])
+    quantity = revise_quantity(task, context, quantity)
     is_noun = task.anchor.origin == "noun"
     features = [
         *describe_task(task, context),
         *describe_quantity(task, quantity),
         f"verb={actions[-1].verb}&spoken={task.anchor.has_named_action}&noun={is_noun}",
+        f"family={actions[-1].family}&object={task.work_object.name}",
+        f"family={actions[-1].family}&trade={task.work_object.trade}",
+        f"summary:can_apply={can_apply(actions[-1], task.work_object)}",
+        f"summary:screened={get_bucket(context.probabilities[task], (0.3, 0.5, 0.7, 0.85))}",
+        f"main_trade={trade == context.main_trade}",
         f"verb={actions[-1].verb}&default={task.work_object.default_verb}",
     ]
     return Candidate(

@@ -3,7 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from drafting.builtin.links import bind_particles, link_lists, link_recipients, share_actions
+from drafting.builtin.links import (
+    absorb_attributes,
+    bind_particles,
+    link_lists,
+    link_recipients,
+    share_actions,
+)
 from drafting.builtin.mentions import (
     ADJECTIVES,
     PROFORMS,
@@ -184,7 +190,7 @@ def list_unknown_objects(sentence: Sentence, mentions: Sequence[Mention]) -> lis
 
 def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
     """Return the sentence's named objects with their actions, and the work on unnamed ones."""
-    mentions = find_noun_phrases(sentence)
+    mentions = absorb_attributes(find_noun_phrases(sentence))
     link_lists(mentions)
     references = bind_verbs(sentence, mentions)
     mentions += list_unknown_objects(sentence, mentions)

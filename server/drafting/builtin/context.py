@@ -1,12 +1,14 @@
 """Locates a task's mentions among the other tasks and sentences of the transcript."""
 
 from bisect import bisect_left, bisect_right
+from collections import Counter
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
-from drafting.builtin.tasks import Task
+from drafting.builtin.revisions import Revision, find_revisions
+from drafting.builtin.tasks import Task, get_likely_trade
 from drafting.parsing.measurements import Measurement
 from drafting.parsing.sentences import Sentence, is_dictation
 
@@ -30,7 +32,7 @@ class Relation:
         return "after" if self.term_distance >= 0 else "before"
 
     @property
-    def remoteness(self) -> int:
+    def weighted_distance(self) -> int:
         """The distance in terms, where a term before the mention counts as further away."""
         return abs(self.term_distance) * (1 if self.sentence_distance >= 0 else 3)
 
@@ -87,6 +89,10 @@ class Context:
         self.speakers = speakers
         self.route = route
         self.surface_size_indexes = find_surface_sizes(sentences)
+        self.revisions: dict[tuple[float, ...], list[Revision]] = {}
+        for sentence in sentences:
+            for revision in find_revisions(sentence):
+                self.revisions.setdefault(revision.old_values, []).append(revision)
         self.relations: dict[tuple[Task, int], Relation] = {}
         self.is_dictation = is_dictation(sentences)
         self.related_tasks: dict[Task, list[Task]] = {}
@@ -106,6 +112,8 @@ class Context:
         topics.sort(key=lambda topic: topic[0])
         self.topic_offsets = [offset for offset, _ in topics]
         self.topic_tasks = [task for _, task in topics]
+        trade_counts = Counter(map(get_likely_trade, dict.fromkeys(self.topic_tasks)))
+        self.main_trade = max(trade_counts, key=trade_counts.__getitem__, default="General")
         self.task_by_mention = {
             mention: task for task in tasks for mention in [*task.mentions, *task.companions]
         }
@@ -184,7 +192,7 @@ class Context:
             for position in sentence.measurement_positions:
                 measurement = sentence.terms[position].measurement
                 is_range = measurement and measurement.kind == "range"
-                if is_range and self.relate(task, sentence, position).is_on_topic:
+                if is_range and self.get_relation(task, sentence, position).is_on_topic:
                     return measurement
         return None
 
@@ -193,8 +201,8 @@ class Context:
         end = bisect_left(self.topic_offsets, max(first_offset, second_offset))
         return set(self.topic_tasks[start : min(end, start + MAX_WINDOW_MENTION_COUNT)])
 
-    def relate(self, task: Task, sentence: Sentence, position: int) -> Relation:
-        """Relate the term at `position` to the mention of `task` that it most likely goes with."""
+    def get_relation(self, task: Task, sentence: Sentence, position: int) -> Relation:
+        """Return the relation of the term at `position` to the likeliest mention of `task`."""
         offset = sentence.offset + position
         relation = self.relations.get((task, offset))
         if relation is None:

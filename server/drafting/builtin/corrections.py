@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import replace
+from functools import lru_cache
 
 from drafting.builtin.context import Context
 from drafting.builtin.readings import Reading, list_units
@@ -26,7 +27,12 @@ FILLER_WORDS = frozenset(["okay", "yeah", "right", "oh", "so", "all", "yep", "fi
 
 def is_restatement(sentence: Sentence, position: int) -> bool:
     """Return whether the number is worded as the new value of an earlier one."""
-    texts = [term.text for term in sentence.terms]
+    return matches_restatement(tuple(term.text for term in sentence.terms), position)
+
+
+# Every task near a number asks about it.
+@lru_cache(maxsize=256)
+def matches_restatement(texts: tuple[str, ...], position: int) -> bool:
     others = [*texts[:position], *texts[position + 1 :]]
     return bool(
         LEAD_PATTERN.search(" ".join(texts[max(position - 7, 0) : position]))
@@ -54,7 +60,9 @@ def is_count_of_other(task: Task, sentence: Sentence, position: int) -> bool:
     return name is not None and not name.work_object.is_related_to(task.work_object)
 
 
-def restate(task: Task, reading: Reading, sentence: Sentence, position: int) -> Reading | None:
+def restate_reading(
+    task: Task, reading: Reading, sentence: Sentence, position: int
+) -> Reading | None:
     measurement = sentence.terms[position].measurement
     if (
         measurement is None
@@ -103,5 +111,5 @@ def apply_corrections(
 ) -> Reading:
     """Return the last value that `restatements` give for `reading`."""
     for sentence, position in restatements:
-        reading = restate(task, reading, sentence, position) or reading
+        reading = restate_reading(task, reading, sentence, position) or reading
     return reading

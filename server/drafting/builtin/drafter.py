@@ -22,7 +22,7 @@ from drafting.parsing.sentences import parse_sentences
 from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, DraftItem
 from transcription.schema import Segment
 
-MIN_ITEM_PROBABILITY = 0.38
+MIN_ITEM_PROBABILITY = 0.4
 STATED_ACTION_BONUS = 0.3
 MIN_BORROWED_QUANTITY_PROBABILITY = 0.6
 
@@ -121,7 +121,7 @@ def build_items(candidates: Sequence[Candidate], context: Context, model: Model)
     included = [item for item in candidates if outcomes[item].is_agreed]
     groups = select_groups(merge_candidates(included, outcomes, model["merge"]), outcomes)
     items = [build_included_item(group, outcomes, context, model) for group in groups]
-    items += build_excluded_items(candidates, outcomes)
+    items += build_excluded_items(candidates, outcomes, context)
     return sorted(items, key=lambda item: item.source_segment_idx or 0)
 
 

@@ -4,6 +4,8 @@ from collections.abc import Mapping, Sequence
 from itertools import islice
 
 from drafting.builtin.candidates import Candidate
+from drafting.builtin.clauses import ROOM
+from drafting.builtin.context import Context
 from drafting.builtin.outcomes import Outcome
 from drafting.builtin.tasks import STAGES
 from drafting.schema import DraftItem
@@ -11,20 +13,23 @@ from drafting.schema import DraftItem
 MIN_CERTAIN_PROBABILITY = 0.5
 MAX_REPEAT_SENTENCE_DISTANCE = 8
 MAX_COMPARED_COUNT = 30
+DEFINITE_DETERMINERS = frozenset(
+    ["the", "this", "that", "these", "those", "my", "our", "your", "his", "her", "their"]
+)
+SUPPLY_VERBS = ("Install", "Replace")
 DOUBT_REASON = "This seemed to be left out. Confirm that it is not included."
 
 
-def describe_exclusion(candidate: Candidate) -> str:
+def describe_exclusion(candidate: Candidate, context: Context) -> str:
     """Return the scope line, without a verb that would claim more than was said."""
-    line = candidate.line
-    if line.is_verb_spoken or candidate.task.anchor.is_new or line.family == "finish":
+    line, anchor = candidate.line, candidate.task.anchor
+    is_existing = anchor.determiner in DEFINITE_DETERMINERS and not anchor.is_new
+    is_painting = line.family == "finish" and context.main_trade == "Painting"
+    if line.is_verb_spoken or is_painting or line.verbs == ROOM.default_verb:
         return line.text
-    if "summary:any_verdict=retention" in candidate.features and line.verbs == "Install":
+    if "summary:any_verdict=retention" in candidate.features and line.verbs in SUPPLY_VERBS:
         return f"Replace {line.noun_phrase}"
-    if "summary:any_verdict=delegation" in candidate.features and line.verbs in (
-        "Build",
-        "Rebuild",
-    ):
+    if is_existing or line.family == "finish":
         return f"Work on {line.noun_phrase}"
     return line.text
 
@@ -47,7 +52,7 @@ def is_repeat(candidate: Candidate, earlier: Candidate) -> bool:
 
 
 def build_excluded_items(
-    candidates: Sequence[Candidate], outcomes: Mapping[Candidate, Outcome]
+    candidates: Sequence[Candidate], outcomes: Mapping[Candidate, Outcome], context: Context
 ) -> list[DraftItem]:
     """Return one item for each excluded piece of work, however often it came up."""
     agreed_work = {get_work_key(item) for item in candidates if outcomes[item].is_agreed}
@@ -66,7 +71,7 @@ def build_excluded_items(
         DraftItem(
             area=candidate.task.area,
             trade=candidate.trade,
-            description=describe_exclusion(candidate),
+            description=describe_exclusion(candidate, context),
             flag="none" if probability >= MIN_CERTAIN_PROBABILITY else "unclear",
             flag_reason=None if probability >= MIN_CERTAIN_PROBABILITY else DOUBT_REASON,
             source_segment_idx=candidate.task.anchor.segment_index,

@@ -58,7 +58,7 @@ def describe_cues(task: Task, context: Context) -> Iterator[str]:
     last_mention = get_main_mentions(task)[-1]
     for sentence in context.list_nearby_sentences(task, 1, SENTENCES_AFTER):
         for cue in sentence.cues:
-            relation = context.relate(task, sentence, cue.position)
+            relation = context.get_relation(task, sentence, cue.position)
             yield f"cue={cue.category}@{relation.label}"
             if relation.is_on_topic:
                 yield f"cue={cue.category}"
@@ -74,7 +74,7 @@ def describe_discussion(task: Task, context: Context) -> Iterator[str]:
     """Describe the words that were spoken while the task was the topic."""
     sentence_count = 0
     for sentence in context.list_nearby_sentences(task, 0, SENTENCES_AFTER):
-        relation = context.relate(task, sentence, 0)
+        relation = context.get_relation(task, sentence, 0)
         if not relation.is_on_topic and relation.sentence_distance:
             continue
         sentence_count += 1

@@ -3,6 +3,7 @@
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import takewhile
 
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.context import Context, get_main_mentions
@@ -13,8 +14,12 @@ from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.numbers import format_number
 
 MIN_FLAGGED_PROBABILITY = 0.4
-# Some of the doubt about an outcome is only about which candidate states it.
-OUTCOME_WEIGHT = 0.8
+# A dictation holds little idle talk, so its items are work more often than the model expects.
+DICTATION_DOUBT_WEIGHT = 0.8
+# An object that was inferred from a verb or a material is wrong more often than a named one.
+INFERRED_ORIGINS = frozenset(["implied", "material", "unknown"])
+INFERRED_OBJECT_CONFIDENCE = 0.75
+MAX_DISTRIBUTION_TERM_DISTANCE = 7
 
 WALL_COVERINGS = frozenset(["drywall", "paneling", "shiplap", "beadboard", "wall tile"])
 
@@ -78,12 +83,24 @@ def has_room_dimensions(task: Task, context: Context) -> bool:
     )
 
 
-def find_outcome_doubt(task: Task, item_probability: float) -> Doubt:
+def is_one_for_each(task: Task) -> bool:
+    """Return whether a single object is distributed, as in "a mirror over each sink"."""
+    anchor = task.anchor
+    trail = anchor.sentence.terms[anchor.position + 1 :][:MAX_DISTRIBUTION_TERM_DISTANCE]
+    clause = takewhile(lambda term: term.text not in (",", "and"), trail)
+    is_single = task.work_object.units[:1] == ("each",) and not anchor.name.is_plural
+    return is_single and any(term.text in ("each", "every", "per") for term in clause)
+
+
+def find_outcome_doubt(task: Task, item_probability: float, context: Context) -> Doubt:
     noun = task.anchor.name.text
     if task.anchor.origin == "unknown" and not all(word in WORD_COUNTS for word in noun.split()):
         return Doubt(1, f"“{noun}” may have been misheard. Confirm what this work is.")
     reason = "This came up but was not clearly agreed. Confirm that it is part of the job."
-    return Doubt(OUTCOME_WEIGHT * (1 - item_probability), reason)
+    if context.is_dictation:
+        return Doubt(DICTATION_DOUBT_WEIGHT * (1 - item_probability), reason)
+    confidence = INFERRED_OBJECT_CONFIDENCE if task.anchor.origin in INFERRED_ORIGINS else 1
+    return Doubt(1 - confidence * item_probability, reason)
 
 
 def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
@@ -95,6 +112,8 @@ def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
         return Doubt(1, "The room’s size was given without its height. Confirm the wall area.")
     if quantity.source and quantity.reading and is_floor_area_for_walls(task, quantity.source):
         return Doubt(1, "This is the room’s floor area. Confirm the area of the walls or ceiling.")
+    if quantity.reading is None and is_one_for_each(task):
+        return Doubt(1, "This was asked for in each of several places. Confirm how many.")
     reason = "It was not clear which number belongs to this item. Confirm the quantity."
     return Doubt(1 - quantity.probability, reason)
 
@@ -111,7 +130,7 @@ def find_flag_reason(
     doubts = [
         max(questions, key=lambda doubt: doubt.probability),
         find_quantity_doubt(measured, context),
-        find_outcome_doubt(measured.task, item_probability),
+        find_outcome_doubt(measured.task, item_probability, context),
     ]
     if 1 - math.prod(1 - doubt.probability for doubt in doubts) < MIN_FLAGGED_PROBABILITY:
         return None

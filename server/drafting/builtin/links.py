@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from drafting.builtin.mentions import Mention
+from drafting.lexicon.entries import Modifier
 from drafting.lexicon.tables import ACTIONS, AUXILIARIES
 from drafting.parsing.terms import get_term
 
@@ -20,6 +21,29 @@ REMOVAL_PARTICLES = frozenset(["out", "off", "goes", "gone"])
 
 def list_words_between(first: Mention, second: Mention) -> list[str]:
     return [term.text for term in first.sentence.terms[first.position + 1 : second.start]]
+
+
+def is_attribute(mention: Mention) -> bool:
+    """Return whether the phrase is a bare ", single sink" or ", double door" between commas."""
+    terms = mention.sentence.terms
+    return (
+        mention.position == mention.start + 1
+        and terms[mention.start].text in ("single", "double")
+        and get_term(terms, mention.start - 1).text == ","
+        and get_term(terms, mention.position + 1).text in (",", ".", "")
+    )
+
+
+def absorb_attributes(mentions: Sequence[Mention]) -> list[Mention]:
+    """Make the "single sink" of "new vanity, single sink" a modifier of the cabinet before it."""
+    kept: list[Mention] = []
+    for mention in mentions:
+        if kept and kept[-1].name.work_object.trade == "Cabinets" and is_attribute(mention):
+            text = f"{mention.sentence.terms[mention.start].text}-{mention.name.text}"
+            kept[-1].modifiers.append(Modifier(text, "style"))
+        else:
+            kept.append(mention)
+    return kept
 
 
 def link_lists(mentions: Sequence[Mention]) -> None:

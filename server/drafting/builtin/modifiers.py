@@ -4,8 +4,9 @@ from collections.abc import Sequence
 
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.mentions import SELECTION_KINDS, Mention
+from drafting.builtin.references import can_be_made_of
 from drafting.builtin.tasks import Task
-from drafting.lexicon.entries import Modifier
+from drafting.lexicon.entries import Modifier, WorkObject
 from drafting.parsing.terms import get_term
 
 MODIFIER_ORDER = (
@@ -30,7 +31,12 @@ def format_modifiers(modifiers: Sequence[Modifier], noun: str) -> list[str]:
     for kind in MODIFIER_ORDER:
         candidates = dict.fromkeys(modifier.text for modifier in modifiers if modifier.kind == kind)
         spoken = f" {' '.join(texts)} {noun} ".lower()
-        unspoken = [text for text in candidates if f" {text.lower()} " not in spoken]
+        prefixes = {text.split("-")[0] for text in candidates if "-" in text}
+        unspoken = [
+            text
+            for text in candidates
+            if f" {text.lower()} " not in spoken and text not in prefixes
+        ]
         texts += unspoken[: 2 if kind in REPEATABLE_KINDS else 1]
     return texts
 
@@ -44,6 +50,11 @@ def get_own_modifiers(mention: Mention) -> list[Modifier]:
         or modifier.text.lower() not in mention.area.lower()
         or mention.name.text in ("door", "doors", "floor", "boards")
     ]
+
+
+def suits_object(modifier: Modifier, work_object: WorkObject) -> bool:
+    """Return False for a material of other objects, such as quartz for an outlet."""
+    return modifier.implied_object_name is None or can_be_made_of(work_object, modifier)
 
 
 def list_loose_modifiers(task: Task, context: Context) -> list[Modifier]:
@@ -60,9 +71,10 @@ def list_loose_modifiers(task: Task, context: Context) -> list[Modifier]:
                 term.modifier
                 and term.modifier.kind in SELECTION_KINDS
                 and offset > anchor.offset
+                and suits_object(term.modifier, task.work_object)
                 and offset not in context.noun_phrase_offsets
                 and get_term(sentence.terms, position - 1).text not in NEGATIONS
-                and context.relate(task, sentence, position).is_on_topic
+                and context.get_relation(task, sentence, position).is_on_topic
             ):
                 modifiers.append(term.modifier)
     return modifiers
@@ -121,7 +133,7 @@ def find_alternatives(task: Task, context: Context) -> list[Modifier]:
             is_choice = term.text == "or" or (
                 term.text == "and" and get_term(sentence.terms, position - 2).text == "between"
             )
-            if not is_choice or not context.relate(task, sentence, position).is_on_topic:
+            if not is_choice or not context.get_relation(task, sentence, position).is_on_topic:
                 continue
             before = [other.modifier for other in sentence.terms[max(position - 2, 0) : position]]
             after = [other.modifier for other in sentence.terms[position + 1 : position + 5]]
@@ -151,7 +163,8 @@ def find_tiled_surface(task: Task, context: Context) -> Modifier | None:
 
 def is_owner_supplied(task: Task, context: Context) -> bool:
     return any(
-        cue.category == "owner_supply" and context.relate(task, sentence, cue.position).is_on_topic
+        cue.category == "owner_supply"
+        and context.get_relation(task, sentence, cue.position).is_on_topic
         for sentence in context.list_nearby_sentences(task, 0, 1)
         for cue in sentence.cues
     )

@@ -9,7 +9,7 @@ from drafting.builtin.stances import Stance
 OUTCOME_NAMES = ("talk", "item", "part", "excluded")
 SETTLED_PROBABILITY = 0.9
 LISTED_PROBABILITY = 0.6
-MIN_AGREED_PROBABILITY = 0.55
+MIN_AGREED_PROBABILITY = 0.5
 MIN_EXCLUDED_PROBABILITY = 0.2
 
 

@@ -1,8 +1,9 @@
 """Chooses a task's final quantity among the measurements that were spoken around it."""
 
+import math
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import reduce
 
 from drafting.builtin.area_mentions import is_same_area
@@ -29,7 +30,8 @@ from drafting.builtin.tasks import Task
 from drafting.parsing.terms import get_term
 
 # Leaving out a stated quantity is the more common mistake, so "none" must win clearly.
-ABSENCE_WEIGHT = 0.7
+ABSENCE_WEIGHT = 0.4
+MAX_REVISION_SENTENCE_DISTANCE = 120
 
 
 @dataclass(frozen=True, slots=True)
@@ -60,6 +62,9 @@ def belongs_elsewhere(task: Task, context: Context, spoken: SpokenMeasurement) -
         )
     for mention in context.list_mentions_in(spoken.sentence):
         other = context.task_by_mention[mention]
+        is_size_of_new = mention.is_new and spoken.sentence.index > task.anchor.sentence.index
+        if is_size_of_new and task.stage == "remove" and other is not task and context.is_dictation:
+            return True
         if mention.count is spoken.measurement and other not in (task, spoken.revisit):
             is_stated = (other.stage or mention.conjunct_of) and context.probabilities[other] > 0.5
             return bool(
@@ -88,6 +93,8 @@ def can_measure(task: Task, context: Context, spoken: SpokenMeasurement, reading
     ):
         return spoken.measurement.kind == "dimensions"
     is_adjacent = 0 <= relation.sentence_distance <= 2 and relation.intervening_count <= 1
+    if task.work_object.units == ("each",) and task.stage != "repair":
+        is_adjacent &= relation.is_on_topic
     is_usual = reading.unit in task.work_object.units
     return is_usual or (is_adjacent and reading.unit not in ("day", "gal"))
 
@@ -192,7 +199,9 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
         spoken: describe_measurement(task, context, spoken) for spoken in dict(usable_pairs)
     }
     nearest_by_fit: dict[str, SpokenMeasurement] = {}
-    for spoken, reading in sorted(usable_pairs, key=lambda pair: pair[0].relation.remoteness):
+    for spoken, reading in sorted(
+        usable_pairs, key=lambda pair: pair[0].relation.weighted_distance
+    ):
         nearest_by_fit.setdefault(classify_fit(task, spoken, reading), spoken)
     options = []
     for spoken, reading in usable_pairs:
@@ -211,6 +220,28 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
             options.append(QuantityOption(corrected, spoken, variant_features))
     absence = QuantityOption(None, None, describe_absence(task, context))
     return narrow_options(task, options) or [absence, *options]
+
+
+def revise_quantity(task: Task, context: Context, quantity: Quantity) -> Quantity:
+    """Return the quantity after any later correction that quotes it: "ten lights, not eight"."""
+    reading, source = quantity.reading, quantity.source
+    if reading is None or source is None:
+        return quantity
+    old_values = source.measurement.values if reading.method == "area" else (reading.value,)
+    for revision in context.revisions.get(old_values, []):
+        sentence, position = revision.sentence, revision.position
+        measurement = sentence.terms[position].measurement
+        names = [term.object_name for term in sentence.terms if term.object_name]
+        distance = sentence.index - source.sentence.index
+        is_named = any(name.work_object.is_related_to(task.work_object) for name in names)
+        # A small count is too common to identify its task from afar.
+        is_identified = is_named or (not names and distance <= 3) or math.prod(old_values) > 12
+        if measurement and is_identified and 0 <= distance <= MAX_REVISION_SENTENCE_DISTANCE:
+            spoken = replace(source, measurement=measurement, sentence=sentence, position=position)
+            for revised in list_readings(task, context, spoken):
+                if revised.unit == reading.unit:
+                    return Quantity(revised, spoken, quantity.probability)
+    return quantity
 
 
 def choose_quantity(options: Sequence[QuantityOption], weights: Weights) -> Quantity:

@@ -9,6 +9,7 @@ from drafting.builtin.model import get_bucket
 from drafting.builtin.readings import Reading
 from drafting.builtin.spoken_measurements import ANOTHER, BOTH, SpokenMeasurement
 from drafting.builtin.tasks import Task
+from drafting.lexicon.tables import LOCATION_PREPOSITIONS
 from drafting.parsing.terms import get_symbol, get_term
 
 Pair = tuple[SpokenMeasurement, Reading]
@@ -35,7 +36,10 @@ def is_product_size(spoken: SpokenMeasurement) -> bool:
         or neighbors[2].object_name
         or any(term.modifier and term.modifier.kind != "condition" for term in neighbors[1:])
     )
-    return measurement.values in STOCK_SIZES and bool(is_attribute or measurement.values[0] <= 2)
+    is_narrow = (
+        measurement.values[0] <= 2 or measurement.values[1] >= 4 * measurement.values[0] > 12
+    )
+    return measurement.values in STOCK_SIZES and bool(is_attribute or is_narrow)
 
 
 def classify_fit(task: Task, spoken: SpokenMeasurement, reading: Reading) -> str:
@@ -71,6 +75,19 @@ def count_rivals(task: Task, context: Context, spoken: SpokenMeasurement, unit: 
         other.work_object.units[:1] == (unit,) and context.probabilities[other] > 0.4
         for other in others - {task, spoken.revisit}
     )
+
+
+def count_places(spoken: SpokenMeasurement) -> str:
+    """Count the numbers of "ten on this side, nine on that side" up to `spoken`, and after it."""
+    terms = spoken.sentence.terms
+    positions = [
+        position
+        for position in spoken.sentence.measurement_positions
+        if get_term(terms, position + 1).text in LOCATION_PREPOSITIONS
+    ]
+    if spoken.position not in positions:
+        return "none"
+    return f"{min(positions.index(spoken.position), 1)}_{spoken.position != positions[-1]}"
 
 
 def describe_holder(task: Task, context: Context, spoken: SpokenMeasurement) -> str:
@@ -150,6 +167,7 @@ def describe_reading(
         f"holder={holder}",
         f"fit={fit}&holder={holder.split('_')[0]}",
         f"method={reading.method}",
+        f"method={reading.method}&places={count_places(spoken)}",
         f"method={reading.method}&trade={work_object.trade}",
         f"unit={reading.unit}&spoken={spoken.measurement.unit}",
         f"unit={reading.unit}&default={work_object.units[:1]}",

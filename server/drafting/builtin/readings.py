@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from drafting.parsing.measurements import Measurement
 from drafting.parsing.numbers import format_number
@@ -75,10 +76,12 @@ def read_length_and_height(sentence: Sentence, position: int) -> Iterator[Readin
     height = sentence.terms[position].measurement
     lengths = [
         term.measurement.values[0]
-        for term in sentence.terms[:position]
+        for term, following in pairwise(sentence.terms[: position + 1])
         if term.measurement
-        and term.measurement.kind == "amount"
-        and term.measurement.unit in ("feet", "lin ft")
+        and (
+            (term.measurement.kind == "amount" and term.measurement.unit in ("feet", "lin ft"))
+            or (term.measurement.values and following.text in ("around", "long", "wide"))
+        )
     ]
     if (
         height

@@ -6,9 +6,11 @@ belong in one, when every move has a cost (the Viterbi algorithm).
 
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import lru_cache
 
 from drafting.builtin.area_mentions import GENERAL_AREA, AreaMention, fits_area, is_same_area
 from drafting.builtin.mentions import Mention
+from drafting.lexicon.entries import WorkObject
 from drafting.parsing.sentences import Sentence, is_dictation
 
 # By the role of an area mention: the evidence for being there, and the cost of moving there.
@@ -22,7 +24,7 @@ LOCATION_OBJECT_SCORE = 0.9
 OBJECT_MOVE_COST = 3.5
 MOVE_COST = 5.0
 DICTATION_COST_FACTOR = 0.25
-START_COST = 2.0
+START_COST = 1.0
 # For each sentence that is spent in the job's main area, on stairs, or in an area not yet named.
 MAIN_AREA_SCORE = 0.05
 PASSAGE_COST = 0.1
@@ -32,8 +34,27 @@ UNNAMED_AREA_COST = 0.15
 UNFINISHED_AREAS = frozenset(["Basement", "Attic", "Garage"])
 SHELL_TRADES = frozenset(["Framing", "Insulation"])
 SHELL_SCORE = 0.3
+INDOOR_TRADES = frozenset(
+    ["Appliances", "Cabinets", "Countertops", "Drywall", "Flooring", "Insulation", "Tile"]
+)
+ROOF_TRADES = frozenset(["Roofing", "Siding & Gutters", "Concrete & Masonry", "General"])
+MISPLACED_OBJECT_COST = 0.5
 SHORT_NAMES = frozenset(["Bathroom", "Bedroom", "Hallway", "Porch"])
 OPENING_SENTENCE_COUNT = 12
+
+
+def is_misplaced(work_object: WorkObject, area: str) -> bool:
+    """Return whether such work is rarely done there, as flooring on a driveway."""
+    if area == "Roof":
+        return work_object.trade not in ROOF_TRADES
+    if fits_area(area, "Exterior"):
+        return work_object.trade in INDOOR_TRADES and area != "Porch"
+    return work_object.default_area in ("Exterior", "Roof") and area != GENERAL_AREA
+
+
+@lru_cache(maxsize=1024)
+def list_misplaced_areas(work_object: WorkObject, areas: tuple[str, ...]) -> Sequence[str]:
+    return [area for area in areas if is_misplaced(work_object, area)]
 
 
 class Evidence:
@@ -45,7 +66,7 @@ class Evidence:
         rooms = [item for item in area_mentions if item.kind not in ("general", "level")]
         usual_areas = filter(None, (mention.name.work_object.default_area for mention in mentions))
         names = dict.fromkeys([*(item.name for item in rooms), *usual_areas, GENERAL_AREA])
-        self.areas = sorted(names, key=lambda name: -len(name.split()))
+        self.areas = tuple(sorted(names, key=lambda name: -len(name.split())))
         self.passages = {item.name for item in rooms if item.kind == "passage"} | {
             "Stairs",
             "Entry",
@@ -65,9 +86,8 @@ class Evidence:
         index, is_first = item.sentence.index, item.name not in self.first_indexes
         self.first_indexes.setdefault(item.name, index)
         if item.kind != "passage" and item.role != "modifier":
-            self.prominence[item.name] += (
-                3 if index < opening_length else 0.5 if item.role == "passing" else 1
-            )
+            opening_score, later_score = (2, 0.5) if item.role == "passing" else (3, 1)
+            self.prominence[item.name] += opening_score if index < opening_length else later_score
             self.prominence[item.name] += is_first and item.name in UNFINISHED_AREAS
         score = ROLE_SCORES[item.role] * (0.5 if item.name == "Roof" else 1)
         cost = ROLE_MOVE_COSTS[item.role] - FIRST_MENTION_DISCOUNT * is_first
@@ -83,6 +103,9 @@ class Evidence:
             for area in sorted(UNFINISHED_AREAS.intersection(self.first_indexes)):
                 self.scores[index, area] += SHELL_SCORE
                 self.prominence[area] += 0.5
+        for area in [] if mention.is_location else list_misplaced_areas(work_object, self.areas):
+            self.scores[index, area] -= MISPLACED_OBJECT_COST
+            self.prominence[area] -= MISPLACED_OBJECT_COST
         usual_area = work_object.default_area
         if usual_area is None or usual_area == GENERAL_AREA:
             return

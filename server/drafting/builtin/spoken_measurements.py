@@ -79,7 +79,7 @@ def find_measurements(
             measurement,
             sentence,
             position,
-            context.relate(revisit or task, sentence, position),
+            context.get_relation(revisit or task, sentence, position),
             revisit,
         )
         for sentence in sentences

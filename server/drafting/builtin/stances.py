@@ -103,7 +103,8 @@ def list_verdicts(task: Task, context: Context) -> list[str]:
         cue.category
         for sentence in context.list_nearby_sentences(task, 0, VERDICT_SENTENCE_COUNT)
         for cue in sorted(sentence.cues, key=lambda cue: cue.position)
-        if cue.category in VERDICT_CUES and context.relate(task, sentence, cue.position).is_on_topic
+        if cue.category in VERDICT_CUES
+        and context.get_relation(task, sentence, cue.position).is_on_topic
     ]
 
 

@@ -69,6 +69,11 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     yield f"opposed={min(len(opposing), 2)}"
     yield f"undecided={min(sum(verdict in UNDECIDED_CUES for verdict in verdicts), 2)}"
     yield from (f"any_verdict={verdict}" for verdict in verdicts)
+    for sentence in context.list_nearby_sentences(task, 0, 3):
+        for cue in sentence.cues:
+            is_doubting = cue.category in ("objection", "hearsay")
+            if is_doubting and context.get_relation(task, sentence, cue.position).is_on_topic:
+                yield f"{cue.category}&accepted={verdict == 'acceptance'}"
     yield f"conditional={bool(anchor.sentence.cue_categories & {'condition', 'possibility'})}"
     yield f"range={context.find_range(task) is not None}"
     yield f"first_act={mentions[0].speech_act}"
@@ -89,6 +94,6 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     for sentence in context.list_nearby_sentences(task, 0, 3):
         if (
             any(map(is_price, sentence.terms))
-            and context.relate(task, sentence, 0).intervening_count == 0
+            and context.get_relation(task, sentence, 0).intervening_count == 0
         ):
             yield f"priced&speaker={speaker}"

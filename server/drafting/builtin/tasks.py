@@ -59,6 +59,12 @@ class Task:
             self.work_object = work_object
 
 
+def get_likely_trade(task: Task) -> str:
+    """Return the trade that the task's verb names, as "paint" does, or else that of its object."""
+    trades = [action.trade for action in task.anchor.actions if action.trade != "Demolition"]
+    return next(filter(None, trades), task.work_object.trade)
+
+
 def rank_mention(mention: Mention) -> tuple[bool, bool, bool, bool]:
     is_stated = not mention.sentence.is_question
     is_explicit = mention.has_named_action or mention.is_new

@@ -56,7 +56,8 @@ def is_acting_form(terms: Sequence[Term], index: int, inflection: str, family: s
     if inflection == "past":
         is_requested = any(term.text in REQUEST_VERBS for term in terms[max(index - 6, 0) : index])
         is_causative = previous in ("it", "them") and get_previous_word(terms, index - 1) == "have"
-        return starts_clause or is_requested or is_causative
+        is_adjective = starts_clause and bool(following.object_name or following.modifier)
+        return (starts_clause or is_requested or is_causative) and not is_adjective
     return previous in ("he", "she", "client", "customer", "owner")
 
 

@@ -19,6 +19,10 @@ RANGE_CONNECTORS = frozenset(
     [",", "or", "to", "maybe", "possibly", "could", "be", "might", "even", "perhaps"]
 )
 EXTENT_WORDS = frozenset(["high", "tall", "wide", "deep", "thick", "apart", "off", "away", "shy"])
+VOLTAGES = (110, 120, 220, 240)
+ELECTRICAL_NOUNS = frozenset(
+    ["circuit", "circuits", "outlet", "outlets", "receptacle", "receptacles", "plug", "line"]
+)
 MAX_RANGE_CONNECTOR_COUNT = 4
 CORRECTION_WORDS = frozenset(["no", "sorry", "actually", "mean", "make", "wait", "correction"])
 CORRECTION_FILLERS = frozenset([",", "i", "that", "it", "'s", "or"])
@@ -124,6 +128,8 @@ def read_amount(words: Sequence[Word], start: int) -> tuple[Measurement, int]:
     ):
         return Measurement("other", (value,)), end
     following = get_word(words, end).text
+    if value in VOLTAGES and unit is None and following in ELECTRICAL_NOUNS:
+        return Measurement("size", (value,), "volt"), end
     is_extent = following in EXTENT_WORDS or (following, get_word(words, end + 1).text) == (
         "on",
         "center",

@@ -9,6 +9,7 @@ from drafting.lexicon.tables import FILLERS
 from transcription.schema import Segment
 
 MAX_SENTENCE_LENGTH = 70
+MAX_CLAUSE_LENGTH = 20
 SENTENCE_ENDINGS = frozenset(".?!")
 # A recognizer puts a period wherever it cuts a line, but no sentence ends with these words.
 DANGLING_WORDS = frozenset(["the", "a", "an", "and", "of", "or", "your", "by", "new", "with"])
@@ -104,10 +105,20 @@ def mend_cut(words: list[Word], next_texts: list[str], starts_with_capital: bool
         words.append(Word(".", last_word.segment_index))
 
 
+def starts_clause(sentence: Sequence[Word], word: Word) -> bool:
+    """Return whether to cut before `word`, because `sentence` runs on without punctuation."""
+    recent = sentence[-MAX_CLAUSE_LENGTH:]
+    is_run_on = len(recent) == MAX_CLAUSE_LENGTH and all(other.text != "," for other in recent)
+    return is_run_on and word.segment_index != sentence[-1].segment_index
+
+
 def split_sentences(segments: Sequence[Segment]) -> Iterator[list[Word]]:
     """Yield sentences with their ending mark. A sentence may span several segments."""
     sentence: list[Word] = []
     for word in join_segments(segments):
+        if starts_clause(sentence, word):
+            yield sentence
+            sentence = []
         if sentence or word.text not in ",.?!":
             sentence.append(word)
         if sentence and (word.text in SENTENCE_ENDINGS or len(sentence) >= MAX_SENTENCE_LENGTH):

@@ -166,3 +166,53 @@ def test_granted_request_is_an_item():
     descriptions = list_descriptions("Can you put in a ceiling fan?", "No problem.")
 
     assert descriptions == ["Install ceiling fan"]
+
+
+def test_attribute_of_a_cabinet_is_not_an_item():
+    descriptions = list_descriptions("Replace the vanity, forty-eight inch, single sink.")
+
+    assert descriptions == ["Replace 48-inch single-sink vanity"]
+
+
+def test_all_the_trim_of_a_whole_house_job_is_in_the_general_area():
+    items = list_included_items(
+        "Whole house repaint.", "In the den, paint the ceiling.", "Paint all the trim."
+    )
+
+    assert [item.area for item in items] == ["Den", "General"]
+
+
+def test_room_named_for_comparison_is_not_the_area():
+    [item] = list_included_items("Now the den.", "Same color as the kitchen.", "Paint the walls.")
+
+    assert item.area == "Den"
+
+
+def test_indoor_work_is_not_in_an_outdoor_area_named_in_passing():
+    items = list_included_items(
+        "I like your driveway.", "Hang new drywall.", "Install carpet.", "Add insulation."
+    )
+
+    assert "Driveway" not in {item.area for item in items}
+
+
+def test_participle_before_a_noun_is_not_the_verb():
+    assert list_descriptions("Insulated garage door.") == ["Install insulated garage door"]
+
+
+def test_material_of_another_object_is_left_out():
+    assert list_descriptions("Add two outlets.", "The quartz looks nice.")[0] == "Add outlets"
+
+
+def test_exclusion_without_a_spoken_verb_claims_none():
+    [item] = list_excluded_items("Replace the faucet.", "Skip the chimney.")
+
+    assert item.description == "Work on chimney"
+
+
+def test_damaged_object_is_not_painted_in_a_painting_job():
+    items = list_included_items(
+        "Paint the fascia.", "Paint the siding.", "Two downspouts are crushed."
+    )
+
+    assert "Paint" not in items[-1].description

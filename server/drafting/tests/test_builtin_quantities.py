@@ -88,3 +88,45 @@ def test_range_is_unclear(spoken_range):
 
     assert (item.quantity, item.flag) == (None, "unclear")
     assert "2 to 3" in item.flag_reason
+
+
+@pytest.mark.parametrize(
+    "correction",
+    [
+        "Seventy-two, not sixty.",
+        "I said sixty, but it's seventy-two.",
+        "That takes it from sixty to seventy-two.",
+    ],
+)
+def test_later_correction_finds_its_item_by_the_quoted_number(correction):
+    quantities = list_quantities(
+        "Replace the baseboard, sixty feet.", "Replace the faucet.", correction
+    )
+
+    assert quantities == [(72, "lin ft"), (1, "each")]
+
+
+def test_dictated_removal_does_not_take_the_size_of_the_new_work():
+    quantities = list_quantities("Demo the uppers.", "New shaker cabinets, twenty linear feet.")
+
+    assert quantities == [(None, None), (20, "lin ft")]
+
+
+def test_voltage_is_not_a_count():
+    [item] = list_included_items("Run a 240 circuit.")
+
+    assert (item.description, item.quantity) == ("Run 240-volt circuit", 1)
+
+
+def test_plank_size_is_not_an_area():
+    assert list_quantities("Install floor tile, it's eight by forty-eight.") == [(None, None)]
+
+
+def test_distance_around_is_multiplied_by_the_height():
+    assert list_quantities("Paint the walls, fifty around, eight high.") == [(400, "sq ft")]
+
+
+def test_one_for_each_is_flagged():
+    [item] = list_included_items("Hang a mirror over each sink.")
+
+    assert "Confirm how many" in item.flag_reason

@@ -107,3 +107,9 @@ def test_separated_particle_joins_its_verb():
     [verb] = [term.verb_form for term in list_terms("Rip the old carpet out.") if term.verb_form]
 
     assert verb.action.verb == "Tear out"
+
+
+def test_unpunctuated_speech_is_cut_between_segments():
+    text = "we will replace the faucet and the toilet " * 3
+
+    assert len(parse_sentences(build_segments(text, text))) == 2

@@ -81,3 +81,13 @@ def test_line_that_gave_a_quantity_is_not_possibly_missed():
     draft = draft_lines("Install carpet.", "It's twelve by fifteen.")
 
     assert draft.possibly_missed_segment_indexes == []
+
+
+@pytest.mark.parametrize("line", ["And four shutters.", "The baseboard, forty feet."])
+def test_object_with_a_number_and_no_item_is_possibly_missed(line):
+    segments = build_segments("Install carpet, forty square feet.", *["Nice dog."] * 20, line)
+    item = build_item(quantity=40, unit="sq ft")
+
+    draft = build_draft(segments, [], Mock(return_value=[item]))
+
+    assert draft.possibly_missed_segment_indexes == [21]

@@ -40,13 +40,30 @@ def list_quantities(sentence: Sentence) -> set[float]:
     }
 
 
+def list_counted_objects(sentence: Sentence) -> list[WorkObject]:
+    """Return the objects of "four shutters" and "three new outlets"."""
+    objects = []
+    count = None
+    for term in sentence.terms:
+        if term.measurement and term.measurement.kind == "amount" and not term.measurement.unit:
+            count = term.measurement
+        elif count and term.object_name and term.object_name.is_plural:
+            objects.append(term.object_name.work_object)
+            count = None
+        elif not (term.modifier or term.object_name or term.text in ("new", "more")):
+            count = None
+    return objects
+
+
 def sounds_like_work(sentence: Sentence, is_terse: bool) -> bool:
     """In a terse dictation any object or quantity counts. Conversation needs two signs of work."""
     terms, cues = sentence.terms, sentence.cue_categories
     if sentence.is_question or not cues.isdisjoint(DISMISSING_CUES):
         return False
     has_object, has_quantity = bool(list_objects(sentence)), bool(list_quantities(sentence))
-    if "repetition" in cues or (is_terse and (has_object or has_quantity)):
+    if is_terse and (has_object or has_quantity):
+        return True
+    if "repetition" in cues or list_counted_objects(sentence):
         return True
     has_action = any(
         term.text == "new"
@@ -73,13 +90,22 @@ def find_possibly_missed_segments(
         objects += read_subject(item.description).objects
     drafted_numbers = {number for item in items for number in list_item_numbers(item)}
 
+    drafted_objects = {item for objects in objects_by_segment.values() for item in objects}
+
+    def is_drafted(work_object: WorkObject) -> bool:
+        return any(work_object.is_related_to(other) for other in drafted_objects)
+
     def is_covered(sentence: Sentence) -> bool:
         """Return whether the sentence gave an item, recaps some, or only continues a nearby one."""
         if any(term.segment_index in objects_by_segment for term in sentence.terms):
             return True
         index, objects = sentence.terms[0].segment_index, list_objects(sentence)
         quantities = list_quantities(sentence)
-        if len(objects) >= MIN_RECAP_OBJECT_COUNT or (quantities and quantities <= drafted_numbers):
+        # Another item's equal number does not cover an object that no item names.
+        is_quantity_drafted = bool(quantities) and quantities <= drafted_numbers
+        if len(objects) >= MIN_RECAP_OBJECT_COUNT or (
+            is_quantity_drafted and all(map(is_drafted, objects))
+        ):
             return True
         nearby = range(index - NEARBY_SEGMENT_DISTANCE, index + NEARBY_SEGMENT_DISTANCE + 1)
         drafted = [item for other in nearby for item in objects_by_segment.get(other, [])]
