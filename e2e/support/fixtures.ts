@@ -18,6 +18,8 @@ export const test = baseTest.extend<{ account: TestAccount }>({
     // Fast Refresh would reload the app when a file is saved during a test.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
     await provide(page);
+    // The app keeps polling, and a route handler in flight would throw when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errorMessages).toEqual([]);
   },
 
