@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { COUNTERS, getButton, openScope, WALLS } from '@/jest/scopeHelpers';
+import { enterText, pressButton } from '@/jest/userActions';
+
+// The preset ends native animations on a timer, which would update the screen outside `act`.
+jest.useFakeTimers();
+
+test('a typed product is saved as its result', async () => {
+  await openScope([{ ...WALLS, quantityExpression: '50 × 8' }]);
+
+  await pressButton(/^Paint walls, 400/);
+  await enterText('Quantity', '12x14');
+  await pressButton('Save');
+
+  expect(getButton('Paint walls, 168 sq ft (12 × 14)')).toBeOnTheScreen();
+});
+
+test('Save leaves the flag open', async () => {
+  await openScope([COUNTERS]);
+
+  await pressButton(/^Install counters, /);
+  await enterText('Quantity', '30');
+  await pressButton('Save');
+
+  expect(getButton(/^Install counters, 30 sq ft, Unclear/)).toBeOnTheScreen();
+});
+
+test('a quantity that is not a number shows an error', async () => {
+  await openScope([WALLS]);
+
+  await pressButton(/^Paint walls, 400/);
+  await enterText('Quantity', 'a few');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter a number/);
+});
+
+test('going back with an edit asks first', async () => {
+  await openScope([WALLS]);
+
+  await pressButton(/^Paint walls, 400/);
+  await enterText('Description', 'Paint walls twice');
+  await pressButton('Back');
+
+  expect(getButton('Discard')).toBeOnTheScreen();
+});

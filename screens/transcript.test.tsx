@@ -1,0 +1,93 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  COUNTERS,
+  getButton,
+  openScope,
+  queryButton,
+  RECORDED_JOB,
+  WALLS,
+} from '@/jest/scopeHelpers';
+import { enterText, pressButton, pressControl } from '@/jest/userActions';
+
+// The preset ends native animations on a timer, which would update the screen outside `act`.
+jest.useFakeTimers();
+
+test('the line that is playing is selected', async () => {
+  const { phone } = await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+  await pressButton(/^00:04, /);
+  await screen.findByRole('button', { name: 'Pause', busy: false });
+
+  act(() => phone.device.playback.player?.advanceTo(73));
+
+  expect(getButton(/^01:12, /)).toBeSelected();
+});
+
+test('the speed button speeds the audio up', async () => {
+  const { phone } = await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+  await pressButton(/^Play$/);
+  await screen.findByRole('button', { name: 'Pause', busy: false });
+
+  await pressButton('Speed, 1×');
+
+  expect(phone.device.playback.player?.speed).toBe(1.25);
+});
+
+test('search lists only the matching lines', async () => {
+  await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+
+  await enterText('Search transcript', 'PANTRY');
+
+  expect(getButton(/^01:12, /)).toBeOnTheScreen();
+  expect(queryButton(/^00:04, /)).toBeNull();
+});
+
+test('a line links to the item that came from it', async () => {
+  await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+
+  await pressButton('Unclear: Install counters');
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Install counters');
+});
+
+test('a possibly missed line stops counting once it becomes an item', async () => {
+  await openScope([COUNTERS], RECORDED_JOB);
+
+  await pressButton('1 possibly missed');
+  await pressButton('Add item from 01:12');
+  await pressButton('Save');
+
+  expect(screen.getByText('No missed lines found')).toBeOnTheScreen();
+});
+
+test('offline, the player says that audio needs a connection', async () => {
+  const { phone } = await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+
+  await act(async () => phone.device.isOnline.setValue(false));
+
+  expect(screen.getByText('Audio needs a connection.')).toBeOnTheScreen();
+});
+
+test('leaving the screen frees the player', async () => {
+  const { phone } = await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+  await pressButton(/^Play$/);
+  await screen.findByRole('button', { name: 'Pause', busy: false });
+
+  await pressButton('Back');
+
+  expect(phone.device.playback.player?.isReleased).toBe(true);
+});
+
+test('a scope that was written by hand has no transcript', async () => {
+  await openScope([WALLS]);
+
+  await pressControl('Transcript', 'tab');
+
+  expect(screen.getByText('This scope was written without a recording.')).toBeOnTheScreen();
+});
