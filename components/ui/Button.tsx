@@ -60,6 +60,8 @@ export function Button({
   const colors = useThemeColors();
   const styles = VARIANT_STYLES[variant];
   const color = isDisabled ? 'muted' : styles.color;
+  // A border takes the place of padding, so that adjacent buttons keep one height at any text size.
+  const paddingClass = variant === 'secondary' ? 'py-[7px]' : 'py-2';
   return (
     <Pressable
       role="button"
@@ -68,7 +70,7 @@ export function Button({
       accessibilityHint={accessibilityHint}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-button py-2 active:opacity-70 ${SIZE_CLASSES[size]} ${isDisabled ? styles.disabled : styles.enabled} ${className}`}
+      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-button active:opacity-70 ${paddingClass} ${SIZE_CLASSES[size]} ${isDisabled ? styles.disabled : styles.enabled} ${className}`}
     >
       {variant === 'primary' && !isDisabled && <PrimaryGradient />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}

@@ -23,7 +23,7 @@ export function DiscardDialog({
     <ConfirmDialog
       icon={Alert02Icon}
       title="Discard changes?"
-      message="What you changed here hasn't been saved."
+      message="What you changed here hasn’t been saved."
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       isVisible={isVisible}

@@ -7,24 +7,30 @@ import { useContentPadding } from '@/hooks/useContentPadding';
 import { Screen } from './Screen';
 import { StickyFooter } from './StickyFooter';
 
-/** Space under the focused input, so that its error text is visible too. */
-const FOCUSED_INPUT_CLEARANCE = 48;
+const ERROR_TEXT_CLEARANCE = 48;
 
 interface FormScreenProps {
   header?: ReactNode;
   footer?: ReactNode;
+  /** The space kept visible under the focused input. The default fits its error text. */
+  inputClearance?: number;
   children: ReactNode;
 }
 
 /** A screen that scrolls the focused input above the keyboard and the footer. */
-export function FormScreen({ header, footer, children }: FormScreenProps): ReactElement {
+export function FormScreen({
+  header,
+  footer,
+  inputClearance = ERROR_TEXT_CLEARANCE,
+  children,
+}: FormScreenProps): ReactElement {
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={(footer ? footerHeight : 0) + FOCUSED_INPUT_CLEARANCE}
+        bottomOffset={(footer ? footerHeight : 0) + inputClearance}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={{ flex: 1 }}

@@ -29,6 +29,8 @@ interface SettingsRowProps {
   /** A short current value, shown before the chevron. */
   value?: string;
   isDestructive?: boolean;
+  /** False for a row that acts without opening a screen. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -38,6 +40,7 @@ export function SettingsRow({
   description,
   value,
   isDestructive = false,
+  hasChevron = true,
   onPress,
 }: SettingsRowProps): ReactElement {
   return (
@@ -59,7 +62,7 @@ export function SettingsRow({
             {value}
           </Text>
         ) : null}
-        {onPress && !isDestructive && <Icon icon={ArrowRight01Icon} color="muted" />}
+        {onPress && hasChevron && <Icon icon={ArrowRight01Icon} color="muted" />}
       </View>
     </GroupRow>
   );

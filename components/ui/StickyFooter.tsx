@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+
+import { useReserveToastClearance } from './toastClearance';
 
 const VERTICAL_PADDING = 12;
 
@@ -12,10 +14,18 @@ export function StickyFooter({
   onLayout,
 }: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
   const bottomInset = useBottomInset();
+  const [height, setHeight] = useState(0);
+  useReserveToastClearance(height);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    setHeight(event.nativeEvent.layout.height);
+    onLayout?.(event);
+  }
+
   return (
     <KeyboardStickyView offset={{ opened: bottomInset }}>
       <View
-        onLayout={onLayout}
+        onLayout={handleLayout}
         className="gap-2 border-t border-divider bg-background px-4"
         style={{ paddingTop: VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING + bottomInset }}
       >

@@ -1,6 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { type ReactElement, use, useState } from 'react';
+import { type LayoutChangeEvent, Pressable, View } from 'react-native';
 
 import { ICON_SIZES } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -8,6 +11,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { Icon, type IconSource } from './Icon';
 import { TabUnderline } from './TabUnderline';
 import { Text } from './Text';
+import { useReserveToastClearance } from './toastClearance';
 
 /** Returns the `tabBarIcon` option of a tab screen. */
 export function createTabBarIcon(icon: IconSource): (props: { focused: boolean }) => ReactElement {
@@ -23,8 +27,18 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const colors = useThemeColors();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const [height, setHeight] = useState(0);
+  useReserveToastClearance(height);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setHeight(layout.height);
+    reportHeight?.(layout.height);
+  }
+
   return (
     <View
+      onLayout={handleLayout}
       className="border-t border-divider bg-background"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}
     >

@@ -1,21 +1,23 @@
+import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { ICON_SIZES, SHADOWS } from '@/constants/theme';
+import { ICON_SIZES, SCREEN_PADDING, SHADOWS } from '@/constants/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { NOTICE_STYLES, type NoticeVariant } from './noticeStyles';
 import { Text } from './Text';
+import { useToastClearance } from './toastClearance';
 import { TONE_FILL_CLASSES } from './toneClasses';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** Clears the tab bar or a one-row sticky footer. */
-const BOTTOM_CLEARANCE = 80;
+const BOTTOM_GAP = 12;
 
 interface ToastOptions {
   title: string;
@@ -46,7 +48,7 @@ function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactEleme
   const { tone, icon } = NOTICE_STYLES[variant];
   return (
     <View
-      className={`w-[92%] max-w-[420px] flex-row items-center gap-3 rounded-card p-2.5 ${TONE_FILL_CLASSES[tone]}`}
+      className={`w-full max-w-[420px] flex-row items-center gap-3 rounded-card border border-divider p-2.5 ${TONE_FILL_CLASSES[tone]}`}
       style={{ boxShadow: SHADOWS.floating }}
     >
       <View className="h-touch w-touch items-center justify-center rounded-button bg-sheet">
@@ -62,7 +64,7 @@ function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactEleme
           </Text>
         ) : null}
       </View>
-      {onUndo && (
+      {onUndo ? (
         <Button
           label="Undo"
           variant="text"
@@ -71,6 +73,14 @@ function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactEleme
             hide();
             onUndo();
           }}
+        />
+      ) : (
+        <IconButton
+          icon={Cancel01Icon}
+          label="Hide message"
+          color="neutral"
+          size={ICON_SIZES.row}
+          onPress={() => hide()}
         />
       )}
     </View>
@@ -84,18 +94,21 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library reads `bottomOffset` only when a toast is shown, which is often before navigating.
+  const bottom = Math.max(useToastClearance(), insets.bottom);
   return (
     // The library avoids the keyboard only on iOS, and there it covers the sticky footer.
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       pointerEvents="box-none"
-      style={StyleSheet.absoluteFill}
+      style={{ position: 'absolute', top: 0, left: SCREEN_PADDING, right: SCREEN_PADDING, bottom }}
+      testID="toast-host"
     >
       <Toast
         config={TOAST_CONFIG}
         type="notice"
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        bottomOffset={BOTTOM_GAP}
         avoidKeyboard={false}
       />
     </KeyboardStickyView>

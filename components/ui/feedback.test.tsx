@@ -65,6 +65,15 @@ test('Undo on a toast can be used only once', () => {
   expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
+test('a toast can be hidden before its timeout', () => {
+  render(<UiProvider />);
+  act(() => showToast({ title: 'Couldn’t save', variant: 'error' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Hide message' }));
+
+  expect(screen.queryByText('Couldn’t save')).not.toBeOnTheScreen();
+});
+
 test('a progress bar exposes its percentage', () => {
   render(<ProgressBar label="Uploading" progress={0.416} />);
 

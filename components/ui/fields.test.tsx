@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Platform, ScrollView, TextInput } from 'react-native';
@@ -31,7 +32,12 @@ function ProfileForm({ onSave }) {
 }
 
 test('a form field shows its validation error', async () => {
-  render(<ProfileForm onSave={jest.fn()} />, { wrapper: UiProvider });
+  render(
+    <NavigationContainer>
+      <ProfileForm onSave={jest.fn()} />
+    </NavigationContainer>,
+    { wrapper: UiProvider },
+  );
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 

@@ -4,6 +4,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 
+import { MailScene, PasswordScene } from './accountScenes';
 import { RatesScene, ScopeScene, SearchScene, TemplatesScene } from './documentScenes';
 import { ErrorScene, JobsScene, MicrophoneScene, OfflineScene } from './siteScenes';
 
@@ -16,6 +17,8 @@ const SCENES = {
   microphone: MicrophoneScene,
   offline: OfflineScene,
   error: ErrorScene,
+  password: PasswordScene,
+  mail: MailScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;
