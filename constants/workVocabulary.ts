@@ -1,7 +1,7 @@
 /** The words that rate matching knows. All are lower case, and nouns are singular. */
 
 export const ACTION_WORDS = {
-  install: ['install', 'installation', 'installed', 'add', 'hang', 'lay', 'mount', 'set', 'supply'],
+  install: ['install', 'installation', 'installed', 'add', 'hang', 'lay', 'mount', 'set'],
   replace: ['replace', 'replacement', 'swap'],
   remove: ['remove', 'removal', 'demo', 'demolish', 'demolition', 'tearout'],
   repair: ['repair', 'fix', 'patch'],
@@ -32,14 +32,19 @@ export const WORD_SYNONYMS: ReadonlyMap<string, string> = new Map([
   ['counter', 'countertop'],
   ['disposer', 'disposal'],
   ['flooring', 'floor'],
+  ['gallon', 'gal'],
+  ['one', '1'],
   ['outdoor', 'exterior'],
   ['receptacle', 'outlet'],
   ['sheetrock', 'drywall'],
+  ['three', '3'],
+  ['two', '2'],
 ]);
 
 /** Word pairs that are read as one word: a garage door is not a kind of door to a rate card. */
 export const COMPOUND_WORDS: ReadonlyMap<string, string> = new Map([
   ...[
+    '2 coat',
     'bay window',
     'cabinet door',
     'ceiling fan',
@@ -56,7 +61,11 @@ export const COMPOUND_WORDS: ReadonlyMap<string, string> = new Map([
     'storm door',
     'water heater',
   ].map((pair) => [pair, pair] as const),
+  ['back house', 'exterior'],
+  ['front house', 'exterior'],
+  ['garbage disposal', 'disposal'],
   ['rip out', 'tearout'],
+  ['side house', 'exterior'],
   ['tear off', 'tearout'],
   ['tear out', 'tearout'],
   ['vinyl plank', 'lvp'],
@@ -67,6 +76,7 @@ export const IGNORED_WORDS: ReadonlySet<string> = new Set([
   'all',
   'an',
   'basic',
+  'each',
   'existing',
   'labor',
   'new',
@@ -113,3 +123,44 @@ export const LOCATION_WORDS: ReadonlySet<string> = new Set([
   'kitchen',
   'laundry',
 ]);
+
+function createWordSet(text: string): ReadonlySet<string> {
+  return new Set(text.trim().split(/\s+/));
+}
+
+/** Words that leave the price of any work the same. */
+export const NEUTRAL_WORDS = createWordSet('be decided fixture ft lin selection sq tbd unit work');
+
+/** Colors and sheens, which leave the price of painting the same. */
+export const PAINT_WORDS = createWordSet(`
+  beige black blue brown charcoal color cream eggshell flat gloss gray green grey ivory matte navy
+  off red sage satin semi tan warm white yellow
+`);
+
+/** Reasons for the work, which leave its price the same in every trade but painting. */
+export const CONDITION_WORDS = createWordSet(`
+  bad broken chipped clogged corroded cracked damaged dead dripping failed leaking leaky loose
+  rotted rotten rusted rusty worn
+`);
+
+/** What a rate means unless it says otherwise. */
+export const DEFAULT_WORDS: ReadonlySet<string> = new Set(['2 coat', 'interior']);
+
+/** A rate that names no room covers work in any of these. */
+export const ROOM_WORDS = createWordSet(`
+  bathroom bedroom den dining family guest hall hallway kitchen living master office powder
+  primary room
+`);
+
+export const EXTERIOR_AREA_WORDS = createWordSet(
+  'backyard balcony deck driveway exterior outside patio porch roof yard',
+);
+
+/** A rate that names only these objects is for interior work. */
+export const INTERIOR_NOUNS = createWordSet('ceiling door faucet floor light outlet trim wall');
+
+/** Replacing one of these objects is other work than installing it. */
+export const REPLACEMENT_SENSITIVE_NOUNS = createWordSet(`
+  carpet circuit deck decking driveway drywall fence floor hardwood laminate lvp outlet roof
+  roofing shingle siding switch tile
+`);

@@ -3,7 +3,7 @@ import type { QuoteLine, Rate, ScopeItem } from '@/types/records';
 import { formatAmount } from './money';
 import { computeLineTotal } from './quoteTotals';
 import { MAX_RATE_LABEL_LENGTH, priceSchema } from './rateForm';
-import { hasMatchingUnit } from './rateMatching';
+import { buildRateName, hasMatchingUnit } from './rateMatching';
 import { computeScopeHash } from './scopeHash';
 import { normalizeUnit } from './units';
 
@@ -70,7 +70,7 @@ export function buildRateFields(line: DraftLine): Omit<Rate, 'id' | 'updatedAt'>
   // Without a quantity, a price typed for "sq ft" is probably for the whole item.
   const isUnitPrice = item.quantity !== null || hasMatchingUnit({ unit: null }, { unit });
   if (!unitPrice || !isOverride(line) || !isUnitPrice) return null;
-  const characters = [...item.description.replace(/\s+/g, ' ')].slice(0, MAX_RATE_LABEL_LENGTH);
+  const characters = [...buildRateName(item)].slice(0, MAX_RATE_LABEL_LENGTH);
   return { trade: item.trade.trim(), name: characters.join('').trim(), unit, unitPrice };
 }
 

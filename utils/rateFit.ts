@@ -1,9 +1,23 @@
-import { IMPLIED_ACTIONS, LOCATION_WORDS, type WorkAction } from '@/constants/workVocabulary';
+import {
+  CONDITION_WORDS,
+  DEFAULT_WORDS,
+  EXTERIOR_AREA_WORDS,
+  IMPLIED_ACTIONS,
+  INTERIOR_NOUNS,
+  LOCATION_WORDS,
+  NEUTRAL_WORDS,
+  PAINT_WORDS,
+  REPLACEMENT_SENSITIVE_NOUNS,
+  ROOM_WORDS,
+  type WorkAction,
+} from '@/constants/workVocabulary';
 
 import { parseWorkName, splitWords, type WorkName } from './workName';
 
 export interface ItemWork extends WorkName {
+  /** The words of the item's area, with "interior" or "exterior". */
   areaWords: readonly string[];
+  tradeWords: readonly string[];
   impliedAction: WorkAction;
 }
 
@@ -18,8 +32,14 @@ export interface RateFit {
 export function parseItemWork(description: string, area: string, tradeKey: string): ItemWork {
   const name = parseWorkName(description);
   const areaWords = splitWords(area);
-  if (![...areaWords, ...name.words].includes('exterior')) areaWords.push('interior');
-  return { ...name, areaWords, impliedAction: IMPLIED_ACTIONS.get(tradeKey) ?? 'install' };
+  const isExterior =
+    name.words.includes('exterior') || areaWords.some((word) => EXTERIOR_AREA_WORDS.has(word));
+  return {
+    ...name,
+    areaWords: [...areaWords, isExterior ? 'exterior' : 'interior'],
+    tradeWords: splitWords(tradeKey),
+    impliedAction: IMPLIED_ACTIONS.get(tradeKey) ?? 'install',
+  };
 }
 
 function namesSameObjects(item: WorkName, rate: WorkName): boolean {
@@ -39,25 +59,37 @@ function mayHaveUnknownVerb(name: WorkName, unsharedWords: readonly string[]): b
   return name.actionKey === '' && unsharedWords.includes(name.words[0] ?? '');
 }
 
+function listUnsharedWords(
+  name: WorkName,
+  other: WorkName,
+  areaWords: readonly string[],
+): string[] {
+  return name.words.filter((word) => !other.words.includes(word) && !areaWords.includes(word));
+}
+
+function mayChangePrice(word: string, item: ItemWork): boolean {
+  const neutralTradeWords = item.impliedAction === 'paint' ? PAINT_WORDS : CONDITION_WORDS;
+  return (
+    !NEUTRAL_WORDS.has(word) && !neutralTradeWords.has(word) && !item.tradeWords.includes(word)
+  );
+}
+
 /** Returns null unless `rate` names the item's object and a compatible action. */
 export function measureRateFit(item: ItemWork, rate: WorkName): RateFit | null {
   if (!hasCompatibleAction(item, rate) || !namesSameObjects(item, rate)) return null;
 
-  const rateOnlyWords = rate.words.filter(
-    (word) => !item.words.includes(word) && !item.areaWords.includes(word),
-  );
-  const itemOnlyWords = item.words.filter(
-    (word) => !rate.words.includes(word) && !item.areaWords.includes(word),
-  );
+  const rateOnlyWords = listUnsharedWords(rate, item, item.areaWords);
+  const itemOnlyWords = listUnsharedWords(item, rate, item.areaWords);
+  const hasExtraWords = rateOnlyWords.some((word) => mayChangePrice(word, item));
   // "Quartz countertop" and "laminate countertop" each have a word that the other lacks.
-  if (rateOnlyWords.length > 0 && itemOnlyWords.length > 0) return null;
+  if (hasExtraWords && itemOnlyWords.some((word) => mayChangePrice(word, item))) return null;
   if (rateOnlyWords.some((word) => LOCATION_WORDS.has(word))) return null;
   if (mayHaveUnknownVerb(rate, rateOnlyWords) || mayHaveUnknownVerb(item, itemOnlyWords))
     return null;
 
   return {
     sharedWordCount: rate.words.length - rateOnlyWords.length,
-    hasExtraWords: rateOnlyWords.length > 0,
+    hasExtraWords,
     hasSameVerb: item.actionKey === rate.actionKey,
   };
 }
@@ -70,4 +102,45 @@ export function isCloserFit(fit: RateFit, other: RateFit): boolean {
     Number(fit.hasSameVerb) - Number(other.hasSameVerb),
   ];
   return margins.every((margin) => margin >= 0) && margins.some((margin) => margin > 0);
+}
+
+/** True for the rate "Paint walls" and an item on the house's exterior. */
+export function isInteriorRateForExteriorItem(item: ItemWork, rate: WorkName): boolean {
+  return (
+    item.areaWords.includes('exterior') &&
+    !rate.words.some((word) => EXTERIOR_AREA_WORDS.has(word)) &&
+    rate.objectWords.some((word) => INTERIOR_NOUNS.has(word)) &&
+    rate.objectWords.every((word) => INTERIOR_NOUNS.has(word) || !mayChangePrice(word, item))
+  );
+}
+
+function hasEquivalentAction(item: WorkName, rate: WorkName): boolean {
+  if (item.replacementNoun !== rate.replacementNoun) return false;
+  if (item.actionKey.includes('replace') === rate.actionKey.includes('replace')) return true;
+  return (
+    !item.isAddition &&
+    !rate.isAddition &&
+    !item.headNouns.some((noun) => REPLACEMENT_SENSITIVE_NOUNS.has(noun))
+  );
+}
+
+/**
+ * True when a rate that fits the item differs from it in nothing that could change the price. A
+ * word that is not known to be neutral counts as such a difference: "tankless", "asbestos".
+ */
+export function describesSameWork(item: ItemWork, rate: WorkName): boolean {
+  // In "Paint bedroom and hall", a room is an object and not a location.
+  const isObjectRoom = item.headNouns.some((noun) => ROOM_WORDS.has(noun));
+  const uncoveredWords = item.words.filter(
+    (word) =>
+      !rate.words.includes(word) &&
+      !DEFAULT_WORDS.has(word) &&
+      (isObjectRoom || !ROOM_WORDS.has(word)),
+  );
+  const differingWords = [...uncoveredWords, ...listUnsharedWords(rate, item, item.areaWords)];
+  return (
+    !differingWords.some((word) => mayChangePrice(word, item)) &&
+    hasEquivalentAction(item, rate) &&
+    !isInteriorRateForExteriorItem(item, rate)
+  );
 }

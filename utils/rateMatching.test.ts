@@ -1,6 +1,6 @@
 import type { Rate } from '@/types/records';
 
-import { createRateMatcher } from './rateMatching';
+import { buildRateName, createRateMatcher } from './rateMatching';
 
 const ITEM = { area: 'Hall', trade: 'Plumbing', unit: 'each' as string | null, rateId: null };
 
@@ -48,9 +48,11 @@ describe('a sole candidate', () => {
     ['Install toilet', 'Replace toilet'],
     ['Toilet installation', 'Remove and replace the toilets'],
     ['Toilet', 'Install new toilet in the powder room'],
-    ['Install baseboard, 5¼ in', 'Install baseboard'],
     ['Install backsplash tile', 'Tile backsplash'],
-    ['Install LVP', 'Install vinyl plank flooring'],
+    ['Faucet replacement', 'Replace leaking faucet'],
+    ['Install light fixture', 'Replace light'],
+    ['Replace 50 gal water heater', 'Replace 50-gallon water heater'],
+    ['Install outlet', 'Add receptacle'],
     ['Demolition', 'Tear out'],
     ['Regrout shower', 'Regrout shower'],
   ])('"%s" prices "%s" without a question', (name, description) => {
@@ -79,9 +81,63 @@ describe('a sole candidate', () => {
     expect(matchItem([name], description)).toEqual({ name, needsCheck: true });
   });
 
-  test('a painting rate without a verb means painting', () => {
-    const match = matchItem(['Interior walls'], 'Paint walls', { trade: 'Painting' });
-    expect(match?.needsCheck).toBe(false);
+  test.each([
+    ['Painting', 'Interior walls', 'Paint walls'],
+    ['Painting', 'Paint ceiling', 'Paint ceiling flat white, two coats'],
+    ['Painting', 'Paint walls white', 'Paint walls sage green, color to be decided'],
+    ['Flooring', 'Install LVP', 'Install vinyl plank flooring'],
+    ['Tile', 'Backsplash', 'Install tile backsplash'],
+  ])('in %s, "%s" prices "%s" without a question', (trade, name, description) => {
+    expect(matchItem([name], description, { trade })).toEqual({ name, needsCheck: false });
+  });
+});
+
+describe('the closest of several candidates needs a check', () => {
+  function expectCheck(name: string, description: string, itemFields = {}) {
+    const match = matchItem([name, 'Trip fee'], description, itemFields);
+    expect(match).toEqual({ name, needsCheck: true });
+  }
+
+  test.each([
+    ['Replace water heater', 'Install tankless water heater'],
+    ['Remove wall', 'Remove load-bearing wall'],
+    ['Install toilet', 'Install owner-supplied toilet'],
+    ['Install sink', 'Install sink, faucet and disposal'],
+    ['Tear off shingles', 'Tear off shingles, 3 layers'],
+    ['Paint bedroom', 'Paint bedroom, hall and bathroom'],
+    ['Replace roof', 'Replace flat roof'],
+  ])('when "%s" says less than "%s"', (name, description) => expectCheck(name, description));
+
+  test.each([
+    ['Install tankless water heater', 'Replace water heater'],
+    ['Service call, after hours', 'Service call'],
+    ['Install baseboard, 5¼ in', 'Install baseboard'],
+  ])('when "%s" says more than "%s"', (name, description) => expectCheck(name, description));
+
+  test.each([
+    ['Replace light', 'Add light'],
+    ['Install shingles', 'Tear off and replace shingles'],
+    ['Replace tub with shower', 'Replace shower with tub'],
+  ])('when "%s" is another action than "%s"', (name, description) =>
+    expectCheck(name, description),
+  );
+
+  test.each(['Exterior', 'Front of house', 'Porch'])(
+    'when an indoor rate meets the area %s',
+    (area) => expectCheck('Paint trim', 'Paint trim', { area, trade: 'Painting' }),
+  );
+});
+
+describe('a rate named after an exterior item', () => {
+  const item = { area: 'Exterior', trade: 'Painting', description: 'Paint walls', unit: 'each' };
+
+  test('prices that item without a question', () => {
+    expect(matchItem([buildRateName(item)], item.description, item)?.needsCheck).toBe(false);
+  });
+
+  test('needs a check indoors', () => {
+    const match = matchItem([buildRateName(item)], item.description, { trade: 'Painting' });
+    expect(match?.needsCheck).toBe(true);
   });
 });
 

@@ -1,7 +1,15 @@
 import { TRADE_SYNONYMS } from '@/constants/workVocabulary';
 import type { Rate, RecordsById, ScopeItem } from '@/types/records';
 
-import { isCloserFit, measureRateFit, parseItemWork, type RateFit } from './rateFit';
+import {
+  describesSameWork,
+  isCloserFit,
+  isInteriorRateForExteriorItem,
+  type ItemWork,
+  measureRateFit,
+  parseItemWork,
+  type RateFit,
+} from './rateFit';
 import { normalizeUnit } from './units';
 import { parseWorkName, type WorkName } from './workName';
 
@@ -24,6 +32,10 @@ export interface RateMatcher {
 interface NamedRate {
   rate: Rate;
   name: WorkName;
+}
+
+interface FittingRate extends NamedRate {
+  fit: RateFit;
 }
 
 interface CandidateGroup {
@@ -80,27 +92,34 @@ function indexByHeadNoun(rates: readonly Rate[]): Map<string, NamedRate[]> {
   return ratesByHeadNoun;
 }
 
-function findFittingRates(
-  groups: readonly CandidateGroup[],
-  item: ItemToPrice,
-): { rate: Rate; fit: RateFit }[] {
-  const work = parseItemWork(item.description, item.area, getTradeKey(item.trade));
+function parseItem({ description, area, trade }: ItemToPrice): ItemWork {
+  return parseItemWork(description, area, getTradeKey(trade));
+}
+
+/** Returns the name of a rate that prices `item` and no other work. */
+export function buildRateName(item: ItemToPrice): string {
+  const name = item.description.replace(/\s+/g, ' ');
+  const work = parseItem(item);
+  return isInteriorRateForExteriorItem(work, work) ? `${name}, exterior` : name;
+}
+
+function findFittingRates(groups: readonly CandidateGroup[], work: ItemWork): FittingRate[] {
   const fittingRates = [];
   for (const group of groups) {
     group.ratesByHeadNoun ??= indexByHeadNoun(group.rates);
     for (const word of new Set([NO_OBJECT, ...work.objectWords])) {
       for (const { rate, name } of group.ratesByHeadNoun.get(word) ?? []) {
         const fit = measureRateFit(work, name);
-        if (fit) fittingRates.push({ rate, fit });
+        if (fit) fittingRates.push({ rate, name, fit });
       }
     }
   }
   return fittingRates;
 }
 
-function findRateByName(groups: readonly CandidateGroup[], item: ItemToPrice): Rate | null {
-  const fittingRates = findFittingRates(groups, item);
-  if (fittingRates.length <= 1) return fittingRates[0]?.rate ?? null;
+function findRateByName(groups: readonly CandidateGroup[], work: ItemWork): NamedRate | null {
+  const fittingRates = findFittingRates(groups, work);
+  if (fittingRates.length <= 1) return fittingRates[0] ?? null;
 
   const best = fittingRates.reduce((leader, entry) =>
     isCloserFit(entry.fit, leader.fit) ? entry : leader,
@@ -108,7 +127,7 @@ function findRateByName(groups: readonly CandidateGroup[], item: ItemToPrice): R
   const isDecided =
     !best.fit.hasExtraWords &&
     fittingRates.every((entry) => entry === best || isCloserFit(best.fit, entry.fit));
-  return isDecided ? best.rate : null;
+  return isDecided ? best : null;
 }
 
 export function createRateMatcher(ratesById: RecordsById<Rate>): RateMatcher {
@@ -130,8 +149,10 @@ export function createRateMatcher(ratesById: RecordsById<Rate>): RateMatcher {
       const linkedRate = item.rateId === null ? undefined : ratesById[item.rateId];
       if (linkedRate) return { rate: linkedRate, needsCheck: !hasMatchingUnit(item, linkedRate) };
 
-      const namedRate = findRateByName(findGroups(item), item);
-      if (namedRate) return { rate: namedRate, needsCheck: false };
+      const work = parseItem(item);
+      const closest = findRateByName(findGroups(item), work);
+      if (closest)
+        return { rate: closest.rate, needsCheck: !describesSameWork(work, closest.name) };
 
       const [candidate, secondCandidate] = findCandidates(item);
       if (candidate && !secondCandidate) return { rate: candidate, needsCheck: true };

@@ -4,6 +4,7 @@ import {
   DETAIL_MARKERS,
   GENERIC_NOUNS,
   IGNORED_WORDS,
+  PAINT_WORDS,
   WORD_SYNONYMS,
   type WorkAction,
 } from '@/constants/workVocabulary';
@@ -14,6 +15,10 @@ export interface WorkName {
   actionKey: string;
   /** Equal for compatible actions: replacing counts as installing. */
   actionFamilyKey: string;
+  /** True for the verb "add", which installs an object where there was none. */
+  isAddition: boolean;
+  /** The new object's head noun: "shower" for "Replace tub with shower". */
+  replacementNoun: string | undefined;
   /** The head noun of each object: "seat" for "Replace toilet seat". */
   headNouns: readonly string[];
   /** The words of the objects, without the detail that follows them. */
@@ -42,10 +47,11 @@ function getSingular(word: string): string {
 export function splitWords(text: string): string[] {
   const words: string[] = [];
   for (const token of text.toLowerCase().match(TOKEN_PATTERN) ?? []) {
-    const word = getSingular(token);
+    const singular = getSingular(token);
+    const word = WORD_SYNONYMS.get(singular) ?? singular;
     const compound = COMPOUND_ENDINGS.has(word) && COMPOUND_WORDS.get(`${words.at(-1)} ${word}`);
     if (compound) words[words.length - 1] = compound;
-    else if (!IGNORED_WORDS.has(word)) words.push(WORD_SYNONYMS.get(word) ?? word);
+    else if (!IGNORED_WORDS.has(word)) words.push(word);
   }
   return words;
 }
@@ -71,8 +77,14 @@ function extractActions(tokens: readonly string[]): [WorkAction[], string[]] {
   return [[...actions].sort(), otherTokens];
 }
 
+/** False for the last word of "light fixture" or "ceiling white". */
+function canBeHeadNoun(word: string): boolean {
+  return !GENERIC_NOUNS.has(word) && !PAINT_WORDS.has(word);
+}
+
 export function parseWorkName(text: string): WorkName {
-  const [actions, tokens] = extractActions(splitWords(text));
+  const allTokens = splitWords(text);
+  const [actions, tokens] = extractActions(allTokens);
   const actionKey = actions.join();
   const actionFamilyKey = actionKey.replace('replace', 'install');
   const headNouns: string[] = [];
@@ -87,10 +99,13 @@ export function parseWorkName(text: string): WorkName {
     } else {
       objectWords.push(token);
       if (isNewObject) headNouns.push(token);
-      else if (!GENERIC_NOUNS.has(token)) headNouns[headNouns.length - 1] = token;
+      else if (canBeHeadNoun(token)) headNouns[headNouns.length - 1] = token;
       isNewObject = false;
     }
   }
   const words = tokens.filter((token) => !CONJUNCTIONS.has(token) && !DETAIL_MARKERS.has(token));
-  return { actionKey, actionFamilyKey, headNouns, objectWords, words };
+  const isAddition = allTokens[0] === 'add';
+  const replacementNoun =
+    actionKey === 'replace' && tokens.includes('with') ? headNouns.at(-1) : undefined;
+  return { actionKey, actionFamilyKey, isAddition, replacementNoun, headNouns, objectWords, words };
 }

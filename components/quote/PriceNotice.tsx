@@ -20,7 +20,7 @@ import { formatUnitPrice } from '@/utils/rateList';
 import { LineNotice } from './LineNotice';
 
 const CHECK_MESSAGES: Record<LineCheck, string> = {
-  otherWork: 'This is your only rate for this trade and unit, and it may be for other work.',
+  otherWork: 'This is your closest rate. It may be for other work.',
   otherUnit: 'This rate is for a different unit than the item.',
   editedItem: 'This item changed after it was priced.',
   newItem: 'This item is new to the quote.',
