@@ -50,6 +50,14 @@ function encodeWav(parts: Float32Array[]): Blob {
 let joinedUri = '';
 
 export const browserAudioFiles: AudioFiles = {
+  captureDirectory: 'Audio',
+
+  async listCaptureNames(directory) {
+    const prefix = getKey(`${directory}/`);
+    const keys = (await (await openCache()).keys()).map(({ url }) => new URL(url).pathname);
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  },
+
   async getFreeBytes() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

@@ -26,7 +26,7 @@ function readLevelDb(analyser: AnalyserNode): number {
 }
 
 async function prepareCapture(): Promise<Capture> {
-  const path = `Audio/recording-${createId()}.webm`;
+  const path = `${browserAudioFiles.captureDirectory}/recording-${createId()}.webm`;
   const context = new AudioContext();
   const analyser = context.createAnalyser();
   const stream = await openMicrophone();

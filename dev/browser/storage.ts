@@ -3,6 +3,10 @@ import type { SecureStorage, TextFiles } from '@/lib/device/storage';
 export const browserTextFiles: TextFiles = {
   read: (path) => localStorage.getItem(`file:${path}`),
   write: (path, text) => localStorage.setItem(`file:${path}`, text),
+  move(sourcePath, destinationPath) {
+    browserTextFiles.write(destinationPath, browserTextFiles.read(sourcePath) ?? '');
+    browserTextFiles.remove(sourcePath);
+  },
   remove: (path) => localStorage.removeItem(`file:${path}`),
   removeDirectory(path) {
     for (const key of Object.keys(localStorage)) {

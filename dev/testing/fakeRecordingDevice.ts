@@ -46,13 +46,15 @@ export class FakeRecordingDevice implements RecordingDevice {
   constructor(private readonly disk: FakeTextFiles) {
     const readAudio = (path: string) => disk.read(path) ?? '';
     this.files = {
+      captureDirectory: 'Audio',
       getFreeBytes: async () => this.freeBytes,
+      listCaptureNames: async (directory) =>
+        this.audioPaths
+          .filter((path) => path.startsWith(`${directory}/recording-`))
+          .map((path) => path.slice(directory.length + 1)),
       getSizeBytes: async (path) => readAudio(path).length,
       readDurationMs: async (path) => readAudio(path).length * 1000,
-      async move(sourcePath, destinationPath) {
-        disk.files.set(destinationPath, readAudio(sourcePath));
-        disk.remove(sourcePath);
-      },
+      move: async (sourcePath, destinationPath) => disk.move(sourcePath, destinationPath),
       async join(sourcePaths, outputPath) {
         const audio = sourcePaths.map(readAudio).join('');
         disk.write(outputPath, audio);
@@ -91,7 +93,7 @@ export class FakeRecordingDevice implements RecordingDevice {
   async prepareCapture(): Promise<Capture> {
     if (this.isMicrophoneBusy) throw new Error('The audio session could not be activated.');
     this.captureCount += 1;
-    const path = `Audio/recording-${this.captureCount}.aac`;
+    const path = `${this.files.captureDirectory}/recording-${this.captureCount}.aac`;
     this.disk.files.set(path, '');
     return {
       path,

@@ -1,8 +1,12 @@
 import type { KeyValueStorage, SecureStorage, TextFiles } from '@/lib/device/storage';
 
+/** How long the phone keeps a write in memory before it reaches the disk. */
+const FLUSH_DELAY_MS = 30_000;
+
 export class FakeTextFiles implements TextFiles {
   readonly files = new Map<string, string>();
   isFull = false;
+  private readonly writeTimesMs = new Map<string, number>();
 
   read(path: string): string | null {
     return this.files.get(path) ?? null;
@@ -11,6 +15,15 @@ export class FakeTextFiles implements TextFiles {
   write(path: string, text: string): void {
     if (this.isFull) throw new Error(`No space left to write ${path}.`);
     this.files.set(path, text);
+    this.writeTimesMs.set(path, Date.now());
+  }
+
+  move(sourcePath: string, destinationPath: string): void {
+    const text = this.read(sourcePath);
+    if (text === null) throw new Error(`The file ${sourcePath} does not exist.`);
+    this.files.set(destinationPath, text);
+    this.writeTimesMs.set(destinationPath, this.writeTimesMs.get(sourcePath) ?? -Infinity);
+    this.remove(sourcePath);
   }
 
   remove(path: string): void {
@@ -20,6 +33,14 @@ export class FakeTextFiles implements TextFiles {
   removeDirectory(directory: string): void {
     for (const path of this.files.keys()) {
       if (path.startsWith(`${directory}/`)) this.files.delete(path);
+    }
+  }
+
+  /** Truncates each file that was written in the last `FLUSH_DELAY_MS`, as a power loss can. */
+  truncateUnflushedFiles(): void {
+    for (const [path, text] of this.files) {
+      const ageMs = Date.now() - (this.writeTimesMs.get(path) ?? -Infinity);
+      if (ageMs < FLUSH_DELAY_MS) this.files.set(path, text.slice(0, text.length / 2));
     }
   }
 }

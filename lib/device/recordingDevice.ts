@@ -31,7 +31,11 @@ export interface JoinedAudio {
 
 /** Paths are relative to the document directory, whose location changes when iOS updates the app. */
 export interface AudioFiles {
+  /** Where the microphone writes, for every account. */
+  readonly captureDirectory: string;
   getFreeBytes(): Promise<number>;
+  /** Returns the names of the microphone's files in `directory`, which may be missing. */
+  listCaptureNames(directory: string): Promise<string[]>;
   /** Returns 0 for a missing file. */
   getSizeBytes(path: string): Promise<number>;
   readDurationMs(path: string): Promise<number>;

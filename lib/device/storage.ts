@@ -1,10 +1,13 @@
 /**
- * Text files under the app's document directory. Calls are synchronous, so an edit is on disk
- * before a screen shows it. A write replaces the whole file or throws.
+ * Text files under the app's document directory. Calls are synchronous, so an edit is stored
+ * before a screen shows it. A write replaces the whole file or throws, but is not flushed: after a
+ * power loss, a file that was written shortly before can be empty or truncated.
  */
 export interface TextFiles {
   read(path: string): string | null;
   write(path: string, text: string): void;
+  /** Renames an existing file, replacing `destinationPath`. */
+  move(sourcePath: string, destinationPath: string): void;
   remove(path: string): void;
   removeDirectory(path: string): void;
 }

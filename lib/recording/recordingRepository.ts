@@ -1,26 +1,48 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
+import { createId } from '../createId';
 import type { AudioFiles, JoinedAudio } from '../device/recordingDevice';
 import type { AccountStorage } from '../sync/accountStorage';
-import type { Chunk, LocalRecording } from './localRecording';
+import { BackedUpFile } from '../sync/backedUpFile';
+import { pickJobDetails, type Chunk, type LocalRecording } from './localRecording';
 
 const FILE_NAME = 'recordings';
 
+/** Audio whose job is unknown. As an open chunk, it is moved and measured like a recovered one. */
+function createOrphanedRecording(capturePath: string): LocalRecording {
+  return {
+    id: createId(),
+    jobId: createId(),
+    jobDetails: pickJobDetails(undefined),
+    status: 'orphaned',
+    chunks: [],
+    openChunkPath: capturePath,
+    pauseReason: null,
+    failureReason: 'Your phone turned off before it was saved to a job.',
+  };
+}
+
 /** One account's recordings on this phone: their state, and their audio in its directory. */
 export class RecordingRepository {
-  readonly store: StoreApi<{ recordings: readonly LocalRecording[] }>;
+  readonly store = createStore<{ recordings: readonly LocalRecording[] }>(() => ({
+    recordings: [],
+  }));
+
+  private readonly stateFile: BackedUpFile<readonly LocalRecording[]>;
 
   private constructor(
     private readonly storage: AccountStorage,
     private readonly files: AudioFiles,
   ) {
-    const recordings = storage.readJson<LocalRecording[]>(FILE_NAME) ?? [];
-    this.store = createStore<{ recordings: readonly LocalRecording[] }>(() => ({ recordings }));
+    this.stateFile = new BackedUpFile(storage, FILE_NAME);
   }
 
   /** Reads the stored recordings, and closes any chunk that was open when the app was killed. */
   static async load(storage: AccountStorage, files: AudioFiles): Promise<RecordingRepository> {
     const repository = new RecordingRepository(storage, files);
+    const { value, isOutdated } = repository.stateFile.read();
+    repository.store.setState({ recordings: value ?? [] });
+    if (isOutdated) await repository.addUnlistedAudio();
     // A recording that cannot be checked now stays as it is, and must not keep the app closed.
     for (const { id } of repository.recordings) await repository.recover(id).catch(() => undefined);
     return repository;
@@ -37,7 +59,7 @@ export class RecordingRepository {
   /** Adds or replaces `recording`. Throws, and changes nothing, if it cannot be persisted. */
   put(recording: LocalRecording): void {
     const recordings = [...this.recordings.filter(({ id }) => id !== recording.id), recording];
-    this.storage.writeJson(FILE_NAME, recordings);
+    this.stateFile.write(recordings);
     this.store.setState({ recordings });
   }
 
@@ -52,9 +74,7 @@ export class RecordingRepository {
     const recording = this.find(id);
     if (!recording) return;
     this.publish(this.recordings.filter((other) => other !== recording));
-    const { chunks, openChunkPath } = recording;
-    const paths = [...chunks.map(({ path }) => path), this.getJoinedPath(id)];
-    if (openChunkPath) paths.push(openChunkPath, this.getChunkPath(openChunkPath));
+    const paths = [...this.listChunkPaths(recording), this.getJoinedPath(id)];
     for (const path of paths) await this.files.remove(path);
   }
 
@@ -94,6 +114,21 @@ export class RecordingRepository {
     return { path, durationMs };
   }
 
+  /** Adds a recording for each audio file that only a damaged version of the state listed. */
+  private async addUnlistedAudio(): Promise<void> {
+    const { captureDirectory } = this.files;
+    const names = [
+      ...(await this.files.listCaptureNames(this.storage.directory)),
+      ...(await this.files.listCaptureNames(captureDirectory)),
+    ];
+    const listedPaths = this.recordings.flatMap((recording) => this.listChunkPaths(recording));
+    const unlistedRecordings = names
+      .map((name) => `${captureDirectory}/${name}`)
+      .filter((capturePath) => !listedPaths.includes(this.getChunkPath(capturePath)))
+      .map(createOrphanedRecording);
+    this.publish([...this.recordings, ...unlistedRecordings]);
+  }
+
   private async recover(id: string): Promise<void> {
     if (this.find(id)?.openChunkPath) this.update(id, { pauseReason: 'recovered' });
     await this.closeChunk(id);
@@ -113,11 +148,17 @@ export class RecordingRepository {
    */
   private publish(recordings: readonly LocalRecording[]): void {
     try {
-      this.storage.writeJson(FILE_NAME, recordings);
+      this.stateFile.write(recordings);
     } catch {
       // The next write stores the whole state.
     }
     this.store.setState({ recordings });
+  }
+
+  /** An open chunk is at either of two paths, as the app can be killed after moving it. */
+  private listChunkPaths({ chunks, openChunkPath }: LocalRecording): string[] {
+    const paths = chunks.map(({ path }) => path);
+    return openChunkPath ? [...paths, openChunkPath, this.getChunkPath(openChunkPath)] : paths;
   }
 
   private getChunkPath(capturePath: string): string {

@@ -7,6 +7,16 @@ const FORMAT_VERSION = 1;
 
 type StorageDevice = Pick<DeviceServices, 'textFiles' | 'keyValueStorage'>;
 
+function parseJson<T>(text: string | null, onDamage?: () => void): T | null {
+  if (text === null) return null;
+  try {
+    return JSON.parse(text) as T;
+  } catch {
+    onDamage?.();
+    return null;
+  }
+}
+
 /**
  * One account's data on the phone: JSON files in its own directory, and the job index in
  * AsyncStorage with one row a job, because Android limits a row to about 2 MB.
@@ -22,22 +32,27 @@ export class AccountStorage {
     this.directory = `accounts/v${FORMAT_VERSION}/${authSubject}`;
   }
 
-  readJson<T>(name: string): T | null {
-    const text = this.device.textFiles.read(this.getPath(name));
-    return text === null ? null : (JSON.parse(text) as T);
+  /** Returns null for a missing file and, after calling `onDamage`, for a damaged one. */
+  readJson<T>(name: string, onDamage?: () => void): T | null {
+    return parseJson<T>(this.device.textFiles.read(this.getPath(name)), onDamage);
   }
 
   writeJson(name: string, value: unknown): void {
     this.device.textFiles.write(this.getPath(name), JSON.stringify(value));
   }
 
+  moveJson(sourceName: string, destinationName: string): void {
+    this.device.textFiles.move(this.getPath(sourceName), this.getPath(destinationName));
+  }
+
   removeJson(name: string): void {
     this.device.textFiles.remove(this.getPath(name));
   }
 
-  async readJobs(): Promise<Job[]> {
+  /** Omits a damaged row, after calling `onDamage`. */
+  async readJobs(onDamage: () => void): Promise<Job[]> {
     const rows = await this.device.keyValueStorage.multiGet(await this.listJobKeys());
-    return rows.flatMap(([, text]) => (text === null ? [] : [JSON.parse(text) as Job]));
+    return rows.flatMap(([, text]) => parseJson<Job>(text, onDamage) ?? []);
   }
 
   async writeJobs(jobs: readonly Job[]): Promise<void> {

@@ -22,6 +22,8 @@ async function pushOperations(replica: Replica, options: RequestOptions): Promis
 }
 
 async function pullChanges(replica: Replica, options: RequestOptions): Promise<void> {
+  // After the session has ended, the account's directory may have been erased.
+  if (!options.signal.aborted) replica.preparePull();
   let hasMore = true;
   while (hasMore) {
     const { data } = await getChanges({ ...options, query: { cursor: replica.cursor } });

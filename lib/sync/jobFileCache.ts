@@ -3,6 +3,7 @@ import { mergeRecordList, sortItems } from '@/utils/records';
 
 import type { Changes } from '../api/generated';
 import type { AccountStorage } from './accountStorage';
+import type { CacheDamage } from './cacheDamage';
 import type { JobFileReader } from './localData';
 
 const EMPTY_DOCUMENTS: JobDocuments = { items: [], quote: null, proposals: [] };
@@ -26,7 +27,10 @@ export class JobFileCache implements JobFileReader {
   /** Only the files that a screen has read, so that a first sync does not fill the memory. */
   private readonly openFiles = new Map<string, unknown>();
 
-  constructor(private readonly storage: AccountStorage) {}
+  constructor(
+    private readonly storage: AccountStorage,
+    private readonly damage: CacheDamage,
+  ) {}
 
   readDocuments(jobId: string): JobDocuments {
     return this.openFile<JobDocuments>(getDocumentsName(jobId)) ?? EMPTY_DOCUMENTS;
@@ -45,6 +49,8 @@ export class JobFileCache implements JobFileReader {
       if (jobId === null) continue;
       const name = getDocumentsName(jobId);
       const documents = this.peekFile<JobDocuments>(name) ?? EMPTY_DOCUMENTS;
+      // Merging into a damaged file would store a part of the job as if it were the whole.
+      if (this.damage.names.has(name)) continue;
       this.writeFile(name, mergeDocuments(documents, jobId, changes));
     }
     for (const { recordType, jobId } of tombstones) {
@@ -63,7 +69,7 @@ export class JobFileCache implements JobFileReader {
   private peekFile<T>(name: string): T | null {
     return this.openFiles.has(name)
       ? (this.openFiles.get(name) as T | null)
-      : this.storage.readJson<T>(name);
+      : this.storage.readJson<T>(name, () => this.damage.report(name));
   }
 
   private openFile<T>(name: string): T | null {

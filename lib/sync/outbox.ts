@@ -1,7 +1,8 @@
 import type { AccountStorage } from './accountStorage';
+import { BackedUpFile } from './backedUpFile';
 import type { Operation } from './operation';
 
-/** A change that the server refused, kept until the contractor has seen it. */
+/** A change that the server refused or the phone lost, kept until the contractor has seen it. */
 export interface RejectedChange {
   title: string;
   reason: string;
@@ -16,14 +17,36 @@ interface OutboxState {
 }
 
 const FILE_NAME = 'outbox';
+const EMPTY_STATE: OutboxState = { acknowledged: [], pending: [], rejectedChanges: [] };
+const LOST_CHANGES: RejectedChange = {
+  title: 'Your last changes may be missing',
+  reason: 'This phone turned off while saving. Check what you were working on.',
+  jobId: null,
+};
+
+function addRejectedChange(
+  changes: readonly RejectedChange[],
+  change: RejectedChange,
+): RejectedChange[] {
+  const otherChanges = changes.filter(
+    ({ title, reason }) => title !== change.title || reason !== change.reason,
+  );
+  return [...otherChanges, change];
+}
 
 /** The phone's changes in the order they were made. Each method persists before it returns. */
 export class Outbox {
+  private readonly file: BackedUpFile<OutboxState>;
   private currentState: OutboxState;
 
-  constructor(private readonly storage: AccountStorage) {
-    const emptyState = { acknowledged: [], pending: [], rejectedChanges: [] };
-    this.currentState = storage.readJson<OutboxState>(FILE_NAME) ?? emptyState;
+  constructor(storage: AccountStorage) {
+    this.file = new BackedUpFile(storage, FILE_NAME);
+    // An outdated version can hold operations that were sent, each of which is safe to repeat.
+    const { value, isOutdated } = this.file.read();
+    const state = value ?? EMPTY_STATE;
+    this.currentState = isOutdated
+      ? { ...state, rejectedChanges: addRejectedChange(state.rejectedChanges, LOST_CHANGES) }
+      : state;
   }
 
   get state(): OutboxState {
@@ -44,10 +67,10 @@ export class Outbox {
 
   rejectFirst(change: RejectedChange): void {
     const { pending, rejectedChanges } = this.state;
-    const otherChanges = rejectedChanges.filter(
-      ({ title, reason }) => title !== change.title || reason !== change.reason,
-    );
-    this.save({ pending: pending.slice(1), rejectedChanges: [...otherChanges, change] });
+    this.save({
+      pending: pending.slice(1),
+      rejectedChanges: addRejectedChange(rejectedChanges, change),
+    });
   }
 
   clearAcknowledged(): void {
@@ -66,7 +89,7 @@ export class Outbox {
 
   private save(changedState: Partial<OutboxState>): void {
     const state = { ...this.state, ...changedState };
-    this.storage.writeJson(FILE_NAME, state);
+    this.file.write(state);
     this.currentState = state;
   }
 }

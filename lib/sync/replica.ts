@@ -12,7 +12,7 @@ import { ServerCache } from './serverCache';
 
 export interface ReplicaState {
   data: LocalData;
-  /** False until this phone has pulled the whole account once. */
+  /** False until this phone has pulled the whole account, and again after damage to the cache. */
   isComplete: boolean;
   pendingCount: number;
   /** `createdAt` of each job that is missing from the server's usage count. */
@@ -74,6 +74,16 @@ export class Replica {
   dismissRejectedChange(change: RejectedChange): void {
     this.outbox.dismissRejectedChange(change);
     this.publish(this.data);
+  }
+
+  /** Sets the function that is called when the cache turns out to need a pull. */
+  setDamageListener(listener: () => void): void {
+    this.cache.damage.onReport = listener;
+  }
+
+  /** Call before the first request of a pull, as it can reset `cursor`. */
+  preparePull(): void {
+    this.cache.rewindIfDamaged();
   }
 
   /** No operation may be acknowledged between the request for `changes` and this call. */

@@ -3,6 +3,7 @@ import { omitRecords, upsertRecords } from '@/utils/records';
 
 import type { Changes, RecordType } from '../api/generated';
 import type { AccountStorage } from './accountStorage';
+import { CacheDamage } from './cacheDamage';
 import { JobFileCache } from './jobFileCache';
 import type { Catalog } from './localData';
 
@@ -31,17 +32,23 @@ export class ServerCache {
 
   private constructor(
     private readonly storage: AccountStorage,
+    readonly damage: CacheDamage,
     private checkpoint: Checkpoint,
     private records: Pick<Catalog, 'jobs' | 'rates' | 'templates'>,
   ) {
-    this.jobFiles = new JobFileCache(storage);
+    this.jobFiles = new JobFileCache(storage, damage);
   }
 
   static async load(storage: AccountStorage): Promise<ServerCache> {
-    return new ServerCache(storage, storage.readJson('checkpoint') ?? INITIAL_CHECKPOINT, {
-      jobs: upsertRecords({}, await storage.readJobs()),
-      rates: storage.readJson<RecordsById<Rate>>('rates') ?? {},
-      templates: storage.readJson<RecordsById<Template>>('templates') ?? {},
+    const damage = new CacheDamage();
+    const readRecords = <T>(name: string) =>
+      storage.readJson<RecordsById<T>>(name, () => damage.report(name)) ?? {};
+    // Without its checkpoint, the cache is pulled from the start in any case.
+    const checkpoint = storage.readJson<Checkpoint>('checkpoint') ?? INITIAL_CHECKPOINT;
+    return new ServerCache(storage, damage, checkpoint, {
+      jobs: upsertRecords({}, await storage.readJobs(() => damage.report('jobs'))),
+      rates: readRecords<Rate>('rates'),
+      templates: readRecords<Template>('templates'),
     });
   }
 
@@ -50,11 +57,24 @@ export class ServerCache {
   }
 
   get isComplete(): boolean {
-    return this.checkpoint.isComplete;
+    return this.checkpoint.isComplete && this.damage.names.size === 0;
   }
 
   get catalog(): Catalog {
     return { ...this.records, account: this.checkpoint.account, profile: this.checkpoint.profile };
+  }
+
+  /**
+   * If a file was found damaged, makes the next pull start from the beginning. The checkpoint is
+   * written first, because a removed file no longer shows that anything is missing.
+   */
+  rewindIfDamaged(): void {
+    if (this.damage.names.size === 0) return;
+    const checkpoint = { ...this.checkpoint, cursor: 0, isComplete: false };
+    this.storage.writeJson('checkpoint', checkpoint);
+    this.checkpoint = checkpoint;
+    for (const name of this.damage.names) this.storage.removeJson(name);
+    this.damage.names.clear();
   }
 
   /**

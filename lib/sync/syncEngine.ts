@@ -40,6 +40,7 @@ export class SyncEngine {
   ) {}
 
   start(device: Pick<DeviceServices, 'isOnline' | 'isForeground'>): void {
+    this.replica.setDamageListener(() => this.requestSync());
     this.unsubscribers = [
       device.isOnline.subscribe((isOnline) => {
         this.store.setState({ isOnline });

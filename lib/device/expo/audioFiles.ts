@@ -1,15 +1,28 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { measureAdtsDurationMs } from '@/utils/adts';
 
 import type { AudioFiles } from '../recordingDevice';
+
+// expo-audio chooses these names, and has no option or constant for them.
+const CAPTURE_DIRECTORY = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+const CAPTURE_NAME_PREFIX = 'recording-';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
 export const expoAudioFiles: AudioFiles = {
+  captureDirectory: CAPTURE_DIRECTORY,
+
   getFreeBytes: async () => Paths.availableDiskSpace,
+
+  async listCaptureNames(path) {
+    const directory = new Directory(Paths.document, path);
+    const names = directory.exists ? directory.list().map(({ name }) => name) : [];
+    return names.filter((name) => name.startsWith(CAPTURE_NAME_PREFIX));
+  },
 
   async getSizeBytes(path) {
     const file = getFile(path);

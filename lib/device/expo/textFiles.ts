@@ -16,11 +16,20 @@ function finishInterruptedWrite(path: string): void {
   if (completeFile.exists) completeFile.moveSync(getFile(path), { overwrite: true });
 }
 
+function readText(file: File): string {
+  try {
+    return file.textSync();
+  } catch {
+    // iOS throws for a file that was truncated inside a character. An I/O error throws again here.
+    return new TextDecoder().decode(file.bytesSync());
+  }
+}
+
 export const expoTextFiles: TextFiles = {
   read(path) {
     finishInterruptedWrite(path);
     const file = getFile(path);
-    return file.exists ? file.textSync() : null;
+    return file.exists ? readText(file) : null;
   },
 
   write(path, text) {
@@ -30,6 +39,11 @@ export const expoTextFiles: TextFiles = {
     partialFile.write(text);
     partialFile.moveSync(getFile(path + COMPLETE_SUFFIX));
     finishInterruptedWrite(path);
+  },
+
+  move(sourcePath, destinationPath) {
+    finishInterruptedWrite(sourcePath);
+    getFile(sourcePath).moveSync(getFile(destinationPath), { overwrite: true });
   },
 
   remove(path) {
