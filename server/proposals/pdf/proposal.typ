@@ -1,38 +1,19 @@
 // Lays out a ProposalDocument (see document.py). Values are strings, so they are never markup.
+#import "style.typ": *
+
 #let proposal = json(bytes(sys.inputs.document))
 #let (business, customer, pricing) = proposal
 #let logo-bytes = json(bytes(sys.inputs.logo))
 #let price-display = if pricing != none { pricing.display }
-
-#let accent = rgb(sys.inputs.accent-color)
-#let tint = accent.lighten(94%)
-#let ink = rgb("#1c1f24")
-#let muted = rgb("#5d636d")
-#let hairline = 0.5pt + rgb("#d9dce1")
-
-#let fallback-fonts = ("DejaVu Sans", "Noto Emoji")
-#let serif = text.with(font: ("Source Serif 4", "Inter", ..fallback-fonts))
-#let semibold = text.with(weight: 600)
-#let caption(body, fill: muted) = semibold(size: 6.8pt, tracking: 0.06em, fill: fill, upper(body))
-
-// Lets a word of `max-word-length` characters or more break anywhere, so it stays in its column.
-#let wrap(value, max-word-length) = {
-  if value.split().any(word => word.len() >= max-word-length) {
-    show regex("[^\\s-]{" + str(max-word-length) + ",}"): word => word.text.clusters().join(box())
-    value
-  } else {
-    value
-  }
-}
 
 #let join-lines(..values) = values.pos().filter(value => value != "").join("\n", default: "")
 
 #let is-long(value) = value.len() > 500 or value.split("\n").len() > 8
 
 // A short row moves to the next page whole. A tall one has to split, as it may exceed a page.
-#let description-cell(description, note: none) = table.cell(
+#let description-cell(description, suffix: none) = table.cell(
   breakable: is-long(description),
-  if note == none { wrap(description, 30) } else [#wrap(description, 30) \ #note],
+  wrap(description, 30) + suffix,
 )
 
 #set document(title: "Proposal " + proposal.number, author: business.name)
@@ -42,7 +23,7 @@
 #set par(leading: 0.62em, linebreaks: "simple")
 #set page(
   paper: "us-letter",
-  margin: (x: 0.8in, top: 0.75in, bottom: 0.95in),
+  margin: (x: side-margin, top: 0.75in, bottom: 0.95in),
   footer: context {
     set text(size: 7.5pt, fill: muted)
     grid(
@@ -56,7 +37,7 @@
     )
   },
 )
-#show heading: title => block(above: 28pt, below: 13pt, sticky: true, serif(
+#show heading: title => block(above: section-gap, below: 13pt, sticky: true, serif(
   size: 17pt,
   weight: 400,
   title.body,
@@ -92,7 +73,7 @@
 
 #let labelled(label, body) = stack(spacing: 7pt, caption(label), body)
 
-#let title-block = block(above: 28pt, grid(
+#let title-block = block(above: section-gap, grid(
   columns: (1fr, auto, auto, auto, auto),
   column-gutter: 22pt,
   align: bottom,
@@ -119,6 +100,39 @@
   }
 }
 
+#let signature(role, name) = grid(
+  columns: (1fr, 64pt),
+  column-gutter: 12pt,
+  inset: (top: 6pt),
+  stroke: (top: 0.6pt + ink),
+  stack(spacing: 6pt, caption(role), wrap(name, 26)), caption[Date],
+)
+
+#let acceptance-block = block(above: section-gap, breakable: false)[
+  = Acceptance
+  By signing, both parties agree to the work described in this proposal.
+  #v(26pt)
+  #grid(
+    columns: (1fr, 1fr),
+    column-gutter: 30pt,
+    signature([Customer], customer.name), signature([Contractor], business.name),
+  )
+]
+
+// Typst cannot keep only the last line of a table or a paragraph with the next block. So that line
+// ends in an invisible strut as deep as the signatures, which `cancel-strut` then takes back.
+#let get-strut-depth() = (
+  section-gap + measure(acceptance-block, width: page.width - 2 * side-margin).height
+)
+#let strut = context box(height: get-strut-depth(), baseline: get-strut-depth())
+#let cancel-strut = context v(-get-strut-depth())
+
+// Follows a table, since the table's own bottom rule would lie beneath the strut.
+#let final-rule = {
+  cancel-strut
+  block(spacing: 0pt, line(length: 100%, stroke: hairline))
+}
+
 #let label-column-width = 78pt
 #let label-inset = (x: 0pt, y: 6.5pt)
 #let cell-inset = (..label-inset, left: 8pt)
@@ -142,25 +156,27 @@
 #let row-label(name) = semibold(size: 8.2pt, fill: muted, wrap(name, 16))
 #let priced-separately = text(size: 8.2pt, fill: muted)[Priced separately]
 
-#let line-cells(line) = {
+#let line-cells(line, is-final) = {
   let (description, quantity, unit_price, amount, is_priced_separately) = line
   if price-display == "itemized" {
     let amount-cell = if is_priced_separately { priced-separately } else { amount }
     (description-cell(description), wrap(quantity, 12), unit_price, amount-cell)
   } else {
-    let note = if is_priced_separately { priced-separately }
-    (description-cell(description, note: note), wrap(quantity, 12))
+    let suffix = if is_priced_separately [\ #priced-separately] else if is-final { strut }
+    (description-cell(description, suffix: suffix), wrap(quantity, 12))
   }
 }
 
-#let area-table(area) = {
-  let rows = for trade in area.trades {
+// `is-final` is true for what directly precedes the signatures.
+#let area-table(area, is-final) = {
+  let rows = for (trade-index, trade) in area.trades.enumerate() {
     for (line-index, line) in trade.lines.enumerate() {
       let is-first = line-index == 0
+      let is-last = trade-index == area.trades.len() - 1 and line-index == trade.lines.len() - 1
       (
         table.hline(start: if is-first { 0 } else { 1 }, stroke: hairline),
         if is-first { row-label(trade.name) },
-        ..line-cells(line),
+        ..line-cells(line, is-final and is-last),
       )
     }
   }
@@ -170,7 +186,7 @@
   }
   show table.cell.where(x: 3).or(table.cell.where(x: 4)): set text(number-width: "tabular")
   // The header repeats on each page, and is never left without a row beneath it.
-  block(above: 14pt, below: 14pt, table(
+  block(above: 14pt, below: 0pt, table(
     columns: (label-column-width, 1fr, ..numeric-widths),
     align: (left, left, right, right, right),
     inset: (label-inset, ..(cell-inset,) * (column-count - 1)),
@@ -181,12 +197,13 @@
       table.hline(stroke: 0.75pt + accent),
     ),
     ..rows.slice(1), // The header's rule replaces the first row's.
-    table.hline(stroke: hairline),
+    table.hline(stroke: if not is-final { hairline }),
     ..total-row,
   ))
+  if is-final { final-rule }
 }
 
-#let totals-block(pricing) = block(above: 18pt, breakable: false, grid(
+#let totals-block(pricing, is-final) = block(above: 18pt, breakable: false, sticky: is-final, grid(
   columns: (1fr, 3.3in),
   column-gutter: 28pt,
   align: bottom,
@@ -208,51 +225,57 @@
   ),
 ))
 
-#let exclusions-table = table(
-  columns: (label-column-width, 1fr),
-  inset: (label-inset, cell-inset),
-  stroke: (x: none, y: hairline),
-  ..for exclusion in proposal.exclusions {
-    (row-label(exclusion.area), description-cell(exclusion.description))
-  },
-)
+#let exclusions-table(is-final) = {
+  let rows = for (index, exclusion) in proposal.exclusions.enumerate() {
+    let suffix = if is-final and index == proposal.exclusions.len() - 1 { strut }
+    (
+      table.hline(stroke: hairline),
+      row-label(exclusion.area),
+      description-cell(exclusion.description, suffix: suffix),
+    )
+  }
+  // The heading repeats on each page, so that no exclusion reads as included work.
+  block(above: section-gap, below: 0pt, table(
+    columns: (label-column-width, 1fr),
+    inset: (label-inset, cell-inset),
+    stroke: none,
+    table.header(table.cell(colspan: 2, inset: (y: 0pt, bottom: 13pt))[= Not included]),
+    ..rows,
+    table.hline(stroke: if not is-final { hairline }),
+  ))
+  if is-final { final-rule }
+}
 
-#let signature(role, name) = grid(
-  columns: (1fr, 64pt),
-  column-gutter: 12pt,
-  inset: (top: 6pt),
-  stroke: (top: 0.6pt + ink),
-  stack(spacing: 6pt, caption(role), wrap(name, 26)), caption[Date],
-)
+// Short terms move to the page of the signatures whole.
+#let terms-block = {
+  let terms = text(size: 8.6pt, wrap(proposal.terms, 60))
+  if is-long(proposal.terms) {
+    block(terms + strut)
+    cancel-strut
+  } else {
+    block(sticky: true, terms)
+  }
+}
 
-#let acceptance-block = block(above: 28pt, breakable: false)[
-  = Acceptance
-  By signing, both parties agree to the work described in this proposal.
-  #v(26pt)
-  #grid(
-    columns: (1fr, 1fr),
-    column-gutter: 30pt,
-    signature([Customer], customer.name), signature([Contractor], business.name),
-  )
-]
+#let has-terms = proposal.terms != ""
+#let has-exclusions = proposal.exclusions.len() > 0
+#let is-scope-final = not has-terms and not has-exclusions
 
 #letterhead
 #title-block
 #customer-block
 
 = Scope of work
-#for area in proposal.areas { area-table(area) }
-#if pricing != none { totals-block(pricing) }
+#for (index, area) in proposal.areas.enumerate() {
+  area-table(area, is-scope-final and pricing == none and index == proposal.areas.len() - 1)
+}
+#if pricing != none { totals-block(pricing, is-scope-final) }
 
-#if proposal.exclusions.len() > 0 [
-  = Not included
-  #exclusions-table
-]
+#if has-exclusions { exclusions-table(not has-terms) }
 
-// Short terms stay with the signatures, so that those are not alone on the last page.
-#if proposal.terms != "" [
+#if has-terms [
   = Terms
-  #block(sticky: not is-long(proposal.terms), text(size: 8.6pt, wrap(proposal.terms, 60)))
+  #terms-block
 ]
 
 #acceptance-block

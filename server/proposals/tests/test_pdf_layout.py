@@ -78,6 +78,43 @@ def test_short_terms_stay_on_the_page_of_the_signatures(client, job, profile):
     assert last_page_text.startswith("Terms")
 
 
+def list_page_openings(client, job):
+    """Returns the first lines of the later pages, while added items move the page breaks."""
+    openings = set()
+    for index in range(1, 24):
+        create_item(job, sort_order=index)
+        _, *later_page_texts = extract_page_texts(preview_pdf(client, job))
+        openings.update(text.splitlines()[0] for text in later_page_texts)
+    return openings
+
+
+def test_the_signatures_share_their_page_with_the_last_item(client, job):
+    assert list_page_openings(client, job) == {"Kitchen QUANTITY"}
+
+
+def test_the_signatures_share_their_page_with_the_total(client, job):
+    for index in range(1, 13):
+        create_item(job, sort_order=index)
+    create_quote(job)
+
+    _, last_page_text = extract_page_texts(preview_pdf(client, job))
+
+    assert last_page_text.startswith("Quote total")
+
+
+def test_the_signatures_share_their_page_with_the_end_of_long_terms(client, job, profile):
+    update_record(profile, proposal_terms="\n".join(["Clause."] * 12))
+
+    assert list_page_openings(client, job) == {"Clause.", "Terms", "Kitchen QUANTITY"}
+
+
+def test_exclusions_on_the_page_of_the_signatures_keep_their_heading(client, job):
+    for _ in range(4):
+        create_item(job, is_excluded=True)
+
+    assert list_page_openings(client, job) == {"Not included", "Kitchen QUANTITY"}
+
+
 def test_long_terms_lose_no_line(client, job, profile):
     update_record(profile, proposal_terms="\n".join(f"Clause {n}." for n in range(150)))
 
