@@ -8,10 +8,12 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 interface FirstSyncStateProps {
   /** What the list holds, such as "jobs". */
   recordName: string;
+  /** The loading state, for a list whose rows are not cards. */
+  skeleton?: ReactElement;
 }
 
 /** Stands in for a list until this phone has pulled the account once. */
-export function FirstSyncState({ recordName }: FirstSyncStateProps): ReactElement {
+export function FirstSyncState({ recordName, skeleton }: FirstSyncStateProps): ReactElement {
   const { sync } = useWorkspace();
   const { isOnline, errorMessage } = useSyncStatus();
   if (!isOnline) {
@@ -19,7 +21,7 @@ export function FirstSyncState({ recordName }: FirstSyncStateProps): ReactElemen
       <EmptyState
         illustration="offline"
         title="No connection"
-        message={`Your ${recordName} will load as soon as this phone is online.`}
+        message={`Your ${recordName} will load once you’re online.`}
       />
     );
   }
@@ -33,5 +35,5 @@ export function FirstSyncState({ recordName }: FirstSyncStateProps): ReactElemen
       />
     );
   }
-  return <SkeletonCards label={`Loading ${recordName}`} />;
+  return skeleton ?? <SkeletonCards label={`Loading ${recordName}`} />;
 }

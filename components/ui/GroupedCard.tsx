@@ -72,7 +72,7 @@ export function GroupRow({
       ) : (
         <View className={contentClasses}>{children}</View>
       )}
-      {action ? <View className="flex-row items-center pr-1">{action}</View> : null}
+      {action ? <View className="flex-row items-center self-stretch pr-1">{action}</View> : null}
       {!isLast && <View className="absolute bottom-0 left-4 right-0 h-px bg-divider" />}
     </View>
   );

@@ -13,16 +13,16 @@ const LARGE = { width: 430, height: 932 };
 
 /** Runs in the page. Scales every text as the system setting would, through one style tag. */
 function scaleText(scale: number): void {
-  const rules = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')].map(
-    (element, index) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.dataset.textIndex = String(index);
-      return `[data-text-index="${index}"] {
+  const rules = [
+    ...document.querySelectorAll<HTMLElement>('[dir], [dir] > span, input, textarea'),
+  ].map((element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textIndex = String(index);
+    return `[data-text-index="${index}"] {
         font-size: calc(${fontSize} * ${scale}) !important;
         line-height: calc(${lineHeight} * ${scale}) !important;
       }`;
-    },
-  );
+  });
   document.head.insertAdjacentHTML('beforeend', `<style id="large-text">${rules.join('')}</style>`);
 }
 
