@@ -7,7 +7,13 @@ from accounts.logos import get_logo_url
 from accounts.models import BusinessProfile, User
 from billing.models import PlanId
 from billing.services import get_usage
-from config.serializers import OptionalEmailField, RecordSerializer, TimestampField, UploadField
+from config.serializers import (
+    CachedFieldsSerializer,
+    OptionalEmailField,
+    RecordSerializer,
+    TimestampField,
+    UploadField,
+)
 
 NAME_REQUIRED_MESSAGE = "Business name required"
 
@@ -37,13 +43,13 @@ class AuthTokensSerializer(serializers.Serializer[Any]):
     refresh_token = serializers.CharField()
 
 
-class UsageSerializer(serializers.Serializer[Any]):
+class UsageSerializer(CachedFieldsSerializer):
     job_count = serializers.IntegerField()
     monthly_job_limit = serializers.IntegerField(allow_null=True)
     resets_at = TimestampField()
 
 
-class AccountSerializer(serializers.Serializer[User]):
+class AccountSerializer(CachedFieldsSerializer):
     id = serializers.UUIDField()
     email = serializers.CharField()
     plan_id = serializers.ChoiceField(PlanId.choices)

@@ -80,8 +80,8 @@ def _load_user(user_id: UUID) -> User:
 
 
 def _claim_slot(user: User, job: Job, counted_at: datetime) -> bool:
-    usage = get_usage(user, counted_at)
-    if usage.monthly_job_limit is not None and usage.job_count >= usage.monthly_job_limit:
+    job_limit = user.plan.monthly_job_limit
+    if job_limit is not None and get_usage(user, counted_at).job_count >= job_limit:
         return False
     UsageRecord.objects.create(user=user, job_id=job.id, counted_at=counted_at)
     return True

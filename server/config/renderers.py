@@ -7,6 +7,8 @@ from typing import Any
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
 
+CONTAINER_TYPES = (dict, list, tuple)
+
 
 class CamelCaseRenderer(JSONRenderer):
     """The library's own renderer converts every key anew, which is slow on a page of changes."""
@@ -22,7 +24,10 @@ class CamelCaseRenderer(JSONRenderer):
 
 def _convert_keys(value: Any) -> Any:
     if isinstance(value, dict):
-        return {_convert_key(key): _convert_keys(item) for key, item in value.items()}
+        return {
+            _convert_key(key): _convert_keys(item) if isinstance(item, CONTAINER_TYPES) else item
+            for key, item in value.items()
+        }
     if isinstance(value, list | tuple):
         return [_convert_keys(item) for item in value]
     return value

@@ -6,7 +6,12 @@ from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.plumbing import get_lib_doc_excludes
 from rest_framework import serializers
 
-from config.serializers import RecordSerializer
+from config.serializers import (
+    CachedFieldsSerializer,
+    FieldsByName,
+    FlatListSerializer,
+    RecordSerializer,
+)
 from config.views import PublicView
 
 
@@ -14,7 +19,7 @@ class ErrorSerializer(serializers.Serializer[Any]):
     code = serializers.CharField()
     message = serializers.CharField()
 
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+    def get_fields(self) -> FieldsByName:
         # Declared here because `fields` is also an attribute of Serializer.
         texts = serializers.ListField(child=serializers.CharField())
         return {
@@ -48,7 +53,13 @@ class ApiSchema(AutoSchema):
 def get_undocumented_classes() -> list[type]:
     """Returns the base classes whose docstrings must not describe their subclasses."""
     library_classes = get_lib_doc_excludes()  # type: ignore[no-untyped-call]
-    return [*library_classes, PublicView, RecordSerializer]
+    return [
+        *library_classes,
+        CachedFieldsSerializer,
+        FlatListSerializer,
+        PublicView,
+        RecordSerializer,
+    ]
 
 
 def require_reply_fields(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from config.serializers import (
+    FlatListSerializer,
     OptionalEmailField,
     RecordSerializer,
     Sha256Field,
@@ -10,8 +11,9 @@ from config.serializers import (
     UploadField,
 )
 from drafting.schema import MAX_ITEM_COUNT
-from jobs.models import Job, Recording, ScopeItem, Transcript
+from jobs.models import Job, Recording, ScopeItem
 from jobs.scope_hash import compute_scope_hash
+from jobs.services.transcripts import TranscriptWithSegments
 
 JOB_CLIENT_FIELDS = [
     "customer_name",
@@ -70,6 +72,7 @@ class ScopeItemSerializer(RecordSerializer[ScopeItem]):
 
     class Meta:
         model = ScopeItem
+        list_serializer_class = FlatListSerializer
         fields = [
             "id",
             "job_id",
@@ -104,8 +107,11 @@ class TranscriptSegmentSerializer(serializers.Serializer[Any]):
     speaker = serializers.CharField(allow_null=True)
     text = serializers.CharField()
 
+    class Meta:
+        list_serializer_class = FlatListSerializer
 
-class TranscriptSerializer(serializers.Serializer[Transcript]):
+
+class TranscriptSerializer(serializers.Serializer[TranscriptWithSegments]):
     job_id = serializers.UUIDField()
     language = serializers.CharField()
     segments = TranscriptSegmentSerializer(many=True)

@@ -1,14 +1,16 @@
 """Reads one page of an account's change feed."""
 
+from collections.abc import Callable
 from typing import Any, NamedTuple
 
 from django.db import connection
-from django.db.models import Prefetch, QuerySet
+from django.db.models import QuerySet
 
 from accounts.models import BusinessProfile, User
 from job_templates.models import Template
 from job_templates.services import list_starter_templates
-from jobs.models import Job, ScopeItem, Transcript, TranscriptSegment
+from jobs.models import Job, ScopeItem, Transcript
+from jobs.services.transcripts import load_segments
 from pricing.models import Quote, Rate
 from proposals.models import Proposal
 from sync.models import ChangeCounter, Tombstone
@@ -22,18 +24,14 @@ MAX_PAGE_WEIGHT = 2_000
 class Source(NamedTuple):
     queryset: QuerySet[Any]
     child_count_sql: str = "0"
+    load_records: Callable[[QuerySet[Any]], list[Any]] = list
 
 
 SOURCES = {
     "profiles": Source(BusinessProfile.objects.all()),
     "jobs": Source(Job.objects.select_related("recording")),
     "items": Source(ScopeItem.objects.defer("search_vector")),
-    "transcripts": Source(
-        Transcript.objects.prefetch_related(
-            Prefetch("segments", TranscriptSegment.objects.defer("search_vector"))
-        ),
-        "segment_count",
-    ),
+    "transcripts": Source(Transcript.objects.all(), "segment_count", load_segments),
     "rates": Source(Rate.objects.all()),
     "templates": Source(Template.objects.all(), "jsonb_array_length(tasks)"),
     "quotes": Source(Quote.objects.all(), "jsonb_array_length(lines)"),
@@ -66,10 +64,11 @@ def get_changes(user: User, cursor: int) -> dict[str, Any]:
     next_cursor, source_names = _plan_page(user, cursor, latest_number)
     records: dict[str, list[Any]] = {name: [] for name in SOURCES}
     for name in source_names:
-        queryset = SOURCES[name].queryset.filter(
+        source = SOURCES[name]
+        queryset = source.queryset.filter(
             user=user, change_number__gt=cursor, change_number__lte=next_cursor
         )
-        records[name] = list(queryset.order_by("change_number"))
+        records[name] = source.load_records(queryset.order_by("change_number"))
     if cursor == 0:
         records["templates"] = [*list_starter_templates(), *records["templates"]]
     if cursor < latest_number:

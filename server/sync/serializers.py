@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.serializers import AccountSerializer, ProfileSerializer
+from config.serializers import CachedFieldsSerializer
 from job_templates.serializers import TemplateSerializer
 from jobs.serializers import JobSerializer, ScopeItemSerializer, TranscriptSerializer
 from pricing.serializers import QuoteSerializer, RateSerializer
@@ -20,7 +21,7 @@ class TombstoneSerializer(serializers.Serializer[Tombstone]):
     job_id = serializers.UUIDField(allow_null=True)
 
 
-class ChangesSerializer(serializers.Serializer[Any]):
+class ChangesSerializer(CachedFieldsSerializer):
     cursor = serializers.IntegerField()
     has_more = serializers.BooleanField()
     account = AccountSerializer()

@@ -10,6 +10,7 @@ from datetime import datetime, timedelta
 from typing import Any, TypeVar
 from uuid import UUID
 
+from django.core.exceptions import ObjectDoesNotExist
 from django.db import connection, transaction
 from django.db.models import QuerySet
 
@@ -126,8 +127,11 @@ def get_record(model: type[RecordT], user_id: UUID, record_id: UUID) -> RecordT:
 
 def find_record(model: type[RecordT], user_id: UUID, record_id: UUID) -> RecordT | None:
     """Returns the account's record, or None if no row has that id. Another account's is a 404."""
-    record = model._default_manager.filter(pk=record_id).first()
-    if record is not None and record.user_id != user_id:
+    try:
+        record = model._default_manager.get(pk=record_id)
+    except ObjectDoesNotExist:
+        return None
+    if record.user_id != user_id:
         raise NotFoundError
     return record
 

@@ -9,13 +9,15 @@ from config.views import get_user, validate_data
 from jobs.models import Transcript
 from jobs.serializers import SearchQuerySerializer, SearchResultsSerializer, TranscriptSerializer
 from jobs.services.search import search_jobs
+from jobs.services.transcripts import load_segments
 from sync.services import get_record
 
 
 class TranscriptView(APIView):
     @extend_schema("getTranscript", responses=TranscriptSerializer)
     def get(self, request: Request, id: UUID) -> Response:
-        return Response(TranscriptSerializer(get_record(Transcript, get_user(request).id, id)).data)
+        (transcript,) = load_segments([get_record(Transcript, get_user(request).id, id)])
+        return Response(TranscriptSerializer(transcript).data)
 
 
 class SearchView(APIView):
