@@ -1,13 +1,12 @@
 """Kills the real API and worker processes with SIGKILL."""
 
-from contextlib import suppress
-
 import httpx
 import psutil
 import pytest
+from procrastinate.contrib.django.models import ProcrastinateWorker
 
 from dev.fake_processor import DRAFT
-from test_support.live_server import LiveJob, kill_process_group
+from test_support.live_server import LiveJob, has_exited, kill_process_group
 from test_support.model_server import NO_REPLY
 from test_support.recordings import KITCHEN_SHORT_PATH, create_silence, load_samples, write_audio
 from test_support.waiting import wait_until
@@ -17,12 +16,6 @@ WORKER_ENVIRONMENT = {"SPEECH_PROCESS_COUNT": "1", "WORKER_STALL_TIMEOUT_SEC": "
 
 def count_items(job, word):
     return sum(word in item["description"] for item in job.get_json("/items"))
-
-
-def has_exited(process):
-    with suppress(psutil.NoSuchProcess):
-        return process.status() == psutil.STATUS_ZOMBIE
-    return True
 
 
 def test_upload_repeated_after_the_api_is_killed_reaches_review(servers, tmp_path):
@@ -84,9 +77,8 @@ def test_job_is_finished_after_its_worker_is_killed_during_drafting(servers, mod
 
 def test_recognizer_processes_exit_when_their_worker_is_killed(servers):
     worker = servers.start_worker(**WORKER_ENVIRONMENT)
-    worker_process = psutil.Process(worker.pid)
-    wait_until(worker_process.net_connections)
-    children = worker_process.children()
+    wait_until(ProcrastinateWorker.objects.exists)
+    children = psutil.Process(worker.pid).children()
 
     worker.kill()
 

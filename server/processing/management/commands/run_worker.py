@@ -1,13 +1,9 @@
-import logging
-import signal
 from typing import Any
 
-from django.core.management import BaseCommand, CommandError, call_command
+from django.core.management import BaseCommand, CommandError
 
-from processing.processor import get_processor
+from processing.worker import run_worker
 from transcription.errors import SpeechModelError
-
-logger = logging.getLogger(__name__)
 
 
 class Command(BaseCommand):
@@ -15,10 +11,6 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         try:
-            get_processor().warm_up()
+            run_worker()
         except SpeechModelError as error:
             raise CommandError(str(error)) from error
-        logger.info("Worker ready")
-        call_command("procrastinate", "worker")
-        # A supervisor may repeat the terminal's SIGINT while the recognizer processes are exiting.
-        signal.signal(signal.SIGINT, signal.SIG_IGN)
