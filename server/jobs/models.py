@@ -12,8 +12,9 @@ from config.timestamps import get_current_time
 from drafting.schema import MAX_DESCRIPTION_LENGTH, MAX_LABEL_LENGTH, MAX_QUANTITY
 from sync.models import RecordType, SyncedRecord
 
-STEM_SEARCH_CONFIG = "english"
-WORD_SEARCH_CONFIG = "simple"
+# Migration 0003 creates these copies of PostgreSQL's "english" and "simple" that remove accents.
+STEM_SEARCH_CONFIG = "english_unaccent"
+WORD_SEARCH_CONFIG = "simple_unaccent"
 
 
 def _create_search_vector(*field_names: str) -> CombinedExpression:

@@ -1,6 +1,7 @@
 """Full-text search over an account's transcripts and items."""
 
 import re
+import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
@@ -29,7 +30,8 @@ class SearchResult:
 
 def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
     """Returns the first matching lines and items of the newest jobs that have any."""
-    words = WORD_PATTERN.findall(text)
+    # WORD_PATTERN would split a word at a combining accent.
+    words = WORD_PATTERN.findall(unicodedata.normalize("NFC", text))
     if not words:
         return []
     # Every word must match. The last one may be unfinished, so it also matches as a prefix.
@@ -53,7 +55,7 @@ def search_jobs(user_id: UUID, text: str) -> list[SearchResult]:
         position=Window(RowNumber(), partition_by=F("transcript_id"), order_by="index")
     )
     items = ScopeItem.objects.filter(row_match, job_id__in=job_ids).annotate(
-        position=Window(RowNumber(), partition_by=F("job_id"), order_by="sort_order")
+        position=Window(RowNumber(), partition_by=F("job_id"), order_by=["sort_order", "id"])
     )
     results = [
         SearchResult(segment.transcript_id, segment.text, segment.index, segment.start_sec)

@@ -1,6 +1,8 @@
 from datetime import timedelta
 
 import pytest
+from django.core.management import call_command
+from django.db import connection
 
 from jobs.models import Job
 from jobs.services.search import RECENT_JOB_COUNT
@@ -40,6 +42,38 @@ def test_search_ignores_case_and_endings_and_completes_the_last_word(client, job
     create_transcript(job, ["We'll be painting the 30-inch cabinets and the 3/4 trim."])
 
     assert len(search(client, query)) == 1
+
+
+@pytest.mark.parametrize(
+    ("text", "query"),
+    [
+        ("Ask Mrs. Peña first.", "Pena"),
+        ("Ask Mrs. Pena first.", "PEÑA"),
+        ("Ask Mrs. Peña first.", "pen"),
+        ("Ask Mrs. Peña first.", "Pen\u0303a first"),
+        ("Ask Mrs. Pen\u0303a first.", "Peña first"),
+        ("Ask Mr. Nguyễn-Sørensen.", "nguyen sorensen"),
+        ("Paint both façades.", "facade paint"),
+        ("Use the Crème2 finish.", "creme2"),
+    ],
+)
+def test_search_ignores_accents(client, job, text, query):
+    create_transcript(job, [text])
+    create_item(job, description=text)
+
+    assert [result["text"] for result in search(client, query)] == [text, text]
+
+
+def test_text_stored_before_the_accent_migration_is_found(client, job):
+    call_command("migrate", "jobs", "0002", verbosity=0)
+    create_transcript(job, ["Ask Mrs. Peña first."])
+    create_item(job, description="Paint the façade")
+    # PostgreSQL alters no table that has deferred constraint checks.
+    connection.check_constraints()
+
+    call_command("migrate", verbosity=0)
+
+    assert (len(search(client, "pena")), len(search(client, "facade"))) == (1, 1)
 
 
 def test_every_word_must_be_in_the_same_line(client, job):
