@@ -3,14 +3,24 @@
 import asyncio
 import email
 import email.policy
-import socket
 import threading
 
 from aiosmtpd.controller import Controller
 
 
+class EphemeralPortController(Controller):
+    """Binds port 0: a port that is chosen before it is bound can be taken by another process."""
+
+    def __init__(self, handler, **smtp_options):
+        super().__init__(handler, hostname="127.0.0.1", port=0, ready_timeout=30, **smtp_options)
+
+    def _trigger_server(self):
+        self.port = self.server.sockets[0].getsockname()[1]
+        super()._trigger_server()
+
+
 class LocalSmtpServer:
-    def __init__(self):
+    def __init__(self, **smtp_options):
         self.messages = []
         self.raw_messages = []
         self.recipient_replies = {}
@@ -20,8 +30,11 @@ class LocalSmtpServer:
         self.may_confirm = threading.Event()
         self.may_confirm.set()
         self.has_message = threading.Event()
-        self.port = find_free_port()
-        self.controller = Controller(self, hostname="127.0.0.1", port=self.port, ready_timeout=30)
+        self.controller = EphemeralPortController(self, **smtp_options)
+
+    @property
+    def port(self):
+        return self.controller.port
 
     async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
         if address in self.recipient_replies:
@@ -46,8 +59,3 @@ class LocalSmtpServer:
     def stop(self):
         self.may_confirm.set()
         self.controller.stop()
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]

@@ -10,7 +10,6 @@ from django.db import connection
 from jobs.models import JobStatus
 from proposals.models import Proposal
 from proposals.tests.helpers import request_send, update_record
-from proposals.tests.smtp_server import find_free_port
 from test_support.factories import create_client
 
 WAIT_TIMEOUT_SEC = 30
@@ -51,9 +50,12 @@ def test_a_retry_to_a_corrected_address_is_still_revision_one(client, job, smtp_
 
 
 def test_a_server_that_is_down_fails_the_delivery(client, job, smtp_server, settings):
-    settings.EMAIL_PORT = find_free_port()
+    # A port that is bound without listening refuses connections, and no other process can take it.
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        settings.EMAIL_PORT = bound_socket.getsockname()[1]
 
-    assert request_send(client, job).json()["deliveryStatus"] == "failed"
+        assert request_send(client, job).json()["deliveryStatus"] == "failed"
 
 
 def test_a_server_that_hangs_before_its_greeting_fails_the_delivery(
