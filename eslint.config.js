@@ -2,7 +2,19 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 /** A layer may import only from the layers after it. */
-const LAYERS = ['screens', 'components', 'hooks', 'store', 'lib', 'utils'];
+const LAYERS = [
+  'App.tsx',
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'context',
+  'store',
+  'lib',
+  'utils',
+  'constants',
+];
+const DEVELOPMENT_DIRECTORIES = ['dev', 'jest', 'e2e', 'benchmarks', 'server', 'test-vectors'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'jest/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
@@ -11,10 +23,19 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `Imports point one way: ${LAYERS.join(' → ')}.`,
 }));
 
-const devZone = {
+// Every layer imports types/, so an import from there would lead around the other zones.
+const typesZone = {
+  target: './types',
+  from: LAYERS.filter((layer) => layer !== 'lib').map((layer) => `./${layer}`),
+  message: 'types/ may import only the generated API types.',
+};
+
+const generatedTypesZone = { ...typesZone, from: './lib', except: ['./api/generated'] };
+
+const developmentZone = {
   target: '.',
-  from: './dev',
-  message: 'The release must build without dev/.',
+  from: DEVELOPMENT_DIRECTORIES.map((directory) => `./${directory}`),
+  message: `The release must build without ${DEVELOPMENT_DIRECTORIES.join(', ')}.`,
 };
 
 module.exports = defineConfig([
@@ -30,7 +51,10 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, devZone] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, typesZone, generatedTypesZone, developmentZone] },
+      ],
       'no-restricted-imports': [
         'error',
         {
