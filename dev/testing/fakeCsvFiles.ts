@@ -20,7 +20,3 @@ export class FakeCsvFiles implements CsvFiles {
     this.sharedFiles.push({ fileName, text });
   }
 }
-
-export function createFakeCsvFiles(): FakeCsvFiles {
-  return new FakeCsvFiles();
-}

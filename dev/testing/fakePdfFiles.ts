@@ -18,7 +18,3 @@ export class FakePdfFiles implements PdfFiles {
     pdfs.push(pdf);
   }
 }
-
-export function createFakePdfFiles(): FakePdfFiles {
-  return new FakePdfFiles();
-}

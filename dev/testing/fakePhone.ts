@@ -2,12 +2,12 @@ import type { AppServices } from '@/lib/appServices';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 
 import { MemoryApi } from '../memoryApi/memoryApi';
-import { createFakeCsvFiles } from './fakeCsvFiles';
+import { FakeCsvFiles } from './fakeCsvFiles';
 import { createFakeInAppBrowser } from './fakeInAppBrowser';
 import { createFakeLogoPicker } from './fakeLogoPicker';
 import { FakeNetwork } from './fakeNetwork';
-import { createFakePdfFiles } from './fakePdfFiles';
-import { createFakePlaybackDevice } from './fakePlaybackDevice';
+import { FakePdfFiles } from './fakePdfFiles';
+import { FakePlaybackDevice } from './fakePlaybackDevice';
 import { FakeRecordingDevice } from './fakeRecordingDevice';
 import { FakeSignal } from './fakeSignal';
 import { createFakeKeyValueStorage, createFakeSecureStorage, FakeTextFiles } from './fakeStorage';
@@ -32,10 +32,10 @@ export class FakePhone implements AppServices {
       isForeground: new FakeSignal(),
       uploadFile: this.network.uploadFile,
       recording: new FakeRecordingDevice(textFiles),
-      playback: createFakePlaybackDevice(),
+      playback: new FakePlaybackDevice(),
       logoPicker: createFakeLogoPicker(),
-      csvFiles: createFakeCsvFiles(),
-      pdfFiles: createFakePdfFiles(),
+      csvFiles: new FakeCsvFiles(),
+      pdfFiles: new FakePdfFiles(),
       inAppBrowser: createFakeInAppBrowser(),
     } satisfies DeviceServices;
   }

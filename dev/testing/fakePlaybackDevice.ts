@@ -1,6 +1,6 @@
 import type { AudioPlayer, PlaybackDevice, PlayerListener } from '@/lib/device/playbackDevice';
 
-export class FakePlayer implements AudioPlayer {
+class FakePlayer implements AudioPlayer {
   positionSec = 0;
   speed = 1;
   isPlaying = false;
@@ -72,8 +72,4 @@ export class FakePlaybackDevice implements PlaybackDevice {
     this.player = new FakePlayer(url, listener);
     return this.player;
   }
-}
-
-export function createFakePlaybackDevice(): FakePlaybackDevice {
-  return new FakePlaybackDevice();
 }
