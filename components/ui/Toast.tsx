@@ -55,11 +55,11 @@ function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactEleme
         <Icon icon={icon} color={tone} size={ICON_SIZES.header} />
       </View>
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" color="neutral" numberOfLines={3}>
+          <Text variant="caption" color="neutral" numberOfLines={5}>
             {detail}
           </Text>
         ) : null}
@@ -75,13 +75,15 @@ function ToastCard({ props, hide }: ToastConfigParams<ToastOptions>): ReactEleme
           }}
         />
       ) : (
-        <IconButton
-          icon={Cancel01Icon}
-          label="Hide message"
-          color="neutral"
-          size={ICON_SIZES.row}
-          onPress={() => hide()}
-        />
+        <View className="-ml-3 -mr-1.5">
+          <IconButton
+            icon={Cancel01Icon}
+            label="Hide message"
+            color="neutral"
+            size={ICON_SIZES.row}
+            onPress={() => hide()}
+          />
+        </View>
       )}
     </View>
   );
