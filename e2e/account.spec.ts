@@ -1,3 +1,6 @@
+import { PLAN_LIMITS } from '@/constants/planLimits';
+import { getPlans } from '@/lib/api/generated';
+
 import { chooseLogo, openSettings, signUp, submitBillingPage } from './support/account';
 import { expect, openApp, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
@@ -49,6 +52,12 @@ test('the new plan shows on return from checkout', async ({ page, account }) => 
   await submitBillingPage(page, 'Upgrade to Pro', 'Pay');
 
   await expect(page.getByText('0 of 30 jobs this month').filter({ visible: true })).toBeVisible();
+});
+
+test('the plan limits that the app shows offline are the server’s', async ({ account }) => {
+  const { data } = await getPlans({ client: account.client });
+
+  expect(data.plans).toMatchObject([...PLAN_LIMITS]);
 });
 
 test('deleting the account clears the server and the phone', async ({ page, account }) => {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { PlanOptions } from '@/components/plans/PlanOptions';
-import { UsageCard } from '@/components/plans/UsageCard';
+import { PlanChooser } from '@/components/plans/PlanChooser';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
-import { Banner } from '@/components/ui/Banner';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -17,23 +16,16 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactElement 
   return (
     <Screen>
       <Header title="Plans" onBack={navigation.goBack} />
-      <ScrollContent>
-        {usage?.isLimitReached && (
-          <Banner
-            variant="warning"
-            title="You’ve used this month’s jobs"
-            message="Upgrade to start another now. Your existing jobs aren’t affected."
-          />
-        )}
-        {account && usage ? (
-          <>
-            <UsageCard planName={account.planName} usage={usage} />
-            <PlanOptions currentPlanId={account.planId} />
-          </>
-        ) : (
+      {account && usage ? (
+        <>
+          <SyncIndicator />
+          <PlanChooser account={account} usage={usage} />
+        </>
+      ) : (
+        <ScrollContent>
           <FirstSyncState recordName="plan details" />
-        )}
-      </ScrollContent>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ export type {
   ItemFlag,
   Job,
   JobStatus,
+  Plan,
   Profile,
   Proposal,
   Quote,

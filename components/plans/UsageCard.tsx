@@ -9,16 +9,9 @@ import { formatUsage, type Usage } from '@/utils/usage';
 export function UsageCard({ planName, usage }: { planName: string; usage: Usage }): ReactElement {
   const { jobCount, monthlyJobLimit, resetsAt } = usage;
   return (
-    <View accessible className="gap-4 overflow-hidden rounded-card p-5">
+    <View accessible className="gap-3 overflow-hidden rounded-card p-4">
       <PrimaryGradient />
-      <View>
-        <Text variant="label" color="onFill">
-          Your plan
-        </Text>
-        <Text variant="display" color="onFill">
-          {planName}
-        </Text>
-      </View>
+      <Text variant="display" color="onFill">{`${planName} plan`}</Text>
       <View className="gap-2">
         {monthlyJobLimit !== null && (
           <View className="h-1.5 overflow-hidden rounded-full bg-scrim">
@@ -33,7 +26,7 @@ export function UsageCard({ planName, usage }: { planName: string; usage: Usage 
             {formatUsage(usage)}
           </Text>
           {monthlyJobLimit !== null && (
-            <Text color="onFill">{`Resets ${format(resetsAt, 'MMMM d')}`}</Text>
+            <Text color="onFill">{`Resets ${format(resetsAt, 'MMM d')}`}</Text>
           )}
         </View>
       </View>
