@@ -1,13 +1,10 @@
-import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import type { ReactElement } from 'react';
 
 import { PasswordField } from '@/components/account/CredentialFields';
-import { Banner } from '@/components/ui/Banner';
+import { DeletionSummary } from '@/components/account/DeletionSummary';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Header } from '@/components/ui/Header';
-import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useRequestForm } from '@/hooks/useRequestForm';
@@ -36,35 +33,30 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <FormScreen
       header={<Header title="Delete account" onBack={navigation.goBack} />}
       footer={
-        <Button
-          label="Delete my account"
-          variant="danger"
-          isLoading={isSubmitting}
-          isDisabled={!isOnline}
-          onPress={submitForm}
-        />
+        <>
+          {!isOnline && (
+            <Text variant="caption" color="muted" className="text-center">
+              You’re offline. Connect to delete your account.
+            </Text>
+          )}
+          <Button
+            label="Delete my account"
+            variant="danger"
+            isLoading={isSubmitting}
+            isDisabled={!isOnline}
+            onPress={submitForm}
+          />
+        </>
       }
     >
-      {!isOnline && (
-        <Banner
-          variant="neutral"
-          title="You’re offline"
-          message="Connect to delete your account."
-        />
-      )}
-      <Card className="gap-2">
-        <IconDisc icon={Delete02Icon} tone="danger" size={48} />
-        <Text variant="heading" role="heading" className="pt-2">
-          This can’t be undone
-        </Text>
-        <Text color="muted">
-          Every job, recording, transcript, proposal, rate and template is removed from our server
-          and this phone. A paid plan is canceled right away.
-        </Text>
-        <Text color="muted">Proposals you’ve emailed stay with your customers.</Text>
-      </Card>
+      <DeletionSummary />
       {/* The return key only closes the keyboard, so that deleting takes a deliberate tap. */}
-      <PasswordField control={form.control} name="password" returnKeyType="done" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        hint="Enter your password to confirm."
+        returnKeyType="done"
+      />
     </FormScreen>
   );
 }

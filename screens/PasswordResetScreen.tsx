@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { AuthScreen } from '@/components/account/AuthScreen';
 import { NewPasswordForm } from '@/components/account/NewPasswordForm';
 import { ResetRequestForm } from '@/components/account/ResetRequestForm';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { Header } from '@/components/ui/Header';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -14,19 +14,34 @@ export function PasswordResetScreen({
     email: route.params?.email ?? '',
     isCodeSent: false,
   });
-  return (
-    <FormScreen header={<Header title="Reset password" onBack={navigation.goBack} />}>
-      {isCodeSent ? (
+  const header = <Header title="Reset password" onBack={navigation.goBack} />;
+
+  if (isCodeSent) {
+    return (
+      <AuthScreen
+        header={header}
+        illustration="mail"
+        title="Check your email"
+        message={`If ${email} has an account, a code is on its way. A new password signs out your other phones.`}
+      >
         <NewPasswordForm
           email={email}
           onRequestNewCode={() => setStep({ email, isCodeSent: false })}
         />
-      ) : (
-        <ResetRequestForm
-          email={email}
-          onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })}
-        />
-      )}
-    </FormScreen>
+      </AuthScreen>
+    );
+  }
+  return (
+    <AuthScreen
+      header={header}
+      illustration="password"
+      title="Locked out?"
+      message="We’ll email you a code so you can choose a new password."
+    >
+      <ResetRequestForm
+        email={email}
+        onCodeSent={(recipient) => setStep({ email: recipient, isCodeSent: true })}
+      />
+    </AuthScreen>
   );
 }

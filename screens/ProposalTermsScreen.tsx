@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { ProfileGate } from '@/components/profile/ProfileGate';
 import { Button } from '@/components/ui/Button';
@@ -16,10 +17,13 @@ import type { Profile } from '@/types/records';
 import { proposalTermsSchema } from '@/utils/profileForm';
 
 const TITLE = 'Proposal terms';
+/** The part of the window's height that the terms take, which still fits above the keyboard. */
+const TERMS_HEIGHT_RATIO = 0.36;
 
 function ProposalTermsForm({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
   const actions = useActions();
+  const termsHeight = useWindowDimensions().height * TERMS_HEIGHT_RATIO;
   const form = useForm({
     defaultValues: {
       validityDays: String(profile.validityDays),
@@ -59,6 +63,7 @@ function ProposalTermsForm({ profile }: { profile: Profile }): ReactElement {
         placeholder="Deposit, payment schedule, change orders, warranty"
         hint="Printed above the signature lines. Proposals you’ve already sent don’t change."
         multiline
+        style={{ minHeight: termsHeight, maxHeight: termsHeight }}
       />
       <DiscardDialog {...dialogProps} />
     </FormScreen>

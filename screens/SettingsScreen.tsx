@@ -32,21 +32,25 @@ export function SettingsScreen(): ReactElement {
           <SettingsRow
             icon={Building03Icon}
             label="Business profile"
+            description="Logo, contact and tax rate"
             onPress={() => navigate('BusinessProfile')}
           />
           <SettingsRow
             icon={LegalDocument01Icon}
             label="Proposal terms"
+            description="What your customer signs"
             onPress={() => navigate('ProposalTerms')}
           />
           <SettingsRow
             icon={Tag01Icon}
             label="Rate card"
+            description="Your own prices for quotes"
             onPress={() => navigate('Tabs', { screen: 'Rates' })}
           />
           <SettingsRow
             icon={CheckListIcon}
             label="Templates"
+            description="A checklist for each job type"
             onPress={() => navigate('Tabs', { screen: 'Templates' })}
           />
         </SettingsGroup>
@@ -60,6 +64,7 @@ export function SettingsScreen(): ReactElement {
           <SettingsRow
             icon={Logout01Icon}
             label="Sign out"
+            hasChevron={false}
             onPress={() => setIsSignOutVisible(true)}
           />
           <SettingsRow

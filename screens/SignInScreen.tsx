@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { AuthHeading } from '@/components/account/AuthHeading';
+import { AuthScreen } from '@/components/account/AuthScreen';
 import { AuthSwitch } from '@/components/account/AuthSwitch';
+import { BrandHeader } from '@/components/account/BrandHeader';
 import { EmailField, PasswordField } from '@/components/account/CredentialFields';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSession } from '@/hooks/useSession';
 import { signIn } from '@/lib/api/generated';
 import type { ScreenProps } from '@/types/navigation';
 import { signInSchema } from '@/utils/credentials';
 
+const WELCOME_HEADING = {
+  title: 'Walk the job.\nLeave with the scope.',
+  message: 'A proposal ready before you drive off.',
+};
+const EXPIRED_HEADING = {
+  title: 'Sign in again',
+  message: 'Your session ended. Work that hasn’t synced is still on this phone.',
+};
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { session, anonymousClient, startSession } = useSession();
+  const hasExpired = session.status === 'signedOut' && session.hasExpired;
   const { form, isSubmitting, submitForm } = useRequestForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
@@ -22,18 +31,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   });
 
   return (
-    <FormScreen>
-      <AuthHeading
-        illustration="jobs"
-        title={'Walk the job.\nLeave with the scope.'}
-        message="A proposal ready before you drive off."
-      />
-      {session.status === 'signedOut' && session.hasExpired && (
-        <Banner
-          title="Sign in again"
-          message="Your session ended. Work that hasn’t synced is still on this phone."
-        />
-      )}
+    <AuthScreen
+      header={<BrandHeader />}
+      illustration="jobs"
+      {...(hasExpired ? EXPIRED_HEADING : WELCOME_HEADING)}
+    >
       <EmailField
         control={form.control}
         name="email"
@@ -54,6 +56,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         label="Sign up"
         onPress={() => navigation.navigate('SignUp')}
       />
-    </FormScreen>
+    </AuthScreen>
   );
 }

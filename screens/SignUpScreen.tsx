@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { AuthHeading } from '@/components/account/AuthHeading';
+import { AuthScreen } from '@/components/account/AuthScreen';
 import { AuthSwitch } from '@/components/account/AuthSwitch';
+import { BrandHeader } from '@/components/account/BrandHeader';
 import { EmailField, PasswordField } from '@/components/account/CredentialFields';
 import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSession } from '@/hooks/useSession';
 import { signUp } from '@/lib/api/generated';
@@ -23,12 +23,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   });
 
   return (
-    <FormScreen>
-      <AuthHeading
-        illustration="scope"
-        title="Create your account"
-        message="Free to start, with no card needed."
-      />
+    <AuthScreen
+      header={<BrandHeader />}
+      illustration="scope"
+      title="Create your account"
+      message="Free to start, with no card needed."
+    >
       <EmailField
         control={form.control}
         name="email"
@@ -36,13 +36,8 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField control={form.control} name="password" isNew onSubmitEditing={submitForm} />
-      <Button
-        label="Create account"
-
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label="Create account" isLoading={isSubmitting} onPress={submitForm} />
       <AuthSwitch prompt="Have an account?" label="Sign in" onPress={navigation.goBack} />
-    </FormScreen>
+    </AuthScreen>
   );
 }

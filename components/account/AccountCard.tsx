@@ -13,12 +13,12 @@ export function AccountCard(): ReactElement | null {
   if (!account || !profile) return null;
   return (
     <View className="flex-row items-center gap-4 px-1 py-2">
-      <LogoTile uri={logoUri} size={64} />
+      <LogoTile uri={logoUri} className="w-16" />
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {profile.name}
         </Text>
-        <Text color="muted" numberOfLines={1}>
+        <Text color="muted" numberOfLines={1} ellipsizeMode="middle">
           {account.email}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, type ButtonAction } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 
-/** The line at the foot of Sign in and Sign up that leads to the other. */
+/** The line under a signed-out form that leads to another form. */
 export function AuthSwitch({ prompt, ...action }: ButtonAction & { prompt: string }): ReactElement {
   return (
     <View className="-my-2 flex-row flex-wrap items-center justify-center">

@@ -33,7 +33,11 @@ export function PasswordField<Values extends FieldValues, Output>({
   isNew = false,
   label = 'Password',
   ...props
-}: CredentialFieldProps<Values, Output> & { isNew?: boolean; label?: string }): ReactElement {
+}: CredentialFieldProps<Values, Output> & {
+  isNew?: boolean;
+  label?: string;
+  hint?: string;
+}): ReactElement {
   return (
     <FormTextField
       label={label}

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Text } from '@/components/ui/Text';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSession } from '@/hooks/useSession';
 import { resetPassword } from '@/lib/api/generated';
 import { passwordResetSchema, RESET_CODE_LENGTH } from '@/utils/credentials';
 
+import { AuthSwitch } from './AuthSwitch';
 import { PasswordField } from './CredentialFields';
 
 interface NewPasswordFormProps {
@@ -28,9 +28,6 @@ export function NewPasswordForm({ email, onRequestNewCode }: NewPasswordFormProp
 
   return (
     <>
-      <Text color="muted" className="px-1">
-        {`If ${email} has an account, a code is on its way. A new password signs out your other phones.`}
-      </Text>
       <FormTextField
         control={form.control}
         name="code"
@@ -49,7 +46,7 @@ export function NewPasswordForm({ email, onRequestNewCode }: NewPasswordFormProp
         onSubmitEditing={submitForm}
       />
       <Button label="Save and sign in" isLoading={isSubmitting} onPress={submitForm} />
-      <Button label="Get a new code" variant="text" onPress={onRequestNewCode} />
+      <AuthSwitch prompt="No email?" label="Get a new code" onPress={onRequestNewCode} />
     </>
   );
 }

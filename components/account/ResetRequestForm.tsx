@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSession } from '@/hooks/useSession';
 import { requestPasswordReset } from '@/lib/api/generated';
@@ -27,9 +26,6 @@ export function ResetRequestForm({ email, onCodeSent }: ResetRequestFormProps): 
 
   return (
     <>
-      <Text color="muted" className="px-1">
-        We’ll email you a code so you can choose a new password.
-      </Text>
       <EmailField
         control={form.control}
         name="email"

@@ -35,7 +35,7 @@ export function ProfileFields({ form, logoUri, setLogo }: ProfileForm): ReactEle
         control={control}
         name="email"
         label="Business email"
-        hint="Customers’ replies go here. Without it, they go to your sign-in email."
+        hint="If blank, replies go to your sign-in email."
         keyboardType="email-address"
         autoCapitalize="none"
         autoComplete="email"

@@ -25,7 +25,7 @@ export function PasswordScene({ colors }: SceneProps): ReactElement {
 export function MailScene({ colors }: SceneProps): ReactElement {
   return (
     <G stroke={colors.primary}>
-      <Path d="M60 82l60-46 60 46v58H60z" fill={colors.primaryFill} />
+      <Path d="M60 82l60-38 60 38v58H60z" fill={colors.primaryFill} />
       <Rect x={74} y={40} width={92} height={90} rx={8} fill={colors.sheet} />
       <Path d="M88 55h34" strokeOpacity={0.35} strokeWidth={5} />
       <G stroke={colors.warning}>
