@@ -35,7 +35,7 @@ export const recordingRoutes: Routes = {
   'POST /jobs/:id/recording': ({ account, id, body: { recordingId, file } }: Upload) => {
     const job = account.getJob(id);
     if (job.recording?.id === recordingId) return createReceipt(recordingId);
-    if (job.status !== 'draft_recording' && job.status !== 'failed') {
+    if (job.status !== 'draft_recording' && job.failureReason !== 'No speech detected') {
       throw new ErrorReply(409, 'recording_exists', 'This job already has a recording or a scope.');
     }
     audioByRecordingId.set(recordingId, file.uri.slice(AUDIO_URI_PREFIX.length));

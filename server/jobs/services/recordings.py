@@ -8,6 +8,7 @@ from config.errors import ApiError, NotFoundError
 from jobs import storage
 from jobs.models import Job, JobStatus, Recording
 from jobs.services.transcripts import delete_transcript
+from processing.pipeline import NO_SPEECH_REASON
 from processing.services import start_processing
 from sync import services as sync
 from transcription.errors import InvalidAudioError
@@ -46,7 +47,7 @@ def _check_upload(job: Job, recording_id: UUID) -> Recording | None:
     """Returns the recording if this upload is a repeat. Raises if `job` cannot take it."""
     recording = Recording.objects.select_related("job").filter(id=recording_id).first()
     if recording is None:
-        if job.status in (JobStatus.DRAFT_RECORDING, JobStatus.FAILED):
+        if _can_take_new_recording(job):
             return None
         raise ApiError(409, "recording_exists", "This job already has a recording or a scope.")
     if recording.job.user_id != job.user_id:
@@ -54,6 +55,13 @@ def _check_upload(job: Job, recording_id: UUID) -> Recording | None:
     if recording.job_id != job.id:
         raise ApiError(409, "recording_exists", "This recording belongs to another job.")
     return recording
+
+
+def _can_take_new_recording(job: Job) -> bool:
+    """A stored recording that may hold speech is never replaced, as it is the only copy."""
+    if job.status == JobStatus.FAILED:
+        return job.failure_reason == NO_SPEECH_REASON
+    return job.status == JobStatus.DRAFT_RECORDING
 
 
 def _remux_upload(recording_id: UUID, upload_path: Path, audio_path: Path) -> Recording:

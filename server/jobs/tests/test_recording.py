@@ -70,10 +70,20 @@ def test_job_with_a_written_scope_takes_no_recording(client, user):
     assert upload(client, create_job(user, status="review")).json()["code"] == "recording_exists"
 
 
-def test_failed_job_takes_a_new_recording_in_place_of_the_old_one_and_its_transcript(
+def test_job_whose_draft_failed_keeps_its_recording(client, user):
+    job = create_job(user, status="failed", failure_reason="Draft could not be built")
+    recording = create_recording(job)
+
+    response = upload(client, job)
+
+    assert response.json()["code"] == "recording_exists"
+    assert storage.get_path(recording.remote_key).exists()
+
+
+def test_job_without_speech_takes_a_new_recording_in_place_of_the_old_one_and_its_transcript(
     client, user, django_capture_on_commit_callbacks
 ):
-    job = create_job(user, status="failed")
+    job = create_job(user, status="failed", failure_reason="No speech detected")
     create_recording(job)
     create_transcript(job)
 
