@@ -1,5 +1,16 @@
 import type { FakePhone } from '@/dev/testing/fakePhone';
+import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import type { Workspace } from '@/store/workspace';
+
+import { launchWorkspace } from './launchWorkspace';
+
+/** Starts the store on a new, signed-in phone, and returns its recording service's parts too. */
+export async function launchRecordingService() {
+  const { phone, account } = await createSignedInPhone();
+  const workspace = await launchWorkspace(phone);
+  const microphone = phone.device.recording;
+  return { phone, account, workspace, microphone, ...workspace.recording };
+}
 
 /** Starts or resumes a recording, lets `durationSec` pass, and returns the job's id. */
 export async function recordAudio(

@@ -40,6 +40,8 @@ export async function loadRecordingService(
   { api, storage, replica, sync, actions }: RecordingDependencies,
 ): Promise<RecordingService> {
   const repository = await RecordingRepository.load(storage, device.recording.files);
+  // A recording that was killed has left its warning scheduled.
+  device.recording.cancelScheduledNotification();
   const controller = new RecordingController(device.recording, repository, {
     findJob: (jobId) => replica.data.jobs[jobId],
     createJob: () => actions.createJob(),

@@ -86,4 +86,6 @@ export const browserRecordingDevice: RecordingDevice = {
   openSettings: () => alert('On a phone, this opens the app’s settings.'),
   showNotification: ({ title, body }) => console.info(`Notification: ${title}. ${body}`),
   dismissNotification: () => undefined,
+  scheduleNotification: () => undefined,
+  cancelScheduledNotification: () => undefined,
 };

@@ -37,6 +37,7 @@ export class FakeRecordingDevice implements RecordingDevice {
   /** While true, `prepareCapture` fails, as it does during a call on iOS. */
   isMicrophoneBusy = false;
   notification: RecordingNotification | null = null;
+  scheduledNotification: (RecordingNotification & { delayMs: number }) | null = null;
   settingsOpenCount = 0;
   readonly files: AudioFiles;
 
@@ -88,6 +89,14 @@ export class FakeRecordingDevice implements RecordingDevice {
 
   dismissNotification(): void {
     this.notification = null;
+  }
+
+  scheduleNotification(notification: RecordingNotification, delayMs: number): void {
+    this.scheduledNotification = { ...notification, delayMs };
+  }
+
+  cancelScheduledNotification(): void {
+    this.scheduledNotification = null;
   }
 
   async prepareCapture(): Promise<Capture> {

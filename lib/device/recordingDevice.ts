@@ -65,4 +65,7 @@ export interface RecordingDevice {
   /** Replaces the previous notification. Does nothing without the permission. */
   showNotification(notification: RecordingNotification): void;
   dismissNotification(): void;
+  /** The system shows it after `delayMs`, without the app. Replaces the previous scheduled one. */
+  scheduleNotification(notification: RecordingNotification, delayMs: number): void;
+  cancelScheduledNotification(): void;
 }

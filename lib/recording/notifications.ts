@@ -6,6 +6,11 @@ export const NOTIFICATIONS = {
     title: 'Recording stops in 5 minutes',
     body: 'A walkthrough can be up to 90 minutes long. Everything so far is saved.',
   },
+  // Scheduled, so it can also arrive after the app was killed, and must be true then too.
+  nearLimitFallback: {
+    title: 'Check your recording',
+    body: 'A walkthrough stops at 90 minutes. Open Scopewright to see how much is saved.',
+  },
   limitReached: {
     title: 'Recording stopped at 90 minutes',
     body: 'The walkthrough is saved.',

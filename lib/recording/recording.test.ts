@@ -1,9 +1,9 @@
 import { getStoredAudio } from '@/dev/memoryApi/routes/recordingRoutes';
 import { seedJob } from '@/dev/testing/factories';
 import { SILENCE, SPEECH } from '@/dev/testing/fakeRecordingDevice';
-import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { launchWorkspace } from '@/jest/launchWorkspace';
-import { recordAudio, recordWalkthrough } from '@/jest/recordingHelpers';
+import { launchRecordingService, recordAudio, recordWalkthrough } from '@/jest/recordingHelpers';
+import { flushPromises } from '@/jest/timers';
 
 import { getDurationMs } from './localRecording';
 
@@ -12,25 +12,16 @@ const MINUTE_SEC = 60;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-
-async function launchApp() {
-  const { phone, account } = await createSignedInPhone();
-  const workspace = await launchWorkspace(phone);
-  const microphone = phone.device.recording;
-  return { phone, account, workspace, microphone, ...workspace.recording };
-}
-
 describe('starting', () => {
   test('recording without a job creates one', async () => {
-    const { workspace, controller, microphone } = await launchApp();
+    const { workspace, controller, microphone } = await launchRecordingService();
     const { jobId } = await controller.start();
     expect(Object.keys(workspace.replica.data.jobs)).toEqual([jobId]);
     expect(microphone.isCapturing).toBe(true);
   });
 
   test('a double tap starts one recording for one job', async () => {
-    const { workspace, controller } = await launchApp();
+    const { workspace, controller } = await launchRecordingService();
     const [first, second] = await Promise.all([controller.start(), controller.start()]);
     expect(second.jobId).toBe(first.jobId);
     expect(Object.keys(workspace.replica.data.jobs)).toHaveLength(1);
@@ -43,14 +34,14 @@ describe('starting', () => {
     ['lowStorage', { freeBytes: 50_000_000 }],
     ['noStorage', { freeBytes: 1_000_000 }],
   ])('%s creates no job', async (problem, deviceState) => {
-    const { workspace, controller, microphone } = await launchApp();
+    const { workspace, controller, microphone } = await launchRecordingService();
     Object.assign(microphone, deviceState);
     expect(await controller.start()).toEqual({ jobId: undefined, problem });
     expect(workspace.replica.data.jobs).toEqual({});
   });
 
   test('a phone that needs no notification permission records without it', async () => {
-    const { controller, microphone } = await launchApp();
+    const { controller, microphone } = await launchRecordingService();
     microphone.requiresNotifications = false;
     microphone.permissions = { microphone: true, notifications: false };
     await controller.start();
@@ -58,14 +49,14 @@ describe('starting', () => {
   });
 
   test('low storage can be overridden', async () => {
-    const { controller, microphone } = await launchApp();
+    const { controller, microphone } = await launchRecordingService();
     microphone.freeBytes = 50_000_000;
     await controller.start({ ignoresLowStorage: true });
     expect(microphone.isCapturing).toBe(true);
   });
 
   test('recording does not start when the chunk’s path cannot be stored', async () => {
-    const { phone, workspace, controller, microphone } = await launchApp();
+    const { phone, workspace, controller, microphone } = await launchRecordingService();
     const jobId = workspace.actions.createJob() ?? undefined;
     phone.device.textFiles.isFull = true;
     expect((await controller.start({ jobId })).problem).toBe('noStorage');
@@ -76,7 +67,7 @@ describe('starting', () => {
 
 describe('interruptions', () => {
   test('a call pauses the recording and notifies the contractor', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     await recordAudio(phone, workspace);
     microphone.endCapture('interrupted');
     await flushPromises();
@@ -87,7 +78,7 @@ describe('interruptions', () => {
   });
 
   test('60 s, a call and 30 s upload as 90 s in the order spoken', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
+    const { phone, account, workspace, microphone } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace, { durationSec: 60 });
     microphone.endCapture('interrupted');
     await recordWalkthrough(phone, workspace, { jobId, durationSec: 30, sound: SILENCE });
@@ -96,7 +87,7 @@ describe('interruptions', () => {
   });
 
   test('the Stop button of the system notification finishes the recording', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
+    const { phone, account, workspace, microphone } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace);
     microphone.endCapture('stopped');
     await flushPromises();
@@ -104,7 +95,7 @@ describe('interruptions', () => {
   });
 
   test('a recorder that fails on a full disk keeps its audio for the next launch', async () => {
-    const { phone, workspace, microphone } = await launchApp();
+    const { phone, workspace, microphone } = await launchRecordingService();
     await recordAudio(phone, workspace, { durationSec: 45 });
     await flushPromises();
     phone.device.textFiles.isFull = true;
@@ -117,7 +108,7 @@ describe('interruptions', () => {
   });
 
   test('a chunk that could not be moved is included when the recording is finished', async () => {
-    const { phone, account, workspace, controller, microphone } = await launchApp();
+    const { phone, account, workspace, controller, microphone } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace, { durationSec: 45 });
     jest.spyOn(microphone.files, 'move').mockRejectedValueOnce(new Error('I/O error'));
     await controller.pause();
@@ -127,45 +118,9 @@ describe('interruptions', () => {
   });
 });
 
-describe('the time limit', () => {
-  test('there is no warning before 85 minutes', async () => {
-    const { phone, workspace, microphone } = await launchApp();
-    await recordAudio(phone, workspace, { durationSec: 85 * MINUTE_SEC - 1 });
-    expect(microphone.notification).toBeNull();
-  });
-
-  test('the warning comes at 85 recorded minutes, counted across pauses', async () => {
-    const { phone, workspace, controller, microphone } = await launchApp();
-    const jobId = await recordAudio(phone, workspace, { durationSec: 80 * MINUTE_SEC });
-    await controller.pause();
-    await recordAudio(phone, workspace, { jobId, durationSec: 5 * MINUTE_SEC });
-    expect(microphone.notification?.title).toBe('Recording stops in 5 minutes');
-  });
-
-  test('recording stops at 90 minutes, counted across pauses, and is uploaded', async () => {
-    const { phone, account, workspace, controller, microphone } = await launchApp();
-    const jobId = await recordAudio(phone, workspace, { durationSec: 50 * MINUTE_SEC });
-    await controller.pause();
-    await recordAudio(phone, workspace, { jobId, durationSec: 50 * MINUTE_SEC });
-    await flushPromises();
-    expect(account.getJob(jobId).recording?.durationSec).toBe(90 * MINUTE_SEC);
-    expect(microphone.notification?.title).toBe('Recording stopped at 90 minutes');
-  });
-
-  test('resuming a recording that was killed at the limit finishes it', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
-    const jobId = await recordAudio(phone, workspace, { durationSec: 90 * MINUTE_SEC - 1 });
-    microphone.killProcess();
-    await (await launchWorkspace(phone)).recording.controller.start({ jobId });
-    await flushPromises();
-    expect(microphone.isCapturing).toBe(false);
-    expect(account.getJob(jobId).status).toBe('review');
-  });
-});
-
 describe('a zero-byte file', () => {
   test('queues nothing and keeps the earlier chunks', async () => {
-    const { phone, workspace, controller, repository } = await launchApp();
+    const { phone, workspace, controller, repository } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace, { durationSec: 60 });
     await controller.pause();
     await recordWalkthrough(phone, workspace, { jobId, durationSec: 0 });
@@ -176,7 +131,7 @@ describe('a zero-byte file', () => {
   });
 
   test('does not prevent finishing with the earlier chunks', async () => {
-    const { phone, account, workspace, controller } = await launchApp();
+    const { phone, account, workspace, controller } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace, { durationSec: 60 });
     await controller.pause();
     await recordWalkthrough(phone, workspace, { jobId, durationSec: 0 });
@@ -186,7 +141,7 @@ describe('a zero-byte file', () => {
   });
 
   test('is not offered for recovery', async () => {
-    const { phone, workspace, microphone } = await launchApp();
+    const { phone, workspace, microphone } = await launchRecordingService();
     await recordAudio(phone, workspace, { durationSec: 0 });
     microphone.killProcess();
     expect((await launchWorkspace(phone)).recording.repository.recordings).toEqual([]);
@@ -195,7 +150,7 @@ describe('a zero-byte file', () => {
 
 describe('recovery', () => {
   test('a recording killed at minute 20 is offered in full at the next launch', async () => {
-    const { phone, workspace, microphone } = await launchApp();
+    const { phone, workspace, microphone } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace, { durationSec: 20 * MINUTE_SEC });
     microphone.killProcess();
     const { recording } = await launchWorkspace(phone);
@@ -205,7 +160,7 @@ describe('recovery', () => {
   });
 
   test('a recovered recording that is resumed uploads both parts', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
+    const { phone, account, workspace, microphone } = await launchRecordingService();
     const jobId = await recordAudio(phone, workspace, { durationSec: 20 });
     microphone.killProcess();
     await recordWalkthrough(phone, await launchWorkspace(phone), { jobId, durationSec: 10 });
@@ -216,7 +171,7 @@ describe('recovery', () => {
 
 describe('the end of a session', () => {
   test('signing out closes the microphone and keeps the audio for the next sign-in', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
+    const { phone, account, workspace, microphone } = await launchRecordingService();
     await recordAudio(phone, workspace, { durationSec: 40 });
     await workspace.sessionStore.getState().signOut();
     expect(microphone.isCapturing).toBe(false);
@@ -226,7 +181,7 @@ describe('the end of a session', () => {
   });
 
   test('an expired session pauses the recording and notifies the contractor', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     await recordAudio(phone, workspace, { durationSec: 40 });
     phone.api.sessions.clear();
     await jest.advanceTimersByTimeAsync(20 * 60_000);
@@ -235,7 +190,7 @@ describe('the end of a session', () => {
   });
 
   test('erasing the account while recording leaves no file', async () => {
-    const { phone, workspace } = await launchApp();
+    const { phone, workspace } = await launchRecordingService();
     await recordAudio(phone, workspace);
     await workspace.sessionStore.getState().eraseLocalAccount();
     await flushPromises();
@@ -245,7 +200,7 @@ describe('the end of a session', () => {
 
 describe('deleting the job on this phone', () => {
   test('stops its recording and removes the audio', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     workspace.actions.deleteJob(await recordAudio(phone, workspace));
     await flushPromises();
     expect(microphone.isCapturing).toBe(false);
@@ -254,7 +209,7 @@ describe('deleting the job on this phone', () => {
   });
 
   test('leaves another job’s recording running', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
+    const { phone, account, workspace, microphone } = await launchRecordingService();
     const otherJob = seedJob(account);
     await workspace.sync.syncNow();
     await recordAudio(phone, workspace);

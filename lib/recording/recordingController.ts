@@ -23,6 +23,8 @@ import { findStartProblem, type StartProblem } from './startProblem';
 
 /** The native timer and the recorded audio can differ by this much at the limit. */
 const LIMIT_TOLERANCE_MS = 2000;
+/** How long after `WARNING_DURATION_MS` the system warns, if no status has reported that time. */
+const FALLBACK_WARNING_DELAY_MS = 10_000;
 
 export interface RecorderState {
   /** The job that the microphone is open for. */
@@ -182,6 +184,10 @@ export class RecordingController {
     this.active = active;
     this.store.setState({ activeJobId: recording.jobId, durationMs, levelDb: -Infinity });
     this.device.dismissNotification();
+    if (!hasWarned) {
+      const delayMs = WARNING_DURATION_MS - durationMs + FALLBACK_WARNING_DELAY_MS;
+      this.device.scheduleNotification(NOTIFICATIONS.nearLimitFallback, delayMs);
+    }
     try {
       capture.start(MAX_RECORDING_DURATION_MS - durationMs, {
         onStatus: (status) => this.handleStatus(active, status),
@@ -200,6 +206,7 @@ export class RecordingController {
       this.handleEnd(active, 'stopped');
     } else if (durationMs >= WARNING_DURATION_MS && !active.hasWarned) {
       active.hasWarned = true;
+      this.device.cancelScheduledNotification();
       this.device.showNotification(NOTIFICATIONS.nearLimit);
     }
   }
@@ -244,6 +251,7 @@ export class RecordingController {
   private async stopCapture(pauseReason: PauseReason): Promise<boolean> {
     if (!this.active) return false;
     const { capture, recording, durationMs } = this.active;
+    this.device.cancelScheduledNotification();
     // Whatever reached the file is kept, also when the recorder fails to stop cleanly.
     await capture.stop().catch(() => undefined);
     const isSaved = await this.saveChunk(recording.id, pauseReason, durationMs);

@@ -3,23 +3,15 @@ import { seedJob } from '@/dev/testing/factories';
 import type { Interceptor } from '@/dev/testing/fakeNetwork';
 import type { FakePhone } from '@/dev/testing/fakePhone';
 import { SILENCE } from '@/dev/testing/fakeRecordingDevice';
-import { addPhone, createSignedInPhone } from '@/dev/testing/signedInPhone';
+import { addPhone } from '@/dev/testing/signedInPhone';
 import { launchWorkspace } from '@/jest/launchWorkspace';
-import { recordWalkthrough } from '@/jest/recordingHelpers';
+import { launchRecordingService, recordWalkthrough } from '@/jest/recordingHelpers';
+import { flushPromises } from '@/jest/timers';
 
 const UPLOAD_PATTERN = /POST .*\/recording$/;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
-
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
-
-async function launchApp() {
-  const { phone, account } = await createSignedInPhone();
-  const workspace = await launchWorkspace(phone);
-  const microphone = phone.device.recording;
-  return { phone, account, workspace, microphone, ...workspace.recording };
-}
 
 const failWithServerError: Interceptor = async () => ({ status: 503 });
 
@@ -41,7 +33,7 @@ function failEveryUpload(phone: FakePhone): number[] {
 
 describe('offline', () => {
   test('2 minutes recorded in airplane mode are queued, and reach review on reconnecting', async () => {
-    const { phone, account, workspace } = await launchApp();
+    const { phone, account, workspace } = await launchRecordingService();
     phone.device.isOnline.setValue(false);
     const jobId = await recordWalkthrough(phone, workspace, { durationSec: 120 });
     expect(workspace.replica.data.jobs[jobId]?.status).toBe('queued');
@@ -53,7 +45,7 @@ describe('offline', () => {
   });
 
   test('the job is still queued after a restart', async () => {
-    const { phone, workspace } = await launchApp();
+    const { phone, workspace } = await launchRecordingService();
     phone.device.isOnline.setValue(false);
     const jobId = await recordWalkthrough(phone, workspace);
     await workspace.sessionStore.getState().suspendSession();
@@ -61,7 +53,7 @@ describe('offline', () => {
   });
 
   test('another account on the same phone sees and uploads none of the audio', async () => {
-    const { phone, workspace, microphone } = await launchApp();
+    const { phone, workspace, microphone } = await launchRecordingService();
     phone.device.isOnline.setValue(false);
     await recordWalkthrough(phone, workspace);
     const session = workspace.sessionStore.getState();
@@ -78,7 +70,7 @@ describe('offline', () => {
 
 describe('retries', () => {
   test('come after 30 s, 2 min and then every 10 min', async () => {
-    const { phone, workspace } = await launchApp();
+    const { phone, workspace } = await launchRecordingService();
     const attemptTimesMs = failEveryUpload(phone);
     await recordWalkthrough(phone, workspace);
     await jest.advanceTimersByTimeAsync(25 * 60_000);
@@ -91,7 +83,7 @@ describe('retries', () => {
   test.each(['isOnline', 'isForeground'] as const)(
     'come at once when %s turns true',
     async (signal) => {
-      const { phone, account, workspace } = await launchApp();
+      const { phone, account, workspace } = await launchRecordingService();
       phone.network.interceptOnce(UPLOAD_PATTERN, failWithServerError);
       const jobId = await recordWalkthrough(phone, workspace);
       await flushPromises();
@@ -103,7 +95,7 @@ describe('retries', () => {
   );
 
   test('a lost reply leads to one set of items', async () => {
-    const { phone, account, workspace, microphone } = await launchApp();
+    const { phone, account, workspace, microphone } = await launchRecordingService();
     phone.network.loseNextReply(UPLOAD_PATTERN);
     const jobId = await recordWalkthrough(phone, workspace);
     await jest.advanceTimersByTimeAsync(30_000);
@@ -112,7 +104,7 @@ describe('retries', () => {
   });
 
   test('a recording that fails does not block the next one', async () => {
-    const { phone, account, workspace } = await launchApp();
+    const { phone, account, workspace } = await launchRecordingService();
     phone.device.isOnline.setValue(false);
     await recordWalkthrough(phone, workspace);
     const secondJobId = await recordWalkthrough(phone, workspace);
@@ -125,7 +117,7 @@ describe('retries', () => {
 
 describe('local audio', () => {
   test('is deleted once the server has confirmed its checksum', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     await recordWalkthrough(phone, workspace);
     await flushPromises();
     expect(microphone.audioPaths).toEqual([]);
@@ -133,7 +125,7 @@ describe('local audio', () => {
   });
 
   test('is kept while the reply is missing', async () => {
-    const { phone, workspace, microphone } = await launchApp();
+    const { phone, workspace, microphone } = await launchRecordingService();
     phone.network.loseNextReply(UPLOAD_PATTERN);
     await recordWalkthrough(phone, workspace);
     await flushPromises();
@@ -141,7 +133,7 @@ describe('local audio', () => {
   });
 
   test('is kept and offered as a new job when the checksum differs', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     phone.network.interceptOnce(UPLOAD_PATTERN, async () => ({ status: 200, body: { md5: '0' } }));
     await recordWalkthrough(phone, workspace);
     await flushPromises();
@@ -150,7 +142,7 @@ describe('local audio', () => {
   });
 
   test('is kept with the reason when the server refuses it', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     phone.network.interceptOnce(UPLOAD_PATTERN, refuseAudio);
     await recordWalkthrough(phone, workspace);
     await jest.advanceTimersByTimeAsync(60 * 60_000);
@@ -161,7 +153,7 @@ describe('local audio', () => {
   });
 
   test('is removed when its job is deleted on this phone during the upload', async () => {
-    const { phone, workspace, repository, microphone } = await launchApp();
+    const { phone, workspace, repository, microphone } = await launchRecordingService();
     phone.network.interceptOnce(UPLOAD_PATTERN, async (_request, forward) => {
       workspace.actions.deleteJob(repository.recordings[0]!.jobId);
       await workspace.sync.syncNow();
@@ -176,7 +168,7 @@ describe('local audio', () => {
 
 describe('a job that changed on another phone', () => {
   async function recordOfflineForSharedJob() {
-    const app = await launchApp();
+    const app = await launchRecordingService();
     const { id: jobId } = seedJob(app.account, { status: 'draft_recording' });
     await app.workspace.sync.syncNow();
     app.phone.device.isOnline.setValue(false);
@@ -227,7 +219,7 @@ describe('a job that changed on another phone', () => {
 
 describe('a held job', () => {
   test('is not uploaded until it is released', async () => {
-    const { phone, account, workspace, uploads } = await launchApp();
+    const { phone, account, workspace, uploads } = await launchRecordingService();
     const jobId = workspace.actions.createJob()!;
     const releaseJob = uploads.holdJob(jobId);
     await recordWalkthrough(phone, workspace, { jobId });
@@ -239,7 +231,7 @@ describe('a held job', () => {
   });
 
   test('is uploaded at the next launch if the app dies first', async () => {
-    const { phone, account, workspace, uploads } = await launchApp();
+    const { phone, account, workspace, uploads } = await launchRecordingService();
     const jobId = workspace.actions.createJob()!;
     uploads.holdJob(jobId);
     await recordWalkthrough(phone, workspace, { jobId });
@@ -250,7 +242,7 @@ describe('a held job', () => {
 });
 
 test('a failed job takes a new recording', async () => {
-  const { phone, account, workspace } = await launchApp();
+  const { phone, account, workspace } = await launchRecordingService();
   const jobId = await recordWalkthrough(phone, workspace, { sound: SILENCE });
   await flushPromises();
   await recordWalkthrough(phone, workspace, { jobId });

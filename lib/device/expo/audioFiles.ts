@@ -26,7 +26,10 @@ export const expoAudioFiles: AudioFiles = {
 
   async getSizeBytes(path) {
     const file = getFile(path);
-    return file.exists ? file.size : 0;
+    // Despite its type, `size` is null after a failed read, which must not pass for an empty file.
+    const sizeBytes: number | null = file.exists ? file.size : 0;
+    if (sizeBytes === null) throw new Error(`The size of ${path} could not be read.`);
+    return sizeBytes;
   },
 
   readDurationMs: async (path) => measureAdtsDurationMs(await getFile(path).bytes()),

@@ -18,7 +18,12 @@ export function holdAudioFocus({ onTick, onLoss }: AudioFocusListener): () => vo
   const player = createAudioPlayer(silence, { updateInterval: TICK_INTERVAL_MS });
   let hasPlayed = false;
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    if (status.playing) {
+    if (status.error && hasPlayed) {
+      // A player that fails again before it has played is not restarted, as that could loop.
+      hasPlayed = false;
+      player.replace(silence);
+      player.play();
+    } else if (status.playing) {
       hasPlayed = true;
       onTick();
     } else if (hasPlayed && status.playbackState === 'ready') {

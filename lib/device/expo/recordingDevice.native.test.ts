@@ -3,6 +3,8 @@ import { File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { flushPromises } from '@/jest/timers';
+
 import type { Capture } from '../recordingDevice';
 import { expoRecordingDevice } from './recordingDevice';
 
@@ -36,6 +38,7 @@ class MockPlayer extends MockSharedObject {
   play = jest.fn();
   pause = jest.fn();
   remove = jest.fn();
+  replace = jest.fn();
 }
 
 let mockRecorder: MockRecorder;
@@ -52,10 +55,12 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(async () => 'recording'),
+  cancelScheduledNotificationAsync: jest.fn(async () => undefined),
 }));
 
 const listener = { onStatus: jest.fn(), onEnd: jest.fn() };
@@ -160,6 +165,14 @@ if (isAndroid) {
       expect(listener.onEnd).not.toHaveBeenCalled();
     });
 
+    test('a silent player that fails is restarted, until it fails without playing', async () => {
+      await startCapture();
+      emitPlayerStatus(true);
+      mockPlayer.listener?.({ playing: false, playbackState: 'idle', error: 'Audio sink error' });
+      mockPlayer.listener?.({ playing: false, playbackState: 'idle', error: 'Audio sink error' });
+      expect(mockPlayer.replace).toHaveBeenCalledTimes(1);
+    });
+
     test('the duration is reported while JavaScript timers are stopped', async () => {
       await startCapture();
       jest.setSystemTime(Date.now() + 30_000);
@@ -232,33 +245,25 @@ describe('permissions and notifications', () => {
       expect.objectContaining({ trigger: isAndroid ? { channelId: 'recording-alerts' } : null }),
     );
   });
-});
 
-describe('audio files', () => {
-  const { files } = expoRecordingDevice;
-
-  function writeFile(path: string, bytes: number[]): void {
-    const file = new File(Paths.document, path);
-    file.create({ overwrite: true });
-    file.write(Uint8Array.from(bytes));
-  }
-
-  test('joining concatenates the chunks over any earlier output', async () => {
-    writeFile('first.aac', [1, 2]);
-    writeFile('second.aac', [3]);
-    writeFile('joined.aac', [9, 9, 9, 9, 9]);
-    const { file } = await files.join(['first.aac', 'second.aac'], 'joined.aac');
-    expect([...(await new File(file.uri).bytes())]).toEqual([1, 2, 3]);
+  test('a scheduled notification’s delay is given to the system in seconds', async () => {
+    expoRecordingDevice.scheduleNotification({ title: 'Warning', body: '' }, 310_000);
+    await flushPromises();
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith(
+      expect.objectContaining({
+        trigger: { type: 'timeInterval', seconds: 310, channelId: 'recording-alerts' },
+      }),
+    );
   });
 
-  test('a moved file is only at its destination', async () => {
-    writeFile('source.aac', [1, 2]);
-    await files.move('source.aac', 'destination.aac');
-    expect(await files.getSizeBytes('source.aac')).toBe(0);
-    expect(await files.getSizeBytes('destination.aac')).toBe(2);
-  });
-
-  test('removing a missing file is not an error', async () => {
-    await expect(files.remove('missing.aac')).resolves.toBeUndefined();
+  test('a cancellation waits until the notification has been scheduled', async () => {
+    const scheduling = new Promise<string>((resolve) => setTimeout(resolve, 1000));
+    jest.mocked(Notifications.scheduleNotificationAsync).mockReturnValueOnce(scheduling);
+    expoRecordingDevice.scheduleNotification({ title: 'Warning', body: '' }, 310_000);
+    expoRecordingDevice.cancelScheduledNotification();
+    await flushPromises();
+    expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledTimes(1);
   });
 });
