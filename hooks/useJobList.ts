@@ -13,14 +13,10 @@ import {
 
 import { useJobs } from './useLocalData';
 
-export interface JobListRow {
-  job: Job;
-  /** The job's transcript lines and items that match the query. */
-  matches?: readonly SearchResult[];
-}
-
 interface JobList {
-  rows: JobListRow[];
+  jobs: readonly Job[];
+  /** The transcript lines and items that match the query. */
+  matchesByJobId: RecordsById<SearchResult[]>;
   filterOptions: JobFilterOption[];
 }
 
@@ -41,17 +37,18 @@ export function useJobList(
 ): JobList {
   const jobsById = useJobs();
   const sortedJobs = useMemo(() => sortJobsNewestFirst(jobsById), [jobsById]);
+  const matchesByJobId = useMemo(() => groupResultsByJob(contentResults), [contentResults]);
 
   return useMemo(() => {
-    const matchesByJobId = groupResultsByJob(contentResults);
     const localJobs = findJobs(sortedJobs, query);
     const contentJobs = Object.keys(matchesByJobId)
       .flatMap((jobId) => jobsById[jobId] ?? [])
       .filter((job) => !localJobs.includes(job));
     const jobs = localJobs.concat(contentJobs);
     return {
-      rows: filterJobs(jobs, filter).map((job) => ({ job, matches: matchesByJobId[job.id] })),
+      jobs: filterJobs(jobs, filter),
+      matchesByJobId,
       filterOptions: listFilterOptions(jobs, filter),
     };
-  }, [contentResults, filter, jobsById, query, sortedJobs]);
+  }, [filter, jobsById, matchesByJobId, query, sortedJobs]);
 }

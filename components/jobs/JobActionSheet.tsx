@@ -1,6 +1,6 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -21,7 +21,7 @@ interface JobActionSheetProps {
 }
 
 /** A job's menu, with the details sheet and the delete confirmation that it leads to. */
-export function JobActionSheet({
+export const JobActionSheet = memo(function JobActionSheet({
   job,
   isVisible,
   onClose,
@@ -74,4 +74,4 @@ export function JobActionSheet({
       />
     </>
   );
-}
+});

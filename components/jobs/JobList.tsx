@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
@@ -10,10 +10,11 @@ import { FloatingAction } from '@/components/ui/FloatingAction';
 import { SearchField } from '@/components/ui/SearchField';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { MAX_QUERY_LENGTH, useContentSearch } from '@/hooks/useContentSearch';
-import { type JobListRow, useJobList } from '@/hooks/useJobList';
+import { useJobList } from '@/hooks/useJobList';
 import { useJob } from '@/hooks/useLocalData';
 import { useOpenJob } from '@/hooks/useOpenJob';
 import { useSubjectSheet } from '@/hooks/useSubjectSheet';
+import type { Job } from '@/types/records';
 import type { JobFilter } from '@/utils/jobList';
 
 import { ContentSearchNotice, ContentSearchProgress } from './ContentSearchStatus';
@@ -30,12 +31,13 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>('all');
   const contentSearch = useContentSearch(query);
-  const { rows, filterOptions } = useJobList(query, filter, contentSearch.results);
+  const { jobs, matchesByJobId, filterOptions } = useJobList(query, filter, contentSearch.results);
   const menu = useSubjectSheet<string>();
+  const openMenu = menu.open;
   const menuJob = useJob(menu.subject ?? '');
   const openJob = useOpenJob();
   const padding = useContentPadding({ hasFloatingAction: true });
-  const listRef = useRef<FlashListRef<JobListRow>>(null);
+  const listRef = useRef<FlashListRef<Job>>(null);
   const isSearching = query.trim() !== '';
   // "All" and a single status would list the same jobs.
   const hasFilters = filterOptions.length > 2 || filter !== 'all';
@@ -52,23 +54,29 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
     setFilter('all');
   }
 
-  function renderRow({ item: { job, matches } }: { item: JobListRow }): ReactElement {
-    return (
-      <View className="pb-3">
-        {matches ? (
-          <JobMatchesCard job={job} matches={matches} query={query} onOpen={openJob} />
-        ) : (
-          <JobCard job={job} onOpen={openJob} onOpenMenu={menu.open} />
-        )}
-      </View>
-    );
-  }
+  // FlashList renders every row again when this function changes, so typing must not change it.
+  const matchedQuery = contentSearch.status === 'complete' ? query : '';
+  const renderRow = useCallback(
+    ({ item: job }: { item: Job }) => {
+      const matches = matchesByJobId[job.id];
+      return (
+        <View className="pb-3">
+          {matches ? (
+            <JobMatchesCard job={job} matches={matches} query={matchedQuery} onOpen={openJob} />
+          ) : (
+            <JobCard job={job} onOpen={openJob} onOpenMenu={openMenu} />
+          )}
+        </View>
+      );
+    },
+    [matchedQuery, matchesByJobId, openJob, openMenu],
+  );
 
   const header = (
-    <View className={`gap-2 ${hasFilters ? 'pb-2' : 'pb-3'}`}>
+    <View className="gap-3 pb-3">
       {isSearching ? <ContentSearchNotice search={contentSearch} /> : <JobNotices />}
       {hasFilters && (
-        <View className="-mx-4">
+        <View className="-mx-4 -my-1">
           <FilterPills options={filterOptions} value={filter} onChange={setFilter} />
         </View>
       )}
@@ -94,16 +102,16 @@ export function JobList({ recordAction }: { recordAction: Required<ButtonAction>
         value={query}
         onChangeText={changeQuery}
         maxLength={MAX_QUERY_LENGTH}
-        className="mx-4 my-1"
+        className="mx-4 mb-2 mt-1"
       />
       <FlashList
         ref={listRef}
-        data={rows}
+        data={jobs}
         renderItem={renderRow}
-        keyExtractor={(row) => row.job.id}
-        getItemType={(row) => (row.matches ? 'matches' : 'job')}
+        keyExtractor={(job) => job.id}
+        getItemType={(job) => (matchesByJobId[job.id] ? 'matches' : 'job')}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        contentContainerStyle={padding}
+        contentContainerStyle={{ ...padding, paddingTop: 4 }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={<SyncRefreshControl />}

@@ -6,7 +6,7 @@ import MicOff01Icon from '@hugeicons/core-free-icons/MicOff01Icon';
 import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon';
 import SentIcon from '@hugeicons/core-free-icons/SentIcon';
 import ViewIcon from '@hugeicons/core-free-icons/ViewIcon';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { StatusChip, type StatusChipProps } from '@/components/ui/StatusChip';
 import type { JobStatus } from '@/types/records';
@@ -22,6 +22,10 @@ const STATUS_CHIPS: Record<JobStatus, StatusChipProps> = {
   failed: { tone: 'danger', icon: AlertCircleIcon, label: 'Failed' },
 };
 
-export function JobStatusChip({ status }: { status: JobStatus }): ReactElement {
+export const JobStatusChip = memo(function JobStatusChip({
+  status,
+}: {
+  status: JobStatus;
+}): ReactElement {
   return <StatusChip {...STATUS_CHIPS[status]} />;
-}
+});

@@ -1,5 +1,5 @@
 import { HugeiconsIcon, type IconSvgElement } from '@hugeicons/react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, ICON_SIZES } from '@/constants/theme';
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon,
   size = ICON_SIZES.row,
   color = 'foreground',
@@ -27,4 +27,4 @@ export function Icon({
       <HugeiconsIcon icon={icon} size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
