@@ -41,7 +41,8 @@ export function useRecorderExit(jobId: string | undefined): RecorderExit {
   }, [jobId, needsDetails, uploads]);
 
   const isAskingForDetails = needsDetails && recording?.status === 'queued';
-  const isFinished = finishedJobId === jobId || !canRecordJob(job, recording);
+  const canRecord = recording?.status === 'unfinished' || canRecordJob(job);
+  const isFinished = finishedJobId === jobId || !canRecord;
   const shouldExit = isFinished && Boolean(job ?? recording) && !isAskingForDetails && isFocused;
   useEffect(() => {
     if (shouldExit && navigation.isFocused()) {

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SaveFailureToast } from '@/components/sync/SaveFailureToast';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { WorkspaceContext } from '@/context/ServicesContext';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { useSession } from '@/hooks/useSession';
@@ -28,9 +29,12 @@ export function RootNavigator(): ReactElement | null {
     case 'signedIn':
       return (
         <WorkspaceContext value={session.workspace}>
-          <NavigationContainer key="signedIn" theme={theme}>
-            <SignedInNavigator isNewAccount={session.isNewAccount} />
-          </NavigationContainer>
+          {/* Inside the session, so that a screen's error stops no recording and no upload. */}
+          <ErrorBoundary>
+            <NavigationContainer key="signedIn" theme={theme}>
+              <SignedInNavigator isNewAccount={session.isNewAccount} />
+            </NavigationContainer>
+          </ErrorBoundary>
           <SaveFailureToast />
         </WorkspaceContext>
       );

@@ -3,6 +3,8 @@ import { RefreshControl } from 'react-native';
 
 import { seedItem, seedJob } from '@/dev/testing/factories';
 import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInPhone';
+import { launchWorkspace } from '@/jest/launchWorkspace';
+import { recordAudio } from '@/jest/recordingHelpers';
 import { renderApp } from '@/jest/renderApp';
 import { pressButton } from '@/jest/userActions';
 
@@ -86,6 +88,51 @@ describe('the list', () => {
     seedJob(account, { customerName: 'Tom Becker' });
     await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
     expect(await screen.findByText('Tom Becker')).toBeOnTheScreen();
+  });
+});
+
+describe('audio on this phone', () => {
+  async function recordAndReturnToJobs() {
+    await renderApp(phone);
+    await pressButton('Record now');
+    await act(async () => phone.device.recording.captureAudio(30));
+    await pressButton('Back');
+  }
+
+  test('the card of an unfinished recording shows how much is saved', async () => {
+    await recordAudio(phone, await launchWorkspace(phone), { durationSec: 75 });
+    phone.device.recording.killProcess();
+    await renderApp(phone);
+    expect(await screen.findByText('01:15 saved on this phone')).toBeOnTheScreen();
+    expect(screen.queryByText('Not recorded')).toBeNull();
+  });
+
+  test('the card of a refused recording opens its reason', async () => {
+    const body = { code: 'invalid_audio', message: 'The recording is empty.' };
+    phone.network.interceptOnce(/POST .*\/recording$/, async () => ({ status: 422, body }));
+    await recordAndReturnToJobs();
+    await act(async () => phone.device.recording.endCapture('stopped'));
+    await pressButton(/Not uploaded/);
+    expect(await screen.findByText('The recording wasn’t accepted')).toBeOnTheScreen();
+  });
+
+  test('the main action opens a running recording, also at the monthly limit', async () => {
+    account.monthJobCount = 2;
+    await recordAndReturnToJobs();
+    await screen.findByText('3 of 3 jobs this month');
+    await pressButton('Open recording');
+    expect(screen.getByRole('timer')).toHaveTextContent('00:30');
+  });
+
+  test('an error while rendering the list does not stop a running recording', async () => {
+    await recordAndReturnToJobs();
+    // React logs the error that the boundary catches.
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    seedJob(account, { createdAt: 'invalid' });
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    await screen.findByText('Something went wrong');
+    logError.mockRestore();
+    expect(phone.device.recording.isCapturing).toBe(true);
   });
 });
 

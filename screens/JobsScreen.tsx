@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useJobs, useProfile } from '@/hooks/useLocalData';
 import { usePlanLimitGuard } from '@/hooks/usePlanLimitGuard';
+import { useRecorderState } from '@/hooks/useRecording';
 import { useIsFirstSyncComplete } from '@/hooks/useSyncStatus';
 
 export function JobsScreen(): ReactElement {
@@ -24,10 +25,13 @@ export function JobsScreen(): ReactElement {
   const hasJobs = Object.keys(useJobs()).length > 0;
   const isFirstSyncComplete = useIsFirstSyncComplete();
   const runWithinLimit = usePlanLimitGuard();
+  const activeJobId = useRecorderState((state) => state.activeJobId);
   const recordAction = {
-    label: 'Record now',
+    label: activeJobId ? 'Open recording' : 'Record now',
     icon: Mic01Icon,
-    onPress: () => runWithinLimit(() => navigation.navigate('Recorder')),
+    onPress: activeJobId
+      ? () => navigation.navigate('Recorder', { jobId: activeJobId })
+      : () => runWithinLimit(() => navigation.navigate('Recorder')),
   };
 
   return (

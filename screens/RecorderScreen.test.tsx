@@ -131,7 +131,7 @@ describe('Recorder', () => {
     await pressButton('Record');
     await pressButton('Back');
     await captureAudio(75);
-    await pressButton('Open · 01:15');
+    await pressButton('Recording in progress, 01:15');
     expect(screen.getByRole('timer')).toHaveTextContent('01:15');
   });
 

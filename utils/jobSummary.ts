@@ -22,8 +22,7 @@ const createWarning = (text: string): NextStep => ({ text, needsAttention: true 
 
 const OVER_LIMIT_WARNING = createWarning('On hold: over your plan’s monthly limit');
 
-function describeProcessing(job: Job, hasUnfinishedRecording: boolean): NextStep {
-  if (hasUnfinishedRecording) return createWarning('Recording not finished');
+function describeProcessing(job: Job): NextStep {
   if (job.status === 'draft_recording') return createNotice('Ready to record');
   if (job.status === 'failed') return createWarning(job.failureReason ?? 'Tap to try again');
   if (job.isOverLimit) return OVER_LIMIT_WARNING;
@@ -51,13 +50,8 @@ function describeApproval(job: Job, documents: ScopeDocuments, hasStaleQuote: bo
   return createNotice('Ready to send');
 }
 
-export function summarizeJob(
-  job: Job,
-  documents: ScopeDocuments,
-  hasUnfinishedRecording = false,
-): JobSummary {
-  if (!hasScope(job))
-    return { ...describeProcessing(job, hasUnfinishedRecording), quoteTotal: null };
+export function summarizeJob(job: Job, documents: ScopeDocuments): JobSummary {
+  if (!hasScope(job)) return { ...describeProcessing(job), quoteTotal: null };
   const { quote, items } = documents;
   const hasStaleQuote = quote !== null && !isQuoteCurrent(quote, items);
   const nextStep =

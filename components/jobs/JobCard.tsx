@@ -1,5 +1,4 @@
 import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon';
-import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import MoreVerticalIcon from '@hugeicons/core-free-icons/MoreVerticalIcon';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +18,7 @@ import { getJobTitle } from '@/utils/jobDetails';
 import { summarizeJob } from '@/utils/jobSummary';
 import { formatMoney } from '@/utils/money';
 
+import { describeLocalAudio } from './describeLocalAudio';
 import { JobStatusChip } from './JobStatusChip';
 
 interface JobCardProps {
@@ -29,8 +29,7 @@ interface JobCardProps {
 
 function JobCardFooter({ job }: { job: Job }): ReactElement {
   const documents = { items: useItems(job.id), quote: useQuote(job.id) };
-  const hasUnfinishedRecording = useJobRecording(job.id)?.status === 'unfinished';
-  const { text, needsAttention, quoteTotal } = summarizeJob(job, documents, hasUnfinishedRecording);
+  const { text, needsAttention, quoteTotal } = summarizeJob(job, documents);
   const attentionColor = job.status === 'failed' ? 'danger' : 'warning';
 
   if (job.status === 'transcribing' || job.status === 'drafting') {
@@ -69,24 +68,26 @@ export const JobCard = memo(function JobCard({
   onOpenMenu,
 }: JobCardProps): ReactElement {
   const title = getJobTitle(job);
-  const isRecording = useRecorderState((state) => state.activeJobId === job.id);
+  const isLive = useRecorderState((state) => state.activeJobId === job.id);
+  const localAudio = describeLocalAudio(job, useJobRecording(job.id), isLive);
+  const localAudioFooter = localAudio?.text && (
+    <Text variant="label" color="muted">
+      {localAudio.text}
+    </Text>
+  );
   return (
     <ListCard
       title={title}
       description={job.siteAddress ?? undefined}
       chips={
         <>
-          {isRecording ? (
-            <StatusChip tone="info" icon={Mic01Icon} label="Recording now" />
-          ) : (
-            <JobStatusChip status={job.status} />
-          )}
+          {localAudio ? <StatusChip {...localAudio.chip} /> : <JobStatusChip status={job.status} />}
           <Text variant="caption" color="muted">
             {formatDay(job.createdAt)}
           </Text>
         </>
       }
-      footer={isRecording ? undefined : <JobCardFooter job={job} />}
+      footer={localAudio ? localAudioFooter : <JobCardFooter job={job} />}
       action={
         <IconButton
           icon={MoreVerticalIcon}

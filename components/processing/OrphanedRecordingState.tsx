@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useRecordingService } from '@/hooks/useRecording';
-import { getDurationMs, type LocalRecording } from '@/lib/recording/localRecording';
-import { formatDuration } from '@/utils/formatTime';
+import { formatRecordingDuration, type LocalRecording } from '@/lib/recording/localRecording';
 
 interface OrphanedRecordingStateProps {
   recording: LocalRecording;
@@ -25,7 +24,7 @@ export function OrphanedRecordingState({
     if (jobId) navigation.dispatch(StackActions.replace('Processing', { jobId }));
   }
 
-  const duration = formatDuration(getDurationMs(recording) / 1000);
+  const duration = formatRecordingDuration(recording);
   return (
     <ScrollContent>
       <EmptyState

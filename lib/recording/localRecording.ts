@@ -1,4 +1,5 @@
 import type { Job } from '@/types/records';
+import { formatDuration } from '@/utils/formatTime';
 
 export type RecordingJobDetails = Pick<
   Job,
@@ -44,6 +45,11 @@ export function getDurationMs(recording: LocalRecording): number {
   return recording.chunks.reduce((total, chunk) => total + chunk.durationMs, 0);
 }
 
+/** Returns the length of the closed chunks, such as "12:05". */
+export function formatRecordingDuration(recording: LocalRecording): string {
+  return formatDuration(getDurationMs(recording) / 1000);
+}
+
 export function hasAudio(recording: LocalRecording): boolean {
   return recording.chunks.length > 0 || recording.openChunkPath !== null;
 }
@@ -69,8 +75,7 @@ export function pickJobDetails(job: Job | undefined): RecordingJobDetails {
   };
 }
 
-/** True while the job's next step is the Recorder: it has audio to finish, or can take new audio. */
-export function canRecordJob(job: Job | undefined, recording: LocalRecording | undefined): boolean {
-  if (recording?.status === 'unfinished') return true;
+/** True while the job has neither a scope nor audio that is being processed. */
+export function canRecordJob(job: Job | undefined): boolean {
   return job?.status === 'draft_recording' || job?.status === 'failed';
 }

@@ -1,7 +1,12 @@
 import type { Job } from '@/types/records';
 import { hasScope } from '@/utils/jobStatus';
 
-import { hasAudio, isInUploadQueue, type LocalRecording } from '../recording/localRecording';
+import {
+  canRecordJob,
+  hasAudio,
+  isInUploadQueue,
+  type LocalRecording,
+} from '../recording/localRecording';
 import type { UploadState } from './uploadQueue';
 
 export const PROCESSING_STEPS = ['uploading', 'transcribing', 'drafting'] as const;
@@ -70,9 +75,8 @@ export function getProcessingOutcome(input: ProcessingInput): ProcessingOutcome 
     return getUploadState(recording, input);
   }
   if (recording?.status === 'refused') {
-    const canUploadAgain = job?.status === 'draft_recording' || job?.status === 'failed';
     const reason = recording.failureReason ?? '';
-    return canUploadAgain
+    return canRecordJob(job)
       ? { type: 'refused', step: 'uploading', reason }
       : { type: 'orphaned', recording };
   }
