@@ -29,7 +29,7 @@ export function Banner({
     <View
       className={`flex-row gap-2.5 rounded-card px-3.5 ${TONE_FILL_CLASSES[tone]} ${className}`}
     >
-      <View className="pt-3">
+      <View className={message ? 'pt-3' : 'justify-center'}>
         <Icon icon={icon ?? defaultIcon} color={tone} />
       </View>
       <View className={`flex-1 ${message ? '' : 'flex-row flex-wrap items-center gap-x-3'}`}>
@@ -48,7 +48,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={() => action.onPress()}
-            className={`min-h-touch min-w-touch justify-center self-start active:opacity-60 ${message ? '-mt-3' : ''}`}
+            className={`min-h-touch min-w-touch justify-center active:opacity-60 ${message ? '-mt-3 self-start' : ''}`}
           >
             <Text variant="label" color={tone} className="underline">
               {action.label}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Button, type ButtonAction } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -23,10 +23,10 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   return (
     <View className="grow items-center justify-center gap-4 p-4">
-      <Illustration name={illustration} width={height < SHORT_WINDOW_HEIGHT ? 150 : 240} />
+      <Illustration name={illustration} width={isShort ? 150 : 240} />
       <View className="max-w-[320px] gap-1.5">
         <Text variant="title" role="heading" className="text-center">
           {title}
