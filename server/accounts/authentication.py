@@ -9,7 +9,7 @@ from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.tokens import Token
 
 from accounts.models import User
-from accounts.sessions import SESSION_ID_CLAIM
+from accounts.services.sessions import SESSION_ID_CLAIM
 
 
 class AccessTokenAuthentication(JWTAuthentication):

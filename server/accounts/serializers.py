@@ -3,10 +3,10 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from accounts.logos import get_logo_url
 from accounts.models import BusinessProfile, User
+from accounts.services.logos import get_logo_url
 from billing.models import PlanId
-from billing.services import get_usage
+from billing.services.usage import get_usage
 from config.serializers import (
     CachedFieldsSerializer,
     OptionalEmailField,

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from billing.models import Plan, PlanId
-from billing.subscriptions import is_purchasable
+from billing.services.subscriptions import is_purchasable
 
 
 class PlanSerializer(serializers.ModelSerializer[Plan]):

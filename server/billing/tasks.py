@@ -3,7 +3,7 @@ from contextlib import suppress
 from procrastinate.contrib.django import app
 
 from accounts.models import User
-from billing.services import release_over_limit_jobs
+from billing.services.usage import release_over_limit_jobs
 from sync.services import AccountDeletedError
 
 

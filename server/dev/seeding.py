@@ -10,7 +10,8 @@ from django.utils.text import slugify
 from pydantic import BaseModel
 
 from accounts.models import User
-from accounts.services import create_account, put_profile
+from accounts.services.credentials import create_account
+from accounts.services.profile import put_profile
 from billing.models import PlanId
 from config.timestamps import get_current_time
 from dev import sample_data

@@ -7,8 +7,8 @@ from django.utils import timezone
 from rest_framework.test import APIClient
 
 from accounts.models import BusinessProfile
-from accounts.services import create_account
-from accounts.sessions import start_session
+from accounts.services.credentials import create_account
+from accounts.services.sessions import start_session
 from billing.models import UsageRecord
 from job_templates.models import Template
 from jobs import storage

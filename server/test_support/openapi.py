@@ -8,7 +8,7 @@ import yaml
 from django.conf import settings
 from PIL import Image
 
-from accounts.logos import replace_logo
+from accounts.services.logos import replace_logo
 from proposals.services.drafts import preview_proposal
 from test_support import factories
 

@@ -93,7 +93,7 @@ def test_mail_failure_is_reported(anonymous_client, user, monkeypatch):
     def raise_smtp_error(*arguments):
         raise SMTPServerDisconnected
 
-    monkeypatch.setattr("accounts.password_reset.send_mail", raise_smtp_error)
+    monkeypatch.setattr("accounts.services.password_reset.send_mail", raise_smtp_error)
 
     response = anonymous_client.post("/auth/password-reset", {"email": user.email})
 

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from accounts.models import Session
-from accounts.sessions import revoke_all_sessions, start_session
+from accounts.services.sessions import revoke_all_sessions, start_session
 from accounts.tasks import delete_expired_sessions
 
 

@@ -3,8 +3,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts.deletion import delete_account
 from accounts.serializers import AccountSerializer, PasswordSerializer
+from accounts.services.deletion import delete_account
 from config.views import get_user, validate_data
 
 

@@ -2,7 +2,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from accounts import password_reset, services, sessions
 from accounts.serializers import (
     AuthTokensSerializer,
     CredentialsSerializer,
@@ -10,6 +9,7 @@ from accounts.serializers import (
     PasswordResetSerializer,
     RefreshTokenSerializer,
 )
+from accounts.services import credentials, password_reset, sessions
 from config.views import PublicView, validate_data
 
 
@@ -18,7 +18,7 @@ class SignUpView(PublicView):
 
     @extend_schema("signUp", request=CredentialsSerializer, responses={201: AuthTokensSerializer})
     def post(self, request: Request) -> Response:
-        user = services.create_account(**validate_data(CredentialsSerializer, request.data))
+        user = credentials.create_account(**validate_data(CredentialsSerializer, request.data))
         return Response(AuthTokensSerializer(sessions.start_session(user)).data, status=201)
 
 
@@ -27,7 +27,7 @@ class SignInView(PublicView):
 
     @extend_schema("signIn", request=CredentialsSerializer, responses=AuthTokensSerializer)
     def post(self, request: Request) -> Response:
-        user = services.check_credentials(**validate_data(CredentialsSerializer, request.data))
+        user = credentials.check_credentials(**validate_data(CredentialsSerializer, request.data))
         return Response(AuthTokensSerializer(sessions.start_session(user)).data)
 
 

@@ -5,10 +5,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from accounts import logos
 from accounts.models import BusinessProfile
 from accounts.serializers import LogoUploadSerializer, ProfileSerializer
-from accounts.services import put_profile
+from accounts.services import logos
+from accounts.services.profile import put_profile
 from config.files import create_file_response
 from config.parsers import LimitedMultiPartParser
 from config.views import PublicView, create_put_response, describe_put, get_user, validate_data

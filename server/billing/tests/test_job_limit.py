@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from billing.services import release_over_limit_jobs
+from billing.services.usage import release_over_limit_jobs
 from billing.tasks import release_all_over_limit_jobs
 from jobs.models import Job
 from test_support.api import get_timestamp

@@ -15,7 +15,7 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from accounts.sessions import start_session
+from accounts.services.sessions import start_session
 from config.wsgi import application
 from test_support.openapi import KINDS_BY_ID_FIELD, OPERATIONS, SCHEMA, fill_account, get_path_kind
 

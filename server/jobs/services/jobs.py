@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from accounts.models import User
-from billing.services import count_new_job, release_over_limit_jobs, require_within_limit
+from billing.services.usage import count_new_job, release_over_limit_jobs, require_within_limit
 from config.errors import ApiError
 from config.timestamps import get_current_time
 from job_templates.services import resolve_template_reference

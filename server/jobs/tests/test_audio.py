@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from accounts.sessions import revoke_all_sessions
+from accounts.services.sessions import revoke_all_sessions
 from test_support.factories import create_job, create_recording
 
 CONTENT = b"0123456789"

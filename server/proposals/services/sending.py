@@ -7,7 +7,7 @@ from uuid import UUID
 from django.conf import settings
 
 from accounts.models import User
-from billing.services import require_within_limit
+from billing.services.usage import require_within_limit
 from config.errors import ApiError, InvalidInputError
 from config.timestamps import get_current_time
 from jobs.models import Job, JobStatus

@@ -6,7 +6,7 @@ from django.core.management import BaseCommand
 from django.db import transaction
 
 from accounts.models import User
-from accounts.services import normalize_email
+from accounts.services.credentials import normalize_email
 from dev.seeding import seed_account
 
 TEST_LOGINS_PATH = settings.BASE_DIR.parent / "dev" / "testLogins.json"

@@ -1,17 +1,13 @@
-"""Creating accounts, checking their credentials and saving their profile."""
-
-from collections.abc import Mapping
-from typing import Any
+"""Creating accounts and checking their credentials."""
 
 from django.contrib.auth import authenticate
 from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from django.db import IntegrityError, transaction
 
-from accounts.models import BusinessProfile, User
+from accounts.models import User
 from config.errors import ApiError
 from sync.models import ChangeCounter
-from sync.services import apply_write, lock_account, save_record
 
 
 def create_account(email: str, password: str) -> User:
@@ -41,15 +37,6 @@ def check_password_strength(password: str, user: User) -> None:
     except ValidationError as error:
         fields = {"password": error.messages}
         raise ApiError(400, "invalid_input", error.messages[0], fields) from error
-
-
-def put_profile(user: User, values: Mapping[str, Any]) -> tuple[BusinessProfile, bool]:
-    with lock_account(user.id):
-        stored_profile = BusinessProfile.objects.filter(user=user).first()
-        profile = stored_profile or BusinessProfile(id=user.id, user=user)
-        if apply_write(profile, values):
-            save_record(profile)
-    return profile, stored_profile is None
 
 
 def normalize_email(email: str) -> str:

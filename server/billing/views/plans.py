@@ -5,9 +5,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from billing import subscriptions
-from billing.callbacks import build_return_url
 from billing.serializers import BillingPageSerializer, CheckoutSerializer, PlanListSerializer
+from billing.services import subscriptions
+from billing.views.callbacks import build_return_url
 from config.views import get_user, validate_data
 
 

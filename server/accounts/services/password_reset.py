@@ -10,8 +10,8 @@ from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
 from accounts.models import PasswordResetCode, User
-from accounts.services import check_password_strength, normalize_email
-from accounts.sessions import revoke_all_sessions
+from accounts.services.credentials import check_password_strength, normalize_email
+from accounts.services.sessions import revoke_all_sessions
 from config.errors import ApiError, InvalidInputError
 from sync.services import lock_account
 

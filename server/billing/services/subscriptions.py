@@ -8,7 +8,7 @@ from django.db.models import F
 from accounts.models import User
 from billing import stripe_api
 from billing.models import BillingCustomer, Plan, PlanId
-from billing.services import release_over_limit_jobs
+from billing.services.usage import release_over_limit_jobs
 from billing.stripe_api import Subscription
 from config.errors import ApiError
 from sync.services import lock_account

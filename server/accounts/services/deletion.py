@@ -3,11 +3,11 @@
 from django.db import connection
 
 from accounts.models import User
-from billing.subscriptions import delete_billing_customer
+from billing.services.subscriptions import delete_billing_customer
 from config.errors import ApiError
 from jobs import storage
 from sync.services import lock_account
-from throttling.throttles import delete_account_windows
+from throttling.services import delete_account_windows
 
 # A running task finds the account gone, and its worker then deletes the row.
 DELETE_QUEUED_TASKS_SQL = (

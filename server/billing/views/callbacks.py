@@ -14,8 +14,8 @@ from django.views.decorators.http import require_GET, require_POST
 
 from accounts.models import User
 from billing.models import BillingCustomer
+from billing.services.subscriptions import update_plan
 from billing.stripe_api import StripeError
-from billing.subscriptions import update_plan
 from billing.webhook_signature import is_signature_valid
 from sync.services import AccountDeletedError
 
