@@ -48,7 +48,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={() => action.onPress()}
-            className={`min-h-touch min-w-touch justify-center active:opacity-60 ${message ? '-mt-3 self-start' : ''}`}
+            className={`min-h-touch min-w-touch justify-center active:opacity-60 ${message ? '-mt-3 self-start py-2.5' : ''}`}
           >
             <Text variant="label" color={tone} className="underline">
               {action.label}
