@@ -53,7 +53,7 @@ export function ConfirmDialog({
         className="flex-1 items-center justify-center p-4"
         style={{ marginTop: insets.top, marginBottom: insets.bottom }}
       >
-        <View className="w-full max-w-[360px] shrink gap-6 rounded-sheet bg-sheet p-6">
+        <View className="w-full max-w-[360px] shrink gap-6 rounded-sheet border border-divider bg-sheet p-6">
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
