@@ -58,7 +58,22 @@ def move_into_storage(source_path: Path, destination_path: Path) -> str:
     with source_path.open("rb+") as file:
         os.fsync(file.fileno())
     source_path.replace(destination_path)
-    return get_key(destination_path)
+    key = get_key(destination_path)
+    # The app deletes its audio on the reply, so the file's name must survive a power loss too.
+    for parent in Path(key).parents:
+        _flush_directory(get_path(str(parent)))
+    return key
+
+
+def _flush_directory(directory: Path) -> None:
+    # Windows cannot open a directory.
+    if os.name == "nt":
+        return
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def delete_directory_on_commit(directory: Path) -> None:

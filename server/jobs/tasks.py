@@ -36,7 +36,7 @@ def delete_orphaned_files(timestamp: int) -> None:
 def _delete_old_directories(parent_directory: Path, kept_ids: Iterable[object]) -> None:
     kept_names = {str(kept_id) for kept_id in kept_ids}
     cutoff = time.time() - MIN_ORPHAN_AGE.total_seconds()
-    for directory in parent_directory.glob("*"):
+    for directory in parent_directory.glob("*/"):
         with suppress(FileNotFoundError):
             if directory.name not in kept_names and directory.stat().st_mtime < cutoff:
                 shutil.rmtree(directory)

@@ -48,6 +48,15 @@ def test_empty_database_deletes_no_recordings(user, audio_path, run_task_later):
     assert audio_path.exists()
 
 
+def test_stray_file_does_not_stop_the_task(job, audio_path, run_task_later):
+    storage.get_path("accounts/.DS_Store").touch()
+    job.delete()
+
+    run_task_later()
+
+    assert not audio_path.exists()
+
+
 def test_recent_directory_is_kept(job, audio_path):
     job.delete()
 
