@@ -53,8 +53,9 @@ def create_checkout_url(user: User, plan_id: str, return_url: str) -> str:
     plan = Plan.objects.get(id=plan_id)
     if not stripe_api.is_configured() or plan.stripe_price_id is None:
         raise ApiError(409, "upgrade_unavailable", "Upgrades aren't available right now.")
+    _create_missing_customer(user)
     with lock_account(user.id):
-        customer = _get_or_create_customer(user)
+        customer = BillingCustomer.objects.get(user=user)
         if customer.last_checkout_session_id:
             stripe_api.expire_checkout_session(customer.last_checkout_session_id)
         update_plan(user.id)
@@ -80,10 +81,12 @@ def delete_billing_customer(user: User) -> None:
         stripe_api.delete_customer(customer.stripe_customer_id)
 
 
-def _get_or_create_customer(user: User) -> BillingCustomer:
-    return BillingCustomer.objects.filter(user=user).first() or BillingCustomer.objects.create(
-        user=user, stripe_customer_id=stripe_api.create_customer(user.email)
-    )
+def _create_missing_customer(user: User) -> None:
+    """Commits by itself: a rollback would leave a customer at Stripe that nothing can delete."""
+    with lock_account(user.id):
+        if not BillingCustomer.objects.filter(user=user).exists():
+            customer_id = stripe_api.create_customer(user.email)
+            BillingCustomer.objects.create(user=user, stripe_customer_id=customer_id)
 
 
 def _choose_plan_id(subscriptions: Sequence[Subscription], current_plan_id: str) -> str:

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from django.core.management import CommandError, call_command
 
-from billing.models import Plan
+from billing.models import BillingCustomer, Plan
 from test_support.api import get_timestamp
 from test_support.factories import use_monthly_slots
 from test_support.stripe import buy_plan, get_plan_id, start_checkout, submit_page
@@ -102,6 +102,14 @@ def test_checkout_reports_a_failure_of_the_payment_service(client, settings):
     response = client.post("/billing/checkout", {"planId": "pro"})
 
     assert (response.status_code, response.json()["code"]) == (503, "payment_service_failed")
+
+
+def test_failed_checkout_keeps_the_customer_that_it_created(client, user):
+    Plan.objects.filter(id="pro").update(stripe_price_id="price_unknown")
+
+    response = client.post("/billing/checkout", {"planId": "pro"})
+
+    assert (response.status_code, BillingCustomer.objects.filter(user=user).count()) == (503, 1)
 
 
 def test_set_plan_price_copies_the_price_from_stripe():
