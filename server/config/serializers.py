@@ -1,6 +1,5 @@
 """Serializer fields and base classes that implement the API's conventions."""
 
-from collections.abc import Iterable
 from copy import copy
 from datetime import UTC, datetime
 from typing import Any, ClassVar, TypeVar
@@ -61,7 +60,9 @@ class FlatListSerializer(serializers.ListSerializer[Any]):
     a page of changes.
     """
 
-    def to_representation(self, data: Iterable[object]) -> list[dict[str, Any]]:
+    child: serializers.Serializer[Any]
+
+    def to_representation(self, data: Any) -> list[dict[str, Any]]:
         fields = self.child.fields.items()
         converters = [(name, field.to_representation) for name, field in fields]
         return [

@@ -45,7 +45,7 @@ class RecognizerPool:
         pending: deque[tuple[Window, Future[list[Segment]]]] = deque()
         try:
             for window in windows:
-                pending.append((window, self._submit(window)))
+                pending.append((window, self._submit_window(window)))
                 if len(pending) >= PENDING_WINDOWS_PER_PROCESS * self._process_count:
                     yield self._wait_for_result(*pending.popleft())
             while pending:
@@ -64,9 +64,9 @@ class RecognizerPool:
             return window, future.result()
         except BrokenProcessPool:
             # One dead process fails every pending window. A second failure is raised.
-            return window, self._submit(window).result()
+            return window, self._submit_window(window).result()
 
-    def _submit(self, window: Window) -> Future[list[Segment]]:
+    def _submit_window(self, window: Window) -> Future[list[Segment]]:
         with self._lock:
             try:
                 return self._executor.submit(recognize_window, self._model, window)

@@ -13,7 +13,7 @@ def tokens(user):
     return start_session(user)
 
 
-def refresh(client, tokens):
+def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", {"refreshToken": tokens.refresh_token})
 
 
@@ -30,34 +30,34 @@ def test_access_token_expires(anonymous_client, tokens, time_machine):
 def test_refresh_returns_a_working_access_token(anonymous_client, tokens, time_machine):
     time_machine.move_to(timezone.now() + timedelta(minutes=16))
 
-    access_token = refresh(anonymous_client, tokens).json()["accessToken"]
+    access_token = refresh_tokens(anonymous_client, tokens).json()["accessToken"]
 
     assert get_account_status(anonymous_client, access_token) == 200
 
 
 def test_refresh_can_be_repeated_after_its_reply_is_lost(anonymous_client, tokens):
-    refresh(anonymous_client, tokens)
+    refresh_tokens(anonymous_client, tokens)
 
-    assert refresh(anonymous_client, tokens).status_code == 200
+    assert refresh_tokens(anonymous_client, tokens).status_code == 200
 
 
 def test_monthly_use_keeps_the_session_for_a_year(anonymous_client, tokens, time_machine):
     for _ in range(12):
         time_machine.move_to(timezone.now() + timedelta(days=31))
 
-        assert refresh(anonymous_client, tokens).status_code == 200
+        assert refresh_tokens(anonymous_client, tokens).status_code == 200
 
 
 def test_unused_session_expires(anonymous_client, tokens, time_machine):
     time_machine.move_to(timezone.now() + timedelta(days=91))
 
-    assert refresh(anonymous_client, tokens).json()["code"] == "not_authenticated"
+    assert refresh_tokens(anonymous_client, tokens).json()["code"] == "not_authenticated"
 
 
 def test_sign_out_revokes_both_tokens(anonymous_client, tokens):
     anonymous_client.post("/auth/logout", {"refreshToken": tokens.refresh_token})
 
-    assert refresh(anonymous_client, tokens).status_code == 401
+    assert refresh_tokens(anonymous_client, tokens).status_code == 401
     assert get_account_status(anonymous_client, tokens.access_token) == 401
 
 
@@ -77,7 +77,7 @@ def test_revoking_all_sessions_affects_only_that_account(user, client, other_cli
 def test_refresh_for_a_deleted_account_answers_401(anonymous_client, user, tokens):
     user.delete()
 
-    assert refresh(anonymous_client, tokens).status_code == 401
+    assert refresh_tokens(anonymous_client, tokens).status_code == 401
 
 
 def test_periodic_task_deletes_only_expired_sessions(user, other_user, tokens, time_machine):

@@ -29,9 +29,9 @@ class Usage:
     resets_at: datetime
 
 
-def get_usage(user: User, moment: datetime | None = None) -> Usage:
-    """Returns the usage of the calendar month that holds `moment` in the user's time zone."""
-    local_time = (moment or timezone.now()).astimezone(ZoneInfo(user.time_zone))
+def get_usage(user: User, timestamp: datetime | None = None) -> Usage:
+    """Returns the usage of the month that holds `timestamp` in the user's time zone."""
+    local_time = (timestamp or timezone.now()).astimezone(ZoneInfo(user.time_zone))
     month_start = local_time.replace(day=1, hour=0, minute=0, second=0, microsecond=0, fold=0)
     next_month_start = (month_start + timedelta(days=32)).replace(day=1)
     job_count = UsageRecord.objects.filter(

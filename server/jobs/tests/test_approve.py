@@ -10,7 +10,7 @@ def job(user):
     return create_job(user, status="review")
 
 
-def approve(client, job, scope_hash=None):
+def approve_job(client, job, scope_hash=None):
     body = {"scopeHash": scope_hash or compute_scope_hash(job.items.all())}
     return client.post(f"/jobs/{job.id}/approve", body)
 
@@ -18,7 +18,7 @@ def approve(client, job, scope_hash=None):
 def test_approval_sets_the_status_without_advancing_updated_at(client, job):
     create_item(job)
 
-    body = approve(client, job).json()
+    body = approve_job(client, job).json()
 
     assert (body["status"], body["updatedAt"]) == ("approved", format_time(job.updated_at))
 
@@ -26,36 +26,38 @@ def test_approval_sets_the_status_without_advancing_updated_at(client, job):
 def test_repeated_approval_gives_the_same_reply(client, job):
     create_item(job)
 
-    assert approve(client, job).json() == approve(client, job).json()
+    assert approve_job(client, job).json() == approve_job(client, job).json()
 
 
 def test_approval_leaves_a_sent_job_sent(client, user):
     job = create_item(create_job(user, status="sent")).job
 
-    assert approve(client, job).json()["status"] == "sent"
+    assert approve_job(client, job).json()["status"] == "sent"
 
 
 def test_open_flag_blocks_approval(client, job):
     create_item(job, flag="assumed")
 
-    assert approve(client, job).json()["code"] == "open_flags"
+    assert approve_job(client, job).json()["code"] == "open_flags"
 
 
 def test_scope_with_only_excluded_items_cannot_be_approved(client, job):
     create_item(job, is_excluded=True)
 
-    assert approve(client, job).json()["code"] == "empty_scope"
+    assert approve_job(client, job).json()["code"] == "empty_scope"
 
 
 def test_job_that_is_being_drafted_cannot_be_approved(client, user):
-    assert approve(client, create_job(user, status="drafting")).json()["code"] == "invalid_status"
+    assert (
+        approve_job(client, create_job(user, status="drafting")).json()["code"] == "invalid_status"
+    )
 
 
 def test_offline_approval_is_refused_after_another_phone_adds_an_item(client, job):
     scope_hash = compute_scope_hash([create_item(job)])
     create_item(job, description="Paint ceiling")
 
-    response = approve(client, job, scope_hash)
+    response = approve_job(client, job, scope_hash)
 
     job.refresh_from_db()
     assert (response.status_code, response.json()["code"]) == (409, "scope_changed")

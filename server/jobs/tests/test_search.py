@@ -10,14 +10,14 @@ from sync.services import create_records, lock_account
 from test_support.factories import create_item, create_job, create_transcript
 
 
-def search(client, query):
+def search_jobs(client, query):
     return client.get("/search", {"query": query}).json()["results"]
 
 
 def test_transcript_match_names_the_line_and_its_time(client, job):
     create_transcript(job, ["Come on in.", "We want a tile backsplash."])
 
-    assert search(client, "backsplash") == [
+    assert search_jobs(client, "backsplash") == [
         {
             "jobId": str(job.id),
             "segmentIndex": 1,
@@ -31,7 +31,7 @@ def test_transcript_match_names_the_line_and_its_time(client, job):
 def test_item_match_names_the_item(client, job):
     item = create_item(job, description="Install quartz countertop")
 
-    assert [result["itemId"] for result in search(client, "quartz")] == [str(item.id)]
+    assert [result["itemId"] for result in search_jobs(client, "quartz")] == [str(item.id)]
 
 
 @pytest.mark.parametrize(
@@ -41,7 +41,7 @@ def test_item_match_names_the_item(client, job):
 def test_search_ignores_case_and_endings_and_completes_the_last_word(client, job, query):
     create_transcript(job, ["We'll be painting the 30-inch cabinets and the 3/4 trim."])
 
-    assert len(search(client, query)) == 1
+    assert len(search_jobs(client, query)) == 1
 
 
 @pytest.mark.parametrize(
@@ -61,7 +61,7 @@ def test_search_ignores_accents(client, job, text, query):
     create_transcript(job, [text])
     create_item(job, description=text)
 
-    assert [result["text"] for result in search(client, query)] == [text, text]
+    assert [result["text"] for result in search_jobs(client, query)] == [text, text]
 
 
 def test_text_stored_before_the_accent_migration_is_found(client, job):
@@ -73,20 +73,20 @@ def test_text_stored_before_the_accent_migration_is_found(client, job):
 
     call_command("migrate", verbosity=0)
 
-    assert (len(search(client, "pena")), len(search(client, "facade"))) == (1, 1)
+    assert (len(search_jobs(client, "pena")), len(search_jobs(client, "facade"))) == (1, 1)
 
 
 def test_every_word_must_be_in_the_same_line(client, job):
     create_transcript(job, ["Paint the walls.", "Replace the cabinets."])
 
-    assert search(client, "paint cabinets") == []
+    assert search_jobs(client, "paint cabinets") == []
 
 
 @pytest.mark.parametrize("query", ["", "' | !(:* \\", "___"])
 def test_query_without_a_searchable_word_finds_nothing(client, job, query):
     create_transcript(job, ["Paint the walls."])
 
-    assert search(client, query) == []
+    assert search_jobs(client, query) == []
 
 
 def test_results_hold_three_lines_a_job_with_the_newest_job_first(client, user, job):
@@ -94,7 +94,7 @@ def test_results_hold_three_lines_a_job_with_the_newest_job_first(client, user, 
     create_transcript(job, ["Paint."] * 5)
     create_transcript(older_job, ["Paint."])
 
-    job_ids = [result["jobId"] for result in search(client, "paint")]
+    job_ids = [result["jobId"] for result in search_jobs(client, "paint")]
 
     assert job_ids == [str(job.id)] * 3 + [str(older_job.id)]
 
@@ -104,11 +104,11 @@ def test_match_in_an_old_job_is_found(client, user, job):
     with lock_account(user.id):
         create_records([Job(user=user) for _ in range(RECENT_JOB_COUNT)])
 
-    assert [result["jobId"] for result in search(client, "asbestos")] == [str(job.id)]
+    assert [result["jobId"] for result in search_jobs(client, "asbestos")] == [str(job.id)]
 
 
 def test_search_finds_nothing_of_another_account(other_client, job):
     create_transcript(job, ["Paint the walls."])
     create_item(job, description="Paint walls")
 
-    assert search(other_client, "paint") == []
+    assert search_jobs(other_client, "paint") == []

@@ -40,12 +40,12 @@ def start_server(received_logins):
         received_logins.append(login)
         return AuthResult(success=login == (USERNAME.encode(), PASSWORD.encode()), handled=False)
 
-    def start(**options):
+    def start_with_options(**options):
         servers.append(LocalSmtpServer(authenticator=check_login, **options))
         servers[-1].start()
         return servers[-1]
 
-    yield start
+    yield start_with_options
     for server in servers:
         server.stop()
 
