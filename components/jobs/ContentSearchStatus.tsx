@@ -12,7 +12,7 @@ export function ContentSearchProgress(): ReactElement {
     <View className="flex-row items-center justify-center gap-2.5 py-4">
       <ActivityIndicator aria-hidden color={colors.primary} />
       <Text color="muted" className="shrink">
-        Searching transcripts and items…
+        Searching transcripts…
       </Text>
     </View>
   );
@@ -20,7 +20,13 @@ export function ContentSearchProgress(): ReactElement {
 
 /** Says why transcripts and items are missing from the search results, if they are. */
 export function ContentSearchNotice({ search }: { search: ContentSearch }): ReactElement | null {
-  if (search.status === 'offline') return <Banner title="Go online to search transcripts too" />;
+  if (search.status === 'offline') {
+    return (
+      <Text variant="caption" color="muted" className="px-1">
+        Go online to search transcripts too.
+      </Text>
+    );
+  }
   if (search.status !== 'failed') return null;
   return (
     <Banner

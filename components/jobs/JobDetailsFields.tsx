@@ -27,7 +27,7 @@ export function JobDetailsFields({
         name="customerName"
         label="Customer name"
         isRequired={isNameRequired}
-        placeholder="Who is the work for?"
+        placeholder="Person or company"
         autoFocus={shouldFocusName}
         autoCapitalize="words"
         autoComplete="off"

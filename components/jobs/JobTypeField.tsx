@@ -22,7 +22,7 @@ export function JobTypeField({ templateId, onChange }: JobTypeFieldProps): React
   return (
     <SelectField
       label="Job type"
-      hint="Checklist tasks that don’t come up get flagged."
+      hint="A template flags tasks that you skip."
       placeholder={NO_TEMPLATE_OPTION.label}
       options={[NO_TEMPLATE_OPTION, ...templateOptions]}
       value={templateId ?? NO_TEMPLATE_OPTION.value}

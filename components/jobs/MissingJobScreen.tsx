@@ -21,7 +21,7 @@ export function MissingJobScreen(): ReactElement {
             <EmptyState
               illustration="search"
               title="This job was deleted"
-              message="It may have been deleted on another phone."
+              message="It was most likely removed on another phone that uses your account."
               action={{ label: 'Back to jobs', onPress: returnToJobs }}
             />
           </ScrollContent>

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RejectedChanges } from '@/components/sync/RejectedChanges';
 import { Illustration } from '@/components/ui/illustrations/Illustration';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StickyFooter } from '@/components/ui/StickyFooter';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ProcessingState } from '@/lib/upload/processingState';
 
 import { describeProcessing } from './describeProcessing';
 import { ProcessingActions } from './ProcessingActions';
 import { ProcessingSteps } from './ProcessingSteps';
-
-/** Below this window height, the steps need the illustration's room. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface ProcessingPanelProps {
   jobId: string;
@@ -21,15 +19,19 @@ interface ProcessingPanelProps {
 }
 
 export function ProcessingPanel({ jobId, state }: ProcessingPanelProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   const { illustration, title, message, stepDetail } = describeProcessing(state);
   return (
     <>
       <ScrollContent contentContainerStyle={{ paddingBottom: 16 }}>
         <RejectedChanges jobId={jobId} />
-        <View className="grow items-center justify-center gap-4">
-          {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={illustration} width={220} />}
-          <View aria-live="polite" className="max-w-[350px] gap-1.5">
+        <View className="grow justify-center gap-4">
+          {!isShort && (
+            <View className="items-center">
+              <Illustration name={illustration} width={220} />
+            </View>
+          )}
+          <View aria-live="polite" className="max-w-[350px] gap-1.5 self-center pb-2">
             <Text variant="title" role="heading" className="text-center">
               {title}
             </Text>
@@ -37,8 +39,8 @@ export function ProcessingPanel({ jobId, state }: ProcessingPanelProps): ReactEl
               {message}
             </Text>
           </View>
+          <ProcessingSteps state={state} stepDetail={stepDetail} />
         </View>
-        <ProcessingSteps state={state} stepDetail={stepDetail} />
       </ScrollContent>
       <StickyFooter>
         <ProcessingActions jobId={jobId} state={state} />

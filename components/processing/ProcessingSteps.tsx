@@ -48,8 +48,11 @@ function StepRow({ step, tone, icon, status, isUpcoming, children }: StepRowProp
           />
         )}
       </View>
-      <View className={`flex-1 gap-1.5 pt-1.5 ${isLast ? '' : 'pb-4'}`}>
-        <View accessible className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
+        <View
+          accessible
+          className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2 py-1"
+        >
           <Text variant="subheading" color={isUpcoming ? 'muted' : 'foreground'}>
             {STEPS[step].label}
           </Text>

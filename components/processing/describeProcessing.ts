@@ -32,7 +32,7 @@ export function describeProcessing(state: ProcessingState): ProcessingText {
       return {
         illustration: 'scope',
         title: 'Building your scope',
-        message: 'It carries on if you leave this screen.',
+        message: 'You can leave this screen.',
       };
     case 'queuedOffline':
       return {

@@ -24,13 +24,13 @@ const HALOS = [
 
 interface HaloProps {
   level: SharedValue<number>;
+  color: string;
   restingScale: number;
   loudScale: number;
   opacity: number;
 }
 
-function Halo({ level, restingScale, loudScale, opacity }: HaloProps): ReactElement {
-  const colors = useThemeColors();
+function Halo({ level, color, restingScale, loudScale, opacity }: HaloProps): ReactElement {
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: restingScale + level.get() * (loudScale - restingScale) }],
   }));
@@ -39,7 +39,7 @@ function Halo({ level, restingScale, loudScale, opacity }: HaloProps): ReactElem
     width: RECORD_BUTTON_SIZE,
     height: RECORD_BUTTON_SIZE,
     borderRadius: RECORD_BUTTON_SIZE / 2,
-    backgroundColor: colors.primary,
+    backgroundColor: color,
     opacity,
   } as const;
   return <Animated.View style={[discStyle, scaleStyle]} />;
@@ -65,13 +65,15 @@ interface RecordButtonProps {
 }
 
 /**
- * The large button that starts and stops. Its halos swell with the microphone's level, and it
- * loses them and its fill during a pause, so that a glance tells the two apart.
+ * The large button that starts and stops. It is red only while the microphone is open, when its
+ * halos follow the level, and has neither halos nor fill during a pause.
  */
 export function RecordButton({ phase, isLoading, onPress }: RecordButtonProps): ReactElement {
   const colors = useThemeColors();
   const level = useAudioLevel();
   const isFilled = phase !== 'paused';
+  const isLive = phase === 'recording';
+  const haloColor = isLive ? colors.danger : colors.primary;
   const size = { width: RECORD_BUTTON_SIZE, height: RECORD_BUTTON_SIZE };
   return (
     <Pressable
@@ -82,12 +84,15 @@ export function RecordButton({ phase, isLoading, onPress }: RecordButtonProps): 
       className="items-center active:opacity-70"
     >
       <View className="items-center justify-center" style={{ padding: HALO_MARGIN }}>
-        {isFilled && HALOS.map((halo) => <Halo key={halo.restingScale} level={level} {...halo} />)}
+        {isFilled &&
+          HALOS.map((halo) => (
+            <Halo key={halo.restingScale} level={level} color={haloColor} {...halo} />
+          ))}
         <View
-          className="items-center justify-center rounded-full bg-primary-soft"
-          style={[size, isFilled && { boxShadow: SHADOWS.glow }]}
+          className={`items-center justify-center rounded-full ${isLive ? 'bg-danger-fill' : 'bg-primary-soft'}`}
+          style={[size, phase === 'ready' && { boxShadow: SHADOWS.glow }]}
         >
-          {isFilled && <PrimaryGradient borderRadius={RECORD_BUTTON_SIZE / 2} />}
+          {phase === 'ready' && <PrimaryGradient borderRadius={RECORD_BUTTON_SIZE / 2} />}
           {isLoading ? (
             <ActivityIndicator aria-hidden color={isFilled ? colors.onFill : colors.primary} />
           ) : (
@@ -95,7 +100,7 @@ export function RecordButton({ phase, isLoading, onPress }: RecordButtonProps): 
           )}
         </View>
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" className="-mt-1.5" maxFontSizeMultiplier={1.3}>
         {LABELS[phase]}
       </Text>
     </Pressable>

@@ -14,7 +14,7 @@ import type { RecorderCommands } from '@/hooks/useRecorderCommands';
 import { HALO_MARGIN, RECORD_BUTTON_SIZE, RecordButton } from './RecordButton';
 import type { RecorderPhase } from './RecorderDisplay';
 
-const SIDE_BUTTON_SIZE = 56;
+const SIDE_BUTTON_SIZE = 64;
 const BOTTOM_PADDING = 16;
 
 interface SideButtonProps {
@@ -31,7 +31,7 @@ function SideButton({ label, icon, isProminent = false, onPress }: SideButtonPro
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="items-center gap-1.5 active:opacity-60"
+      className="grow items-center justify-between active:opacity-60"
       style={{ marginTop: HALO_MARGIN + (RECORD_BUTTON_SIZE - SIDE_BUTTON_SIZE) / 2 }}
     >
       <View
@@ -41,7 +41,7 @@ function SideButton({ label, icon, isProminent = false, onPress }: SideButtonPro
         {isProminent && <PrimaryGradient borderRadius={SIDE_BUTTON_SIZE / 2} />}
         <Icon icon={icon} size={26} color={isProminent ? 'onFill' : 'foreground'} />
       </View>
-      <Text variant="chip" color={isProminent ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={isProminent ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Pressable>

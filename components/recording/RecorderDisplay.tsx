@@ -1,17 +1,20 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { Illustration } from '@/components/ui/illustrations/Illustration';
 import { StatusChip, type StatusChipProps } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRecorderState } from '@/hooks/useRecording';
 import { formatCount } from '@/utils/formatCount';
 import { formatDuration } from '@/utils/formatTime';
 
 import { LevelMeter } from './LevelMeter';
 import { LIVE_ICON } from './liveIcon';
+import { RecordingTips } from './RecordingTips';
 
 export type RecorderPhase = 'ready' | 'recording' | 'paused';
 
@@ -24,14 +27,35 @@ const CHIPS: Record<RecorderPhase, StatusChipProps> = {
 const FINISHED_CHIP: StatusChipProps = { tone: 'success', icon: Tick02Icon, label: 'Saved' };
 
 const HINTS: Record<RecorderPhase, string> = {
-  ready: 'Name each room, the work and the sizes.',
-  recording: 'It keeps recording if you lock your phone.',
+  ready: 'Tap Record to start.',
+  recording: 'You can lock your phone.',
   paused: 'Saved on this phone.',
 };
 
 function describeDuration(durationSec: number): string {
   const minutes = formatCount(Math.floor(durationSec / 60), 'minute');
   return `${minutes} ${formatCount(durationSec % 60, 'second')} recorded`;
+}
+
+function RecorderVisual({ phase }: { phase: RecorderPhase }): ReactElement | null {
+  const isShort = useIsShortWindow();
+  const [hasLevels, setHasLevels] = useState(false);
+  if (phase === 'recording' && !hasLevels) setHasLevels(true);
+
+  if (phase === 'ready') return <RecordingTips />;
+  if (hasLevels) {
+    return (
+      <View className="max-h-56 min-h-10 grow">
+        <LevelMeter isLive={phase === 'recording'} />
+      </View>
+    );
+  }
+  // The levels of audio from before this screen opened are unknown, and a flat meter means silence.
+  return isShort ? null : (
+    <View className="items-center">
+      <Illustration name="microphone" width={200} />
+    </View>
+  );
 }
 
 interface RecorderDisplayProps {
@@ -61,10 +85,8 @@ export function RecorderDisplay({
           {formatDuration(durationSec)}
         </Text>
       </View>
-      <View className="max-h-56 min-h-10 grow">
-        <LevelMeter key={phase === 'ready' ? 'empty' : 'started'} isLive={isLive} />
-      </View>
-      <Text variant="caption" color="muted" className="px-3 text-center">
+      <RecorderVisual phase={phase} />
+      <Text color="muted" className="px-3 text-center">
         {HINTS[phase]}
       </Text>
     </View>

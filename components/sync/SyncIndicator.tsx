@@ -1,11 +1,13 @@
 import CloudAlertIcon from '@hugeicons/core-free-icons/CloudAlertIcon';
+import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { ICON_SIZES } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { formatCount } from '@/utils/formatCount';
@@ -25,13 +27,24 @@ export function SyncIndicator(): ReactElement | null {
       ? `${formatCount(pendingCount, 'change')} waiting to sync`
       : 'Work is saved on this phone';
   return (
-    <View className="mx-4 mb-2 flex-row items-center gap-2 rounded-button bg-neutral-soft pl-3">
+    <View className="mx-4 mb-2 mt-1 flex-row items-center gap-2 rounded-button bg-neutral-soft pl-3">
       <Icon icon={isOnline ? CloudAlertIcon : WifiDisconnected01Icon} color="neutral" size={16} />
-      <Text variant="caption" color="neutral" aria-live="polite" className="flex-1 py-1.5 pr-3">
+      <Text
+        variant="caption"
+        color="neutral"
+        aria-live="polite"
+        className={`flex-1 py-1.5 ${isOnline ? '' : 'pr-3'}`}
+      >
         {`${connection} · ${changes}`}
       </Text>
       {isOnline && (
-        <Button label="Sync now" variant="text" size="compact" onPress={() => sync.requestSync()} />
+        <IconButton
+          icon={RefreshIcon}
+          label="Sync now"
+          color="primary"
+          size={ICON_SIZES.row}
+          onPress={() => sync.requestSync()}
+        />
       )}
     </View>
   );
