@@ -14,6 +14,7 @@ import { getButton } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
 const CHANGES_URL = /\/changes\?/;
+const JOB_URL = /\/jobs\/[^/]+$/;
 const SEARCH_URL = /\/search\?/;
 
 const getPastTime = (dayCount: number) => subDays(new Date(), dayCount).toISOString();
@@ -136,6 +137,7 @@ test('job menu', async ({ page, account }) => {
   await getButton(page, 'Discard').click();
   await getButton(page, 'Options for Dana Ortiz').click();
   await getButton(page, 'Delete job').click();
+  await expect(page.getByText('Delete this job?')).toBeVisible();
   await captureScreen(page, 'jobs-delete');
 });
 
@@ -159,6 +161,11 @@ test('job search and the plan limit', async ({ page, account }) => {
   await expect(page.getByRole('button', { name: /^Said at/ })).toBeVisible();
   await captureScreen(page, 'jobs-search');
 
+  await page.route(SEARCH_URL, () => undefined);
+  await searchField.fill('priya');
+  await expect(page.getByText('Searching transcripts')).toBeVisible();
+  await captureScreen(page, 'jobs-search-loading');
+
   await page.route(SEARCH_URL, (route) => route.abort());
   await searchField.fill('dana');
   await expect(getButton(page, 'Retry')).toBeVisible();
@@ -167,6 +174,25 @@ test('job search and the plan limit', async ({ page, account }) => {
   await page.context().setOffline(true);
   await searchField.fill('gazebo');
   await captureScreen(page, 'jobs-search-offline');
+});
+
+test('changes that cannot sync', async ({ page, account }) => {
+  await createFlaggedJob(account);
+  await openApp(page, account);
+  await getButton(page, 'Options for Dana Ortiz').click();
+  await getButton(page, 'Edit details').click();
+  await page.getByLabel('Site address').fill('9 Birchwood Court');
+  await page.route(JOB_URL, (route) => route.abort());
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Sync now')).toBeVisible();
+  await captureScreen(page, 'jobs-unreachable');
+
+  const json = { code: 'invalid_input', message: 'The site address is too long.' };
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(JOB_URL, (route) => route.fulfill({ status: 400, json, headers }));
+  await page.reload();
+  await expect(page.getByText(json.message)).toBeVisible();
+  await captureScreen(page, 'jobs-rejected-change');
 });
 
 test('new job', async ({ page, account }) => {
