@@ -45,6 +45,12 @@ test('a rate added offline is listed', async () => {
   expect(screen.getByRole('button', { name: 'Paint walls, $3.00 / sq ft' })).toBeOnTheScreen();
 });
 
+test('a new rate is confirmed', async () => {
+  await openRateCard();
+  await addPaintRate();
+  expect(await screen.findByText('Rate added')).toBeOnTheScreen();
+});
+
 test('the same rate cannot be added twice', async () => {
   seedRate(account);
   await openRateCard();
@@ -112,7 +118,7 @@ describe('import', () => {
   test('asks for a missing unit before it stores anything', async () => {
     await chooseFile({ rates: [{ ...ROW, unit: null }], skippedRows: [] });
     await pressButton('Import 1 rate');
-    expect(screen.getByText('Choose a unit for the 1 row without one')).toBeOnTheScreen();
+    expect(screen.getByText('1 row has no unit. Choose one.')).toBeOnTheScreen();
     expect(account.list('rate')).toEqual([]);
   });
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { RateCardMenu } from '@/components/rates/RateCardMenu';
 import { RateEditorSheet } from '@/components/rates/RateEditorSheet';
 import { RateList } from '@/components/rates/RateList';
+import { RateListSkeleton } from '@/components/rates/RateListSkeleton';
 import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
@@ -54,7 +55,10 @@ export function RateCardScreen(): ReactElement {
               }}
             />
           ) : (
-            <FirstSyncState recordName="rates" />
+            <FirstSyncState
+              recordName="rates"
+              skeleton={<RateListSkeleton label="Loading rates" />}
+            />
           )}
         </ScrollContent>
       )}

@@ -31,7 +31,7 @@ export function ImportDefaultsFields({
       {FIELDS.map(({ name, Component }) => {
         const rowCount = countRowsWithout(name, preview, choices);
         if (rowCount === 0) return null;
-        const rows = `the ${formatCount(rowCount, 'row')} without one`;
+        const problem = `${formatCount(rowCount, 'row has', 'rows have')} no ${name}.`;
         const isMissing = areErrorsVisible && defaults[name].trim() === '';
         return (
           <Component
@@ -39,8 +39,8 @@ export function ImportDefaultsFields({
             isRequired
             value={defaults[name]}
             onChange={(value) => onChange({ ...defaults, [name]: value })}
-            hint={`For ${rows}. Tap a row to set its own.`}
-            error={isMissing ? `Choose a ${name} for ${rows}` : undefined}
+            hint={`${problem} Choose one here, or row by row.`}
+            error={isMissing ? `${problem} Choose one.` : undefined}
           />
         );
       })}

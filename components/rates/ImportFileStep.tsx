@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SkeletonCards } from '@/components/ui/Skeleton';
 import { StickyFooter } from '@/components/ui/StickyFooter';
 import type { RateFileState } from '@/hooks/useRateImport';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 
 import { ImportColumnsCard, ImportIntro } from './ImportIntro';
+import { ImportOfflineBanner } from './ImportOfflineBanner';
+import { RateListSkeleton } from './RateListSkeleton';
 
 interface ImportFileStepProps {
   fileState: RateFileState;
@@ -22,7 +23,7 @@ export function ImportFileStep({ fileState, onChooseFile }: ImportFileStepProps)
   return (
     <>
       <ScrollContent>
-        {!isOnline && <Banner variant="neutral" title="Importing needs a connection." />}
+        {!isOnline && <ImportOfflineBanner />}
         {fileState.status === 'idle' && <ImportIntro />}
         {fileState.status === 'failed' && (
           <Banner
@@ -31,7 +32,7 @@ export function ImportFileStep({ fileState, onChooseFile }: ImportFileStepProps)
             message={fileState.errorMessage}
           />
         )}
-        {isReading ? <SkeletonCards label="Reading your file" /> : <ImportColumnsCard />}
+        {isReading ? <RateListSkeleton label="Reading your file" /> : <ImportColumnsCard />}
       </ScrollContent>
       <StickyFooter>
         <Button

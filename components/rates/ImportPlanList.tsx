@@ -18,8 +18,8 @@ export type ImportEntry =
 
 const SECTIONS: readonly [keyof ImportPlan, string][] = [
   ['skipped', 'Skipped'],
-  ['updated', 'New prices'],
-  ['added', 'New rates'],
+  ['updated', 'To update'],
+  ['added', 'To add'],
   ['unchanged', 'Already in your rate card'],
 ];
 
@@ -38,15 +38,19 @@ function buildEntries(plan: ImportPlan): ImportEntry[] {
   });
 }
 
-function describeRate({ rowNumber, trade, unit, storedPrice }: PlannedRate): string {
-  return [
+function PlannedRateDetail({ rate }: { rate: PlannedRate }): ReactElement {
+  const { rowNumber, trade, unit, storedPrice } = rate;
+  const parts = [
     `Row ${rowNumber}`,
     trade || 'Needs a trade',
     unit ? '' : 'Needs a unit',
     storedPrice === undefined ? '' : `Was ${formatMoney(storedPrice)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  return (
+    <Text variant="caption" color={trade && unit ? 'muted' : 'warning'}>
+      {parts.filter(Boolean).join(' · ')}
+    </Text>
+  );
 }
 
 interface ImportPlanListProps {
@@ -85,7 +89,7 @@ export function ImportPlanList({
             accessibilityHint="Changes the trade or unit"
             onPress={() => onEditRate(row)}
           >
-            <RateSummary {...row} detail={describeRate(row)} />
+            <RateSummary {...row} detail={<PlannedRateDetail rate={row} />} />
           </GroupRow>
         )}
       </View>

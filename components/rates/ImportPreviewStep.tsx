@@ -19,6 +19,7 @@ import { formatCount } from '@/utils/formatCount';
 import { NO_IMPORT_CHOICES, planImport, type PlannedRate } from '@/utils/rateImportPlan';
 
 import { ImportDefaultsFields } from './ImportDefaultsFields';
+import { ImportOfflineBanner } from './ImportOfflineBanner';
 import { type ImportEntry, ImportPlanList } from './ImportPlanList';
 import { ImportRowSheet } from './ImportRowSheet';
 import { ImportSummary } from './ImportSummary';
@@ -75,7 +76,7 @@ export function ImportPreviewStep({
 
   const header = (
     <View className="gap-4 pb-4">
-      {!isOnline && <Banner variant="neutral" title="Importing needs a connection." />}
+      {!isOnline && <ImportOfflineBanner />}
       {errorMessage ? (
         <Banner variant="error" title="Couldn’t import" message={errorMessage} />
       ) : null}

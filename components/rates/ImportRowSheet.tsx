@@ -6,7 +6,7 @@ import { useSheetForm } from '@/hooks/useSheetForm';
 import { tradeAndUnitSchema } from '@/utils/rateForm';
 import type { PlannedRate, TradeAndUnit } from '@/utils/rateImportPlan';
 
-import { TradeAndUnitFields } from './TradeAndUnitFields';
+import { RateLabelField } from './RateLabelField';
 
 interface ImportRowSheetProps {
   rate: PlannedRate | null;
@@ -33,7 +33,8 @@ export function ImportRowSheet({ rate, onSave, ...sheetProps }: ImportRowSheetPr
       isDirty={form.formState.isDirty}
       onSubmit={form.handleSubmit(saveChoice)}
     >
-      <TradeAndUnitFields control={form.control} />
+      <RateLabelField control={form.control} name="trade" />
+      <RateLabelField control={form.control} name="unit" />
     </FormSheet>
   );
 }

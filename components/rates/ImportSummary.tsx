@@ -12,7 +12,8 @@ const TILES: readonly { outcome: keyof ImportPlan; label: string; tone: Tone }[]
   { outcome: 'skipped', label: 'skipped', tone: 'warning' },
 ];
 
-export function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement {
+export function ImportSummary({ plan }: { plan: ImportPlan }): ReactElement | null {
+  if (TILES.every(({ outcome }) => plan[outcome].length === 0)) return null;
   return (
     <View className="flex-row gap-2">
       {TILES.map(({ outcome, label, tone }) => {

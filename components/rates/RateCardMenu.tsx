@@ -33,7 +33,7 @@ export function RateCardMenu(): ReactElement {
       <ActionSheet
         isVisible={isVisible}
         onClose={() => setIsVisible(false)}
-        title="Rate card"
+        title="Import or export"
         subtitle={isOnline ? undefined : 'Importing and exporting need a connection.'}
         actions={[
           {

@@ -1,7 +1,7 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -14,9 +14,9 @@ import { useActions } from '@/hooks/useWorkspace';
 import type { Rate } from '@/types/records';
 import { getRateInput, type RateOutput, rateSchema } from '@/utils/rateForm';
 import { findSameRate } from '@/utils/rateKey';
-import { formatPerUnit, formatUnitPrice } from '@/utils/rateList';
+import { formatUnitPrice } from '@/utils/rateList';
 
-import { TradeAndUnitFields } from './TradeAndUnitFields';
+import { RateLabelField } from './RateLabelField';
 
 interface RateEditorSheetProps {
   /** A stored rate, or the first values of a new one. */
@@ -30,7 +30,6 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
   const actions = useActions();
   const { deleteRate } = useRateCardActions();
   const form = useSheetForm(isVisible, getRateInput(rate), zodResolver(rateSchema));
-  const unit = useWatch({ control: form.control, name: 'unit' });
   // A rate that another phone deletes while this sheet is open is saved as a new one.
   const storedRate = rates[rate.id ?? ''];
 
@@ -40,6 +39,8 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
       form.setError('name', { message: `You have this rate: ${formatUnitPrice(sameRate)}` });
     } else if (actions.saveRate(fields, storedRate?.id)) {
       onClose();
+      // The list may show the new row far from its current position, or a search may hide it.
+      if (!storedRate) showToast({ title: 'Rate added', detail: fields.name });
     } else {
       form.setError('root', { type: 'storage' });
     }
@@ -70,18 +71,21 @@ export function RateEditorSheet({ rate, isVisible, onClose }: RateEditorSheetPro
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('unitPrice')}
       />
-      <FormTextField
-        control={form.control}
-        name="unitPrice"
-        label="Price"
-        isRequired
-        prefix="$"
-        suffix={unit ? formatPerUnit(unit.slice(0, 12)) : undefined}
-        keyboardType="decimal-pad"
-        autoComplete="off"
-        returnKeyType="done"
-      />
-      <TradeAndUnitFields control={form.control} />
+      <View className="flex-row items-start gap-3">
+        <FormTextField
+          control={form.control}
+          name="unitPrice"
+          label="Price"
+          isRequired
+          prefix="$"
+          keyboardType="decimal-pad"
+          autoComplete="off"
+          returnKeyType="done"
+          className="flex-[5]"
+        />
+        <RateLabelField control={form.control} name="unit" className="flex-[6]" />
+      </View>
+      <RateLabelField control={form.control} name="trade" />
       {rate.id ? (
         <Button
           label="Delete rate"

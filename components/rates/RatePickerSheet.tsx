@@ -54,7 +54,7 @@ function RateOptions({
   function renderEntry({ item: entry }: { item: RateListEntry }): ReactElement {
     if (entry.type === 'heading') {
       return (
-        <Text variant="chip" color="muted" role="heading" className="px-5 pb-1 pt-3">
+        <Text variant="label" role="heading" className="bg-card-strong px-5 py-2">
           {entry.title}
         </Text>
       );
@@ -67,12 +67,13 @@ function RateOptions({
         aria-label={`${rate.name}, ${formatUnitPrice(rate)}`}
         aria-checked={isSelected}
         onPress={() => onSelect(rate)}
-        className={`min-h-control flex-row items-center gap-2 px-5 py-2 active:opacity-70 ${isSelected ? 'bg-primary-soft' : ''}`}
+        className={`min-h-control flex-row items-center gap-2 px-5 py-2.5 active:opacity-70 ${isSelected ? 'bg-primary-soft' : ''}`}
       >
         {isSelected && <Icon icon={Tick02Icon} color="primary" strokeWidth={2.25} />}
         <View className="flex-1">
           <RateSummary name={rate.name} unit={rate.unit} unitPrice={rate.unitPrice} />
         </View>
+        {!entry.isLast && <View className="absolute bottom-0 left-5 right-0 h-px bg-divider" />}
       </Pressable>
     );
   }
@@ -86,12 +87,18 @@ function RateOptions({
   }
   return (
     <>
-      <SearchField label="Search rates" value={query} onChangeText={setQuery} className="mx-4" />
+      <SearchField
+        label="Search rates"
+        value={query}
+        onChangeText={setQuery}
+        className="mx-4 mb-3"
+      />
       <FlatList
         data={entries}
         renderItem={renderEntry}
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <Text color="muted" className="p-6 text-center">
             No matching rates

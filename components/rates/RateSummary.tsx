@@ -9,7 +9,7 @@ interface RateSummaryProps {
   name: string;
   unit: string;
   unitPrice: number;
-  detail?: string;
+  detail?: ReactElement;
 }
 
 /** A rate's name at the left, and its price over its unit at the right. */
@@ -17,14 +17,8 @@ export function RateSummary({ name, unit, unitPrice, detail }: RateSummaryProps)
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="bodyLarge" numberOfLines={3}>
-          {name}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Text variant="bodyLarge">{name}</Text>
+        {detail}
       </View>
       <View className="max-w-[55%] items-end">
         <Text variant="amount">{formatMoney(unitPrice)}</Text>
