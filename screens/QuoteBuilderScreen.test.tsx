@@ -107,6 +107,20 @@ test('saving a typed price to the rate card prices the same work in another room
   await waitFor(() => expect(account.list('rate')).toMatchObject([{ unitPrice: 200 }]));
 });
 
+test('saving an exterior price leaves the indoor rate as it is', async () => {
+  seedRate(account);
+  seedItem(account, job.id, { area: 'Exterior' });
+  await openQuoteBuilder();
+  enterPrice('Paint walls', '4');
+  await pressButton('Save to rate card');
+  await waitFor(() =>
+    expect(account.list('rate')).toMatchObject([
+      { name: 'Paint walls', unitPrice: 250 },
+      { name: 'Paint walls, exterior', unitPrice: 400 },
+    ]),
+  );
+});
+
 describe('saving all typed prices to the rate card', () => {
   beforeEach(() => {
     seedItem(account, job.id);

@@ -9,6 +9,7 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
+import { QUOTE_KIND_LABELS } from '@/constants/quoteLabels';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useJob, useQuote } from '@/hooks/useLocalData';
 import { useQuoteDraft } from '@/hooks/useQuoteDraft';
@@ -52,7 +53,7 @@ export function QuoteBuilderScreen({
   return (
     <Screen>
       <Header
-        title={kind === 'estimate' ? 'Estimate' : 'Quote'}
+        title={QUOTE_KIND_LABELS[kind]}
         subtitle={getJobTitle(job)}
         onBack={navigation.goBack}
         actions={savedQuote && <RemoveQuoteButton onRemove={removeQuote} />}

@@ -18,7 +18,11 @@ export function countUnpricedLines({ lines }: PricedLines): number {
   return lines.filter((line) => line.unitPrice === null).length;
 }
 
-/** Counts the priced lines whose missing quantity was taken as 1. */
+/** True for a priced line whose missing quantity was taken as 1. */
+export function isDefaultedLine(line: PricedLines['lines'][number]): boolean {
+  return line.isQuantityDefaulted && line.unitPrice !== null;
+}
+
 export function countDefaultedLines({ lines }: PricedLines): number {
-  return lines.filter((line) => line.isQuantityDefaulted && line.unitPrice !== null).length;
+  return lines.filter(isDefaultedLine).length;
 }

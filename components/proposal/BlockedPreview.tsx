@@ -41,7 +41,11 @@ export function BlockedPreview({ jobId, blocker }: BlockedPreviewProps): ReactEl
 
   function removeQuote(): void {
     if (quote && actions.deleteQuote(jobId)) {
-      showToast({ title: 'Quote removed', onUndo: () => actions.saveQuote(jobId, quote) });
+      showToast({
+        variant: 'neutral',
+        title: 'Quote removed',
+        onUndo: () => actions.saveQuote(jobId, quote),
+      });
     }
   }
 

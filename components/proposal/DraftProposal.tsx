@@ -56,7 +56,7 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
   const sendBlocker = findSendBlocker(job);
   const isBlocked = previewBlocker !== null || sendBlocker !== null;
   // On a small phone, the failure's banner would otherwise cover the address that it is about.
-  const pageHeightRatio = describeSendFailure(sending.outcome, draft) ? 0.26 : 0.38;
+  const pageHeightRatio = describeSendFailure(sending.outcome, draft) ? 0.18 : 0.34;
 
   // A blocker replaces the refusal that revealed it, which must not return once it is fixed.
   useEffect(() => {
@@ -132,8 +132,8 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
       ) : (
         <>
           <ProposalPages state={filesState} heightRatio={pageHeightRatio} />
-          <EmailFields emailForm={emailForm} isEditable={!isSending} />
           <QuoteRow jobId={job.id} quote={quote} />
+          <EmailFields emailForm={emailForm} isEditable={!isSending} />
         </>
       )}
       <SentRevisions jobId={job.id} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -37,12 +38,14 @@ export function EmailFields({ emailForm, isEditable }: EmailFieldsProps): ReactE
         multiline
         editable={isEditable}
       />
-      <SwitchRow
-        label="Send me a copy"
-        description={contractorEmail && `To\u00a0${contractorEmail}`}
-        value={shouldCopySelf}
-        onChange={setShouldCopySelf}
-      />
+      <View className="px-1">
+        <SwitchRow
+          label="Send me a copy"
+          description={contractorEmail && `To\u00a0${contractorEmail}`}
+          value={shouldCopySelf}
+          onChange={setShouldCopySelf}
+        />
+      </View>
     </>
   );
 }

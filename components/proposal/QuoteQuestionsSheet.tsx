@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { Quote } from '@/types/records';
 import { formatCount } from '@/utils/formatCount';
-import { countDefaultedLines, countUnpricedLines } from '@/utils/quoteStatus';
+import { countDefaultedLines, countUnpricedLines, isDefaultedLine } from '@/utils/quoteStatus';
 
 import type { ExportAction } from './usePdfExport';
 
@@ -36,13 +36,13 @@ export function QuoteQuestionsSheet(props: QuoteQuestionsSheetProps): ReactEleme
   const { jobId } = quote;
   const unpricedCount = countUnpricedLines(quote);
   const defaultedCount = countDefaultedLines(quote);
-  const defaultedLine = quote.lines.find((line) => countDefaultedLines({ lines: [line] }) > 0);
+  const defaultedLine = quote.lines.find(isDefaultedLine);
 
   const fixes: SheetAction[] = [];
   if (unpricedCount > 0) {
     fixes.push({
       label: `Enter ${formatCount(unpricedCount, 'missing price')}`,
-      description: 'Now shown as “Priced separately” and left out of the total.',
+      description: 'Otherwise it says “Priced separately” and stays out of the total.',
       icon: DollarCircleIcon,
       onPress: () => navigation.navigate('QuoteBuilder', { jobId }),
     });
@@ -50,7 +50,7 @@ export function QuoteQuestionsSheet(props: QuoteQuestionsSheetProps): ReactEleme
   if (defaultedLine) {
     fixes.push({
       label: `Enter ${formatCount(defaultedCount, 'missing quantity', 'missing quantities')}`,
-      description: 'Now priced as a quantity of 1.',
+      description: 'Otherwise it counts as 1.',
       icon: RulerIcon,
       onPress: () =>
         navigation.navigate('ItemEditor', { jobId, itemId: defaultedLine.scopeItemId }),

@@ -3,27 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SettingsGroup, SettingsRow } from '@/components/ui/SettingsGroup';
+import { PRICE_DISPLAY_LABELS, QUOTE_KIND_LABELS } from '@/constants/quoteLabels';
 import type { Quote } from '@/types/records';
 import { formatCount } from '@/utils/formatCount';
 import { formatMoney } from '@/utils/money';
 import { countUnpricedLines } from '@/utils/quoteStatus';
 
-const DISPLAY_LABELS: Record<Quote['priceDisplay'], string> = {
-  itemized: 'Itemized',
-  area_totals: 'Area totals',
-  total_only: 'One total',
-};
-
 function describeQuote(quote: Quote | null): { label: string; description: string } {
-  if (!quote) return { label: 'Add prices', description: 'Optional. This proposal has none.' };
+  if (!quote) return { label: 'Add prices', description: 'Optional. None so far.' };
   const unpricedCount = countUnpricedLines(quote);
-  const kind = quote.kind === 'estimate' ? 'Estimate' : 'Quote';
+  const kind = QUOTE_KIND_LABELS[quote.kind];
   return {
     label: unpricedCount < quote.lines.length ? `${kind} for ${formatMoney(quote.total)}` : kind,
     description:
       unpricedCount > 0
         ? `${formatCount(unpricedCount, 'item')} priced separately`
-        : DISPLAY_LABELS[quote.priceDisplay],
+        : PRICE_DISPLAY_LABELS[quote.priceDisplay],
   };
 }
 

@@ -11,6 +11,7 @@ import { useProposalFiles } from '@/hooks/useProposalFiles';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { fetchRevisionFiles } from '@/lib/proposal/proposalRequests';
 import type { Job, Proposal } from '@/types/records';
+import { getJobTitle } from '@/utils/jobDetails';
 
 import { ExportButtons } from './ExportButtons';
 import { ProposalPages } from './ProposalPages';
@@ -37,7 +38,7 @@ export function RevisionView({ job, revision, footer, children }: RevisionViewPr
     <Screen>
       <Header
         title="Proposal"
-        subtitle={`Revision ${revision.revision} · ${job.customerName}`}
+        subtitle={`Revision ${revision.revision} · ${getJobTitle(job)}`}
         onBack={navigation.goBack}
         actions={<ExportButtons isDisabled={!canExport} onPress={exportPdf} />}
       />

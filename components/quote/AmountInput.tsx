@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, type TextStyle, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { ThemedTextInput, type ThemedTextInputProps } from '@/components/ui/ThemedTextInput';
 import { TEXT_STYLES } from '@/constants/theme';
 
 const MAX_LENGTH = 16;
-const { fontFamily, fontVariant } = TEXT_STYLES.amount;
 
 interface AmountInputProps extends ThemedTextInputProps {
   label: string;
@@ -27,6 +26,9 @@ export function AmountInput({
   ...inputProps
 }: AmountInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  // A placeholder in the amount's bold type would pass for a typed value.
+  const variant = inputProps.value ? 'amount' : 'body';
+  const { fontFamily, fontSize, fontVariant }: TextStyle = TEXT_STYLES[variant];
   const validClasses = `bg-background ${isFocused ? 'border-primary' : 'border-divider'}`;
   return (
     <View
@@ -36,7 +38,7 @@ export function AmountInput({
         {prefix}
       </Text>
       {/* This invisible copy of the text sizes the box, which the input covers. */}
-      <Text variant="amount" numberOfLines={1} aria-hidden className="shrink px-1 opacity-0">
+      <Text variant={variant} numberOfLines={1} aria-hidden className="shrink px-1 opacity-0">
         {inputProps.value || inputProps.placeholder}
       </Text>
       {/* On a phone, an absolute input's percentage size would leave out the box's padding. */}
@@ -50,7 +52,7 @@ export function AmountInput({
           selectTextOnFocus={Platform.OS === 'ios'}
           maxLength={MAX_LENGTH}
           className={`h-full w-full rounded-button py-0 pl-3 ${suffix ? 'pr-9' : 'pr-3'}`}
-          style={{ fontFamily, fontVariant, textAlign: 'right' }}
+          style={{ fontFamily, fontSize, fontVariant, textAlign: 'right' }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -10,7 +10,13 @@ import { GroupRow } from '@/components/ui/GroupedCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { QuoteDraftStore } from '@/store/quoteDraftStore';
-import { type DraftLine, getPriceError, setPrice, typePrice } from '@/utils/draftLine';
+import {
+  type DraftLine,
+  getPriceError,
+  isRateInDoubt,
+  setPrice,
+  typePrice,
+} from '@/utils/draftLine';
 import { formatMoney } from '@/utils/money';
 import { formatQuantity } from '@/utils/quantity';
 import { computeLineTotal } from '@/utils/quoteTotals';
@@ -20,6 +26,8 @@ import type { RateMatcher } from '@/utils/rateMatching';
 import { AmountInput } from './AmountInput';
 import { LineNotice } from './LineNotice';
 import { PriceNotice } from './PriceNotice';
+
+const MAX_DESCRIPTION_LINE_COUNT = 6;
 
 export interface LineHandlers {
   /** Undefined while the rate card is empty. */
@@ -87,19 +95,17 @@ export const QuoteLineRow = memo(function QuoteLineRow({
   return (
     <View className={isLast ? 'pb-4' : ''}>
       <GroupRow isLast={isLast}>
-        <View className="flex-row items-start gap-3 pb-2">
-          <View className="flex-1">
-            <Text variant="bodyLarge" numberOfLines={4}>
-              {item.description}
-            </Text>
-            <Text variant="caption" color="muted">
-              {[item.trade, formatQuantity(item.quantity, item.unit) || item.unit]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-          </View>
+        <Text variant="bodyLarge" numberOfLines={MAX_DESCRIPTION_LINE_COUNT}>
+          {item.description}
+        </Text>
+        <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3 mb-1.5">
+          <Text variant="caption" color="muted" className="shrink">
+            {[item.trade, formatQuantity(item.quantity, item.unit) || item.unit]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
           {lineTotal !== null && (
-            <Text variant="amount" className="max-w-[60%] pt-px">
+            <Text variant="amount" className="ml-auto">
               {formatMoney(lineTotal)}
             </Text>
           )}
@@ -113,7 +119,12 @@ export const QuoteLineRow = memo(function QuoteLineRow({
               className="min-h-touch grow basis-28 flex-row items-center gap-1.5 active:opacity-60"
             >
               <Icon icon={Tag01Icon} color="primary" size={16} />
-              <Text variant="label" color="primary" numberOfLines={2} className="shrink">
+              <Text
+                variant="label"
+                color="primary"
+                numberOfLines={isRateInDoubt(line) ? undefined : 2}
+                className="shrink"
+              >
                 {rateLabel}
               </Text>
               <Icon icon={ArrowDown01Icon} color="primary" size={16} />

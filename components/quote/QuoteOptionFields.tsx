@@ -3,18 +3,18 @@ import { useStore } from 'zustand';
 
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { PRICE_DISPLAY_LABELS, QUOTE_KIND_LABELS } from '@/constants/quoteLabels';
 import type { QuoteDraftStore } from '@/store/quoteDraftStore';
 
-const KINDS = [
-  { value: 'quote', label: 'Quote' },
-  { value: 'estimate', label: 'Estimate' },
-] as const;
+const KINDS = (['quote', 'estimate'] as const).map((value) => ({
+  value,
+  label: QUOTE_KIND_LABELS[value],
+}));
 
-const PRICE_DISPLAYS = [
-  { value: 'itemized', label: 'Itemized' },
-  { value: 'area_totals', label: 'Area totals' },
-  { value: 'total_only', label: 'One total' },
-] as const;
+const PRICE_DISPLAYS = (['itemized', 'area_totals', 'total_only'] as const).map((value) => ({
+  value,
+  label: PRICE_DISPLAY_LABELS[value],
+}));
 
 const HINTS = {
   quote: 'A firm price for the work.',

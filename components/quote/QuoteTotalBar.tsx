@@ -19,7 +19,7 @@ function describeOpenLines(draft: QuoteDraft): string {
   const checkCount = filterLines(draft, 'toCheck').length;
   return [
     unpricedCount > 0 ? `${formatCount(unpricedCount, 'line')} not priced` : '',
-    checkCount > 0 ? `${checkCount} to check` : '',
+    checkCount > 0 ? `${checkCount}\u00a0to\u00a0check` : '',
   ]
     .filter(Boolean)
     .join(' · ');
