@@ -10,6 +10,7 @@ import {
 } from '../support/pricing';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
+import { keepToastVisible } from '../support/keepToastVisible';
 import { getButton } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
@@ -72,10 +73,15 @@ test('rate card', async ({ page, account }) => {
   await captureScreen(page, 'rates-menu');
   await getButton(page, 'Close').click();
 
+  await getButton(page, /^Install custom/).click();
+  await captureScreen(page, 'rates-editor-long');
+  await getButton(page, 'Cancel').click();
+
   await page.context().setOffline(true);
   await getButton(page, /^Paint walls/).click();
   await captureScreen(page, 'rates-editor');
   await getButton(page, 'Delete rate').click();
+  await keepToastVisible(page);
   await captureScreen(page, 'rates-deleted-offline');
 });
 
@@ -189,4 +195,39 @@ test('a rate card that loads, then a file with nothing new', async ({ page, acco
   await chooseRateFile(page, 'plain.csv');
   await expect(page.getByText('Nothing to import')).toBeVisible();
   await captureScreen(page, 'import-nothing-new');
+});
+
+test('a rate card that cannot load', async ({ page, account }) => {
+  await page.route('**/changes*', (route) => route.abort());
+  await openApp(page, account);
+  await page.getByRole('tab', { name: 'Rates' }).click();
+  await expect(page.getByText('Couldn’t load your rates')).toBeVisible();
+  await captureScreen(page, 'rates-error');
+});
+
+test('a long file whose import fails', async ({ page, account }) => {
+  await page.route('**/rates/import', (route) => route.abort());
+  await openApp(page, account);
+  await page.getByRole('tab', { name: 'Rates' }).click();
+  await getButton(page, 'Import a price list').click();
+  const rows = Array.from(
+    { length: 1200 },
+    (_, index) => `Carpentry,${LONG_NAME} ${index},each,12840`,
+  );
+  await chooseRateFile(page, Buffer.from(['Trade,Name,Unit,Price', ...rows].join('\n')));
+  await getButton(page, /^Import 1,?200 rates/).click();
+  await expect(page.getByText('Couldn’t import')).toBeVisible();
+  await captureScreen(page, 'import-failed');
+});
+
+test('a quote with large amounts and an invalid tax rate', async ({ page, account }) => {
+  const area = 'Primary bedroom suite and upstairs hallway';
+  await createApprovedJob(account, [
+    { area, trade: 'Concrete & Masonry', description: LONG_NAME, quantity: 1250, unit: 'sq ft' },
+  ]);
+  await openApp(page, account);
+  await openQuoteBuilder(page);
+  await getPriceField(page, LONG_NAME).fill('9999.99');
+  await page.getByLabel('Tax rate').fill('45');
+  await captureScreen(page, 'quote-large-amounts');
 });

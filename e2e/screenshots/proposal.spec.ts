@@ -5,7 +5,7 @@ import { deleteItem, type JobRequest, type SendResult } from '@/lib/api/generate
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
-import { addQuote, openJob } from '../support/proposal';
+import { addLogo, addQuote, openJob } from '../support/proposal';
 import type { TestAccount } from '../support/testAccount';
 
 // [area, trade, description, quantity, unit, unit price in cents]
@@ -62,6 +62,7 @@ async function failSending(page: Page, fields: Partial<SendResult>) {
 
 test('from preview to revisions', async ({ page, account }) => {
   await addQuote(account, await createApprovedJob(account), UNIT_PRICES);
+  await addLogo(account);
   await openPreview(page, account);
   await waitForPages(page);
   await captureScreen(page, 'proposal-draft');
@@ -81,12 +82,20 @@ test('from preview to revisions', async ({ page, account }) => {
   await waitForPages(page);
   await getButton(page, 'Send').click();
   await getButton(page, 'Send anyway').click();
-  await page.getByText('Earlier revisions').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await waitForPages(page);
+  await getButton(page, /^Revision 1/).evaluate((row) => row.scrollIntoView());
   await captureScreen(page, 'proposal-revisions');
 
   await getButton(page, /^Revision 1/).click();
   await waitForPages(page);
   await captureScreen(page, 'proposal-revision');
+
+  await getButton(page, 'Back').click();
+  await page.context().setOffline(true);
+  await getButton(page, /^Revision 1/).click();
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'proposal-revision-offline');
 });
 
 test('loading, error and offline', async ({ page, account }) => {
@@ -102,6 +111,22 @@ test('loading, error and offline', async ({ page, account }) => {
 
   await page.context().setOffline(true);
   await captureScreen(page, 'proposal-offline');
+});
+
+test('a malformed address, then sending', async ({ page, account }) => {
+  await createApprovedJob(account, { customerEmail: null });
+  await page.route('**/send', () => undefined);
+  await openPreview(page, account);
+  await waitForPages(page);
+  await page.getByLabel('Recipient email').fill('dana@example');
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('Enter a valid email address')).toBeVisible();
+  await captureScreen(page, 'proposal-invalid-address');
+
+  await page.getByLabel('Recipient email').fill('dana@example.com');
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('Sending…')).toBeVisible();
+  await captureScreen(page, 'proposal-sending');
 });
 
 test('refused', async ({ page, account }) => {
