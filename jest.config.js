@@ -12,6 +12,12 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const SETUP_FILES = [
+  '<rootDir>/jest/setupClock.ts',
+  '<rootDir>/jest/failOnConsole.ts',
+  '<rootDir>/jest/collectGarbage.ts',
+];
+
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
@@ -29,12 +35,13 @@ function createPhoneProject(platform) {
     testMatch: NATIVE_TESTS,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/jest/setupNative.ts', '<rootDir>/jest/failOnConsole.ts'],
+    setupFilesAfterEnv: ['<rootDir>/jest/setupNative.ts', ...SETUP_FILES],
   };
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, a file's first test also compiles the modules that React Native loads lazily.
+  testTimeout: 120_000,
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),
@@ -46,7 +53,7 @@ module.exports = {
       transform: {
         '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
-      setupFilesAfterEnv: ['<rootDir>/jest/failOnConsole.ts'],
+      setupFilesAfterEnv: SETUP_FILES,
     },
   ],
 };

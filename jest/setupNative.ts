@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
-// The default of 1 s can be shorter than one render of the whole app on a loaded machine.
+// A query can wait for a poll or a retry. The time is fake, except in the benchmarks.
 configure({ asyncUtilTimeout: 10_000 });
 
 // The toast starts a spring when it mounts, whose frames would update state outside `act`.

@@ -8,9 +8,6 @@ import { recordAudio } from '@/jest/recordingHelpers';
 import { renderApp } from '@/jest/renderApp';
 import { pressButton } from '@/jest/userActions';
 
-// Lists and animations update on timers, which must fire only while a test awaits them.
-jest.useFakeTimers();
-
 let phone: SignedInPhone['phone'];
 let account: SignedInPhone['account'];
 

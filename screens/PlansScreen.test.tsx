@@ -5,8 +5,6 @@ import { openSetting } from '@/jest/openSetting';
 import { renderApp } from '@/jest/renderApp';
 import { pressButton, pressControl } from '@/jest/userActions';
 
-jest.useFakeTimers();
-
 let phone;
 let account;
 

@@ -11,8 +11,6 @@ import { enterText, pressButton } from '@/jest/userActions';
 
 const NEW_PASSWORD = 'measure-twice-cut-once';
 
-jest.useFakeTimers();
-
 let phone;
 let account;
 

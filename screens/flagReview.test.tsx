@@ -10,9 +10,6 @@ import {
 } from '@/jest/scopeHelpers';
 import { pressButton, pressControl } from '@/jest/userActions';
 
-// The preset ends native animations on a timer, which would update the screen outside `act`.
-jest.useFakeTimers();
-
 test('two taps remove every assumed template task', async () => {
   const { listItems } = await openScope([WALLS, ...TEMPLATE_TASKS]);
 

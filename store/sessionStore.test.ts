@@ -6,7 +6,7 @@ import { getAccount } from '@/lib/api/generated';
 const HOUR_MS = 3_600_000;
 
 function advanceClock(durationMs) {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
+  jest.setSystemTime(Date.now() + durationMs);
 }
 
 async function signIn(sessionStore, phone, account) {
@@ -16,8 +16,6 @@ async function signIn(sessionStore, phone, account) {
   await workspace.sync.syncNow();
   return workspace;
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('the app starts signed in with no network and an expired access token', async () => {
   const { phone } = await createSignedInPhone();

@@ -20,9 +20,6 @@ function createPlayback(options: Partial<PlaybackOptions> = {}) {
   return { playback, device };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a second play reuses the stream', async () => {
   const { playback, device } = createPlayback();
 

@@ -7,8 +7,6 @@ import { flushPromises } from '@/jest/timers';
 
 import { getDurationMs } from './localRecording';
 
-jest.useFakeTimers();
-
 /** The app is offline and has recorded for 20 minutes. The microphone is still open. */
 async function recordTwentyMinutes() {
   const { phone, account } = await createSignedInPhone();

@@ -9,9 +9,6 @@ import { getDurationMs } from './localRecording';
 
 const MINUTE_SEC = 60;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('starting', () => {
   test('recording without a job creates one', async () => {
     const { workspace, controller, microphone } = await launchRecordingService();

@@ -4,9 +4,6 @@ import { flushPromises } from '@/jest/timers';
 
 const MINUTE_SEC = 60;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('the time limit', () => {
   test('there is no warning before 85 minutes', async () => {
     const { phone, workspace, microphone } = await launchRecordingService();

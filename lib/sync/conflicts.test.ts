@@ -13,7 +13,7 @@ let serverTimeMs;
 /** Sets the server's time, and the phone's time with an optional error. */
 function setClocks(minute, phoneSkewMs = 0) {
   serverTimeMs = NINE_O_CLOCK_MS + minute * 60_000;
-  jest.spyOn(Date, 'now').mockReturnValue(serverTimeMs + phoneSkewMs);
+  jest.setSystemTime(serverTimeMs + phoneSkewMs);
 }
 
 async function launchTwoPhones() {
@@ -41,8 +41,6 @@ async function syncInOrder(...phones) {
     await phone.sync.syncNow();
   }
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('the later edit wins on both phones when the earlier one arrives last', async () => {
   const { phoneA, phoneB } = await launchTwoPhones();

@@ -13,6 +13,12 @@ const SCHEDULE_COUNT = 500;
 const TIMEOUT_MS = 300_000;
 const HOUR_MS = 3_600_000;
 
+// Ids break ties in the order of items, so random ones would make a failure impossible to repeat.
+let mockIdCount = 0;
+jest.mock('@/lib/createId', () => ({
+  createId: () => `00000000-0000-4000-8000-${String(++mockIdCount).padStart(12, '0')}`,
+}));
+
 const stepArbitrary = fc.record({
   phoneIndex: fc.constantFrom(0, 1),
   targetIndex: fc.nat(5),
@@ -42,14 +48,13 @@ const scheduleArbitrary = fc.record({
 /** Two phones on one account. Each stays offline except during its sync steps. */
 class Simulation {
   serverTimeMs = Date.parse('2027-03-01T09:00:00Z');
-  phoneSkewMs = 0;
   phones = [];
   /** Every description that a phone saved, with the one that it replaced on that phone. */
   edits = [];
   deletedIds = new Set();
 
   async start(skewsMs) {
-    Date.now = () => this.serverTimeMs + this.phoneSkewMs;
+    jest.setSystemTime(this.serverTimeMs);
     const api = new MemoryApi(() => this.serverTimeMs);
     this.account = (await createSignedInPhone(api)).account;
     this.account.pageSize = 3;
@@ -67,7 +72,7 @@ class Simulation {
   async runStep({ phoneIndex, targetIndex, kind, faults }) {
     const phone = this.phones[phoneIndex];
     this.serverTimeMs += 1_000;
-    this.phoneSkewMs = phone.skewMs;
+    jest.setSystemTime(this.serverTimeMs + phone.skewMs);
     if (kind === 'sync') return this.syncPhone(phone, faults);
     if (kind === 'restart') return this.restartPhone(phone);
     return this.editData(phone, kind, targetIndex);
@@ -130,12 +135,6 @@ class Simulation {
     for (const { workspace } of this.phones) await workspace.sync.stop();
   }
 }
-
-const realNow = Date.now;
-
-afterEach(() => {
-  Date.now = realNow;
-});
 
 function expectPhonesToMatchServer({ account, phones }) {
   const serverJobs = account.list('job');

@@ -6,8 +6,6 @@ import { flushPromises } from '@/jest/timers';
 
 import { getJobDocuments } from './localData';
 
-jest.useFakeTimers();
-
 /** Returns a phone that has pulled one job with two items, and whose app is closed. */
 async function createSyncedPhone() {
   const { phone, account } = await createSignedInPhone();

@@ -5,8 +5,6 @@ import { flushPromises } from '@/jest/timers';
 
 const MINUTE_MS = 60_000;
 
-jest.useFakeTimers();
-
 async function launchOffline() {
   const { phone, account } = await createSignedInPhone();
   phone.device.isOnline.setValue(false);

@@ -1,6 +1,7 @@
 import { seedItem, seedJob } from '@/dev/testing/factories';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { launchWorkspace } from '@/jest/launchWorkspace';
+import { flushPromises } from '@/jest/timers';
 
 import { getJobDocuments } from './localData';
 
@@ -9,8 +10,6 @@ const PAINT_RATE = { trade: 'Painting', name: 'Paint walls', unit: 'sq ft', unit
 function createErrorReply(status, code, message = 'Refused.') {
   return async () => ({ status, body: { code, message } });
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('an offline edit is shown after a restart', async () => {
   const { phone } = await createSignedInPhone();
@@ -36,13 +35,12 @@ test('pulled jobs and items are shown after an offline restart', async () => {
 });
 
 test('reconnecting sends the outbox', async () => {
-  jest.useFakeTimers();
   const { phone, account } = await createSignedInPhone();
   phone.device.isOnline.setValue(false);
   (await launchWorkspace(phone)).actions.saveRate(PAINT_RATE);
 
   phone.device.isOnline.setValue(true);
-  await jest.advanceTimersByTimeAsync(0);
+  await flushPromises();
 
   expect(account.list('rate')).toHaveLength(1);
 });
@@ -53,7 +51,6 @@ test.each([
   ['a proxy’s 404 page', async () => ({ status: 404, body: 'Not Found' })],
   ['a timeout', () => Promise.reject(new Error('Timed out.'))],
 ])('a change is sent again after %s', async (_name, interceptor) => {
-  jest.useFakeTimers();
   const { phone, account } = await createSignedInPhone();
   const { actions } = await launchWorkspace(phone);
   phone.network.interceptOnce(/PUT \/rates/, interceptor);
@@ -65,7 +62,6 @@ test.each([
 });
 
 test('retries wait longer after each failure', async () => {
-  jest.useFakeTimers();
   const { phone } = await createSignedInPhone();
   const { actions } = await launchWorkspace(phone);
   const startMs = Date.now();
@@ -128,7 +124,6 @@ test('editing an approved job offline returns it to review', async () => {
 });
 
 test('polling slows down while a processing job reports nothing', async () => {
-  jest.useFakeTimers();
   const { phone, account } = await createSignedInPhone();
   seedJob(account, { status: 'transcribing' });
   await launchWorkspace(phone);

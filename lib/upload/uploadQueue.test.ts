@@ -10,9 +10,6 @@ import { flushPromises } from '@/jest/timers';
 
 const UPLOAD_PATTERN = /POST .*\/recording$/;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const failWithServerError: Interceptor = async () => ({ status: 503 });
 
 const refuseAudio: Interceptor = async () => ({

@@ -66,13 +66,10 @@ jest.mock('expo-notifications', () => ({
 const listener = { onStatus: jest.fn(), onEnd: jest.fn() };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   mockRecorder = new MockRecorder();
   mockPlayer = new MockPlayer();
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function startCapture(): Promise<Capture> {
   const capture = await expoRecordingDevice.prepareCapture();
