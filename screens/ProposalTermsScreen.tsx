@@ -17,7 +17,7 @@ import type { Profile } from '@/types/records';
 import { proposalTermsSchema } from '@/utils/profileForm';
 
 const TITLE = 'Proposal terms';
-/** The part of the window's height that the terms take, which still fits above the keyboard. */
+/** The part of the window's height that the terms input takes. Longer text scrolls inside it. */
 const TERMS_HEIGHT_RATIO = 0.36;
 
 function ProposalTermsForm({ profile }: { profile: Profile }): ReactElement {

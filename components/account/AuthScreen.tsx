@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 const INPUT_CLEARANCE_RATIO = 0.2;
 /** The illustration's width for each point of free height, which leaves it a margin. */
 const ILLUSTRATION_SCALE = 1.15;
-const MIN_ILLUSTRATION_WIDTH = 120;
+const MIN_ILLUSTRATION_WIDTH = 112;
 const MAX_ILLUSTRATION_WIDTH = 288;
 
 /** Takes the height that the form leaves free, and draws nothing where that is too little. */

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconSource } from '@/components/ui/Icon';
 import { PrimaryGradient } from '@/components/ui/PrimaryGradient';
 import { Text } from '@/components/ui/Text';
+import { useBottomBarLayout } from '@/components/ui/toastClearance';
 import { SHADOWS } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { RecorderCommands } from '@/hooks/useRecorderCommands';
@@ -61,10 +62,15 @@ export function RecorderControls({
   onDiscard,
 }: RecorderControlsProps): ReactElement {
   const bottomInset = useBottomInset();
+  const handleLayout = useBottomBarLayout();
   const isReady = phase === 'ready';
   const isPaused = phase === 'paused';
   return (
-    <View className="flex-row px-4" style={{ paddingBottom: bottomInset + BOTTOM_PADDING }}>
+    <View
+      onLayout={handleLayout}
+      className="flex-row px-4"
+      style={{ paddingBottom: bottomInset + BOTTOM_PADDING }}
+    >
       <View className="flex-1">
         {!isReady && <SideButton label="Discard" icon={Delete02Icon} onPress={onDiscard} />}
       </View>

@@ -94,8 +94,8 @@ export function GroupedCard({
   return (
     <View className={`overflow-hidden rounded-card bg-card ${className}`}>
       {title ? <GroupHeading title={title} detail={detail} action={action} /> : null}
-      {/* The negative margin clips the last row's divider. */}
-      <View className="-mb-px">{children}</View>
+      {/* The negative margin clips the last row's divider, also at a fractional position. */}
+      <View className="-mb-0.5">{children}</View>
     </View>
   );
 }

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 
-import { useReserveToastClearance } from './toastClearance';
+import { useBottomBarLayout } from './toastClearance';
 
 const VERTICAL_PADDING = 12;
 
@@ -14,14 +14,7 @@ export function StickyFooter({
   onLayout,
 }: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
   const bottomInset = useBottomInset();
-  const [height, setHeight] = useState(0);
-  useReserveToastClearance(height);
-
-  function handleLayout(event: LayoutChangeEvent): void {
-    setHeight(event.nativeEvent.layout.height);
-    onLayout?.(event);
-  }
-
+  const handleLayout = useBottomBarLayout(onLayout);
   return (
     <KeyboardStickyView offset={{ opened: bottomInset }}>
       <View

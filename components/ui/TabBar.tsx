@@ -2,8 +2,8 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { type ReactElement, use, useState } from 'react';
-import { type LayoutChangeEvent, Pressable, View } from 'react-native';
+import { type ReactElement, use } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { ICON_SIZES } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -11,7 +11,7 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 import { Icon, type IconSource } from './Icon';
 import { TabUnderline } from './TabUnderline';
 import { Text } from './Text';
-import { useReserveToastClearance } from './toastClearance';
+import { useBottomBarLayout } from './toastClearance';
 
 /** Returns the `tabBarIcon` option of a tab screen. */
 export function createTabBarIcon(icon: IconSource): (props: { focused: boolean }) => ReactElement {
@@ -28,14 +28,9 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const colors = useThemeColors();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const [height, setHeight] = useState(0);
-  useReserveToastClearance(height);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setHeight(layout.height);
-    reportHeight?.(layout.height);
-  }
-
+  const handleLayout = useBottomBarLayout((event) =>
+    reportHeight?.(event.nativeEvent.layout.height),
+  );
   return (
     <View
       onLayout={handleLayout}

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import type { ViewProps } from 'react-native';
 import { create } from 'zustand';
 
 /** The heights, from the bottom of the window, of the focused screen's bottom controls. */
@@ -15,6 +16,16 @@ export function useReserveToastClearance(height: number): void {
         useControlHeights.setState((entries) => entries.filter((each) => each !== entry), true);
     }, [height]),
   );
+}
+
+/** Returns the `onLayout` of a bar at the bottom of the window, which keeps toasts above it. */
+export function useBottomBarLayout(onLayout?: ViewProps['onLayout']): ViewProps['onLayout'] {
+  const [height, setHeight] = useState(0);
+  useReserveToastClearance(height);
+  return (event) => {
+    setHeight(event.nativeEvent.layout.height);
+    onLayout?.(event);
+  };
 }
 
 /** Returns the greatest reserved height, or 0. */
