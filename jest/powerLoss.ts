@@ -3,12 +3,16 @@ import type { Workspace } from '@/store/workspace';
 
 import { launchWorkspace } from './launchWorkspace';
 
-/** Damages every file that was written in the last 30 s, and launches the app again. */
-export function restartAfterPowerLoss(phone: FakePhone, { sync, recording }: Workspace) {
+/** Stops the app at once, and damages every file that it wrote in the last 30 s. */
+export function losePower(phone: FakePhone, { sync, recording }: Workspace): void {
   phone.device.recording.killProcess();
   recording.uploads.stop();
   void sync.stop();
   phone.device.textFiles.truncateUnflushedFiles();
+}
+
+export function restartAfterPowerLoss(phone: FakePhone, workspace: Workspace) {
+  losePower(phone, workspace);
   return launchWorkspace(phone);
 }
 

@@ -8,9 +8,6 @@ import type { Job, ScopeItem } from '@/types/records';
 import { createUnpricedLine, setPrice, toQuoteLine } from '@/utils/draftLine';
 import { computeScopeHash } from '@/utils/scopeHash';
 
-// Lists and animations update on timers, which must fire only while a test awaits them.
-jest.useFakeTimers();
-
 const PLUMBING = { trade: 'Plumbing', unit: 'each' };
 const HEATER = { ...PLUMBING, description: 'Install water heater', quantity: 1 };
 const TOILET_RATE = { ...PLUMBING, name: 'Install toilet', unitPrice: 32_500 };

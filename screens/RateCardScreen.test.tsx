@@ -5,9 +5,6 @@ import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInP
 import { renderApp } from '@/jest/renderApp';
 import { pressButton, pressControl } from '@/jest/userActions';
 
-// Lists and animations update on timers, which must fire only while a test awaits them.
-jest.useFakeTimers();
-
 const ROW = { rowNumber: 2, trade: 'Tile', name: 'Set tile', unit: 'sq ft', unitPrice: 1400 };
 
 let phone: SignedInPhone['phone'];

@@ -71,6 +71,9 @@ beforeEach(() => {
   mockPlayer = new MockPlayer();
 });
 
+// Most tests leave their capture polling.
+afterEach(() => jest.clearAllTimers());
+
 async function startCapture(): Promise<Capture> {
   const capture = await expoRecordingDevice.prepareCapture();
   capture.start(60_000, listener);
