@@ -6,11 +6,12 @@ import { getLaunchOptions } from './support/browser';
 import { expect, openApp, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { chooseJobType, readTimerSec, simulateCall, waitForTimer } from './support/recorder';
+import { PROCESSING_TIMEOUT_MS } from './support/review';
 import type { TestAccount } from './support/testAccount';
 
 /** The fixture's length. The microphone plays it again each time that it opens. */
 const SPEECH_DURATION_SEC = 8;
-const PROCESSING = { timeout: 60_000 };
+const PROCESSING = { timeout: PROCESSING_TIMEOUT_MS };
 
 test.use({ launchOptions: getLaunchOptions('kitchen-short.wav') });
 

@@ -4,6 +4,7 @@ import { getLaunchOptions } from './support/browser';
 import { expect, openApp, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { chooseJobType, waitForTimer } from './support/recorder';
+import { PROCESSING_TIMEOUT_MS } from './support/review';
 
 test.use({ launchOptions: getLaunchOptions('../../assets/silence.wav') });
 
@@ -19,7 +20,7 @@ test('silence with a template chosen fails with "No speech detected" and no item
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'No speech detected' })).toBeVisible({
-    timeout: 60_000,
+    timeout: PROCESSING_TIMEOUT_MS,
   });
   const [job] = (await listJobs({ client: account.client })).data.results;
   expect(await account.listItems(job?.id ?? '')).toEqual([]);

@@ -5,10 +5,9 @@ import type { Page } from '@playwright/test';
 import * as api from '@/lib/api/generated';
 
 import { expect, openApp, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getRaisedRow } from './support/locators';
 import type { TestAccount } from './support/testAccount';
 
-const HOLD_DURATION_MS = 1000;
 const BOARDS = { area: 'Deck', trade: 'Carpentry', description: 'Replace boards' };
 const STAIN = { area: 'Deck', trade: 'Painting', description: 'Stain railing' };
 
@@ -86,8 +85,7 @@ test('holding and dragging a task reorders the template', async ({ page, account
   const box = (await rows.last().boundingBox())!;
 
   await page.mouse.down();
-  // The length of the hold is the gesture's input.
-  await page.waitForTimeout(HOLD_DURATION_MS);
+  await expect(getRaisedRow(rows.first())).toBeVisible();
   await page.mouse.move(box.x + box.width / 2, box.y + box.height, { steps: 12 });
   await page.mouse.up();
 
