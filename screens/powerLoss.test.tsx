@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { seedItem, seedJob } from '@/dev/testing/factories';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { launchWorkspace } from '@/jest/launchWorkspace';
-import { losePower } from '@/jest/powerLoss';
+import { damageFile, losePower } from '@/jest/powerLoss';
 import { recordAudio } from '@/jest/recordingHelpers';
 import { renderApp } from '@/jest/renderApp';
 import { pressButton } from '@/jest/userActions';
@@ -34,4 +35,18 @@ test('the audio can be saved as a new job', async () => {
   await waitFor(() =>
     expect(account.list('job')).toMatchObject([{ recording: { durationSec: 20 } }]),
   );
+});
+
+test('offline, a damaged scope waits for a connection instead of showing as empty', async () => {
+  const { phone, account } = await createSignedInPhone();
+  const job = seedJob(account);
+  seedItem(account, job.id);
+  await (await launchWorkspace(phone)).sessionStore.getState().suspendSession();
+  damageFile(phone, `documents/${job.id}.json`);
+  phone.device.isOnline.setValue(false);
+  await renderApp(phone);
+
+  await pressButton(/418 Alder Lane/);
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });

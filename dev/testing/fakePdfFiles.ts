@@ -6,14 +6,14 @@ export class FakePdfFiles implements PdfFiles {
   shouldFail = false;
 
   async share(pdf: RemotePdf): Promise<void> {
-    this.record(this.sharedPdfs, pdf);
+    this.appendPdf(this.sharedPdfs, pdf);
   }
 
   async print(pdf: RemotePdf): Promise<void> {
-    this.record(this.printedPdfs, pdf);
+    this.appendPdf(this.printedPdfs, pdf);
   }
 
-  private record(pdfs: RemotePdf[], pdf: RemotePdf): void {
+  private appendPdf(pdfs: RemotePdf[], pdf: RemotePdf): void {
     if (this.shouldFail) throw new Error(`Downloading ${pdf.fileName} failed.`);
     pdfs.push(pdf);
   }

@@ -40,14 +40,14 @@ export class BackedUpFile<T> {
   write(value: T): void {
     // The difference is negative after the clock has been set back.
     if (Math.abs(Date.now() - this.lastRotationMs) >= BACKUP_INTERVAL_MS) {
-      this.moveIfIntact(this.backupName, this.olderBackupName);
-      this.moveIfIntact(this.name, this.backupName);
+      this.moveVersionIfIntact(this.backupName, this.olderBackupName);
+      this.moveVersionIfIntact(this.name, this.backupName);
       this.lastRotationMs = Date.now();
     }
     this.storage.writeJson(this.name, value);
   }
 
-  private moveIfIntact(sourceName: string, destinationName: string): void {
+  private moveVersionIfIntact(sourceName: string, destinationName: string): void {
     if (this.storage.readJson(sourceName) !== null) {
       this.storage.moveJson(sourceName, destinationName);
     }

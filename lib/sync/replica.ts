@@ -78,12 +78,17 @@ export class Replica {
 
   /** Sets the function that is called when the cache turns out to need a pull. */
   setDamageListener(listener: () => void): void {
-    this.cache.damage.onReport = listener;
+    this.cache.damage.onReport = async () => {
+      // The damage can be found during a render, which must not update the store.
+      await Promise.resolve();
+      this.publish(this.data);
+      listener();
+    };
   }
 
   /** Call before the first request of a pull, as it can reset `cursor`. */
   preparePull(): void {
-    this.cache.rewindIfDamaged();
+    this.cache.resetCursorIfDamaged();
   }
 
   /** No operation may be acknowledged between the request for `changes` and this call. */

@@ -68,7 +68,7 @@ export class ServerCache {
    * If a file was found damaged, makes the next pull start from the beginning. The checkpoint is
    * written first, because a removed file no longer shows that anything is missing.
    */
-  rewindIfDamaged(): void {
+  resetCursorIfDamaged(): void {
     if (this.damage.names.size === 0) return;
     const checkpoint = { ...this.checkpoint, cursor: 0, isComplete: false };
     this.storage.writeJson('checkpoint', checkpoint);
