@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { seedItem, seedJob } from '@/dev/testing/factories';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
+import type { Changes } from '@/lib/api/generated';
 import type { Job, ScopeItem } from '@/types/records';
 
 import { renderApp } from './renderApp';
@@ -50,4 +51,16 @@ export async function openScope(items: Partial<ScopeItem>[], jobFields: Partial<
   const scope = await seedScope(items, jobFields);
   await scope.open();
   return scope;
+}
+
+/** Opens a job that arrived on the first page of the first sync, then goes offline. */
+export async function openScopeDuringFirstSync() {
+  const { phone, open } = await seedScope([]);
+  phone.network.interceptor = async (request, forward) => {
+    if (request.url.searchParams.get('cursor') !== '0') throw new Error('The request was lost.');
+    const { status, body } = forward();
+    return { status, body: { ...(body as Changes), hasMore: true } };
+  };
+  await open();
+  await act(async () => phone.device.isOnline.setValue(false));
 }

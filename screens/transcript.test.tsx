@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import {
   COUNTERS,
   getButton,
   openScope,
+  openScopeDuringFirstSync,
   queryButton,
   RECORDED_JOB,
   WALLS,
@@ -90,4 +92,43 @@ test('a scope that was written by hand has no transcript', async () => {
   await pressControl('Transcript', 'tab');
 
   expect(screen.getByText('This scope was written without a recording.')).toBeOnTheScreen();
+});
+
+test('a search without matches hides every line', async () => {
+  await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+
+  await enterText('Search transcript', 'skylight');
+
+  expect(screen.getByText('No matching lines')).toBeOnTheScreen();
+  expect(queryButton(/^\d\d:\d\d, /)).toBeNull();
+});
+
+test('correcting a search without matches lists the lines again', async () => {
+  await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+  await enterText('Search transcript', 'pantyr');
+
+  await enterText('Search transcript', 'pantry');
+
+  expect(getButton(/^01:12, /)).toBeOnTheScreen();
+});
+
+test('playing a line closes the keyboard, which covers the player', async () => {
+  await openScope([COUNTERS], RECORDED_JOB);
+  await pressControl('Transcript', 'tab');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton(/^01:12, /);
+
+  await screen.findByRole('button', { name: 'Pause', busy: false });
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a transcript whose first sync is cut off says that there is no connection', async () => {
+  await openScopeDuringFirstSync();
+
+  await pressControl('Transcript', 'tab');
+
+  expect(screen.getByText(/^Your transcript will load/)).toBeOnTheScreen();
 });

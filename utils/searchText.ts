@@ -38,6 +38,17 @@ export function markMatches(text: string, query: string): TextSpan[] {
   }));
 }
 
+/** Joins each run of matching words, and each run of other words, into one span. */
+export function mergeSpans(spans: readonly TextSpan[]): TextSpan[] {
+  const mergedSpans: TextSpan[] = [];
+  for (const span of spans) {
+    const lastSpan = mergedSpans.at(-1);
+    if (lastSpan?.isMatch === span.isMatch) lastSpan.text += span.text;
+    else mergedSpans.push({ ...span });
+  }
+  return mergedSpans;
+}
+
 /** Starts a few words before the first match, which then stays visible in a truncated text. */
 export function buildExcerpt(text: string, query: string): string {
   const spans = markMatches(text, query);

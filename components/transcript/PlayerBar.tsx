@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
+import { useBottomBarLayout } from '@/components/ui/toastClearance';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { Playback } from '@/lib/playback/playback';
@@ -90,20 +91,25 @@ function Scrubber({ playback, durationSec }: PlayerBarProps): ReactElement {
 /** Stays under the keyboard, so that a search has the room. */
 export function PlayerBar({ playback, durationSec }: PlayerBarProps): ReactElement {
   const bottomInset = useBottomInset();
+  const handleLayout = useBottomBarLayout();
 
-  function resume(): void {
+  function resumePlayback(): void {
     const positionSec = playback.store.getState().positionSec ?? 0;
     void playback.play(positionSec > durationSec - END_MARGIN_SEC ? 0 : positionSec);
   }
 
   return (
-    <View className="border-t border-divider bg-background" style={{ paddingBottom: bottomInset }}>
+    <View
+      onLayout={handleLayout}
+      className="border-t border-divider bg-background"
+      style={{ paddingBottom: bottomInset }}
+    >
       <View className="gap-1 px-4 pb-3 pt-2">
         <PlaybackNotice playback={playback} />
         <View className="flex-row items-center gap-3">
           <SpeedButton playback={playback} />
           <Scrubber playback={playback} durationSec={durationSec} />
-          <PlayButton playback={playback} label="Play" onPlay={resume} />
+          <PlayButton playback={playback} label="Play" onPlay={resumePlayback} />
         </View>
       </View>
     </View>

@@ -6,7 +6,7 @@ import PlusSignCircleIcon from '@hugeicons/core-free-icons/PlusSignCircleIcon';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { FLAG_STYLES } from '@/components/scope/FlagChip';
+import { FLAG_STYLES } from '@/components/scope/flagStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { StatusChip, type StatusChipProps } from '@/components/ui/StatusChip';
@@ -45,11 +45,19 @@ function ItemLink({ item, onPress }: { item: ScopeItem; onPress: () => void }): 
       className="min-h-touch flex-row items-center gap-2 rounded-button bg-card px-3 py-1 active:bg-card-strong"
     >
       <Icon icon={icon} color={tone} size={ICON_SIZES.row} />
-      <Text variant="chip" numberOfLines={2} className="flex-1">
+      <Text variant="chip" numberOfLines={3} className="flex-1">
         {item.isExcluded ? `Not included: ${item.description}` : item.description}
       </Text>
       <Icon icon={ArrowRight01Icon} color="muted" size={ICON_SIZES.chip} />
     </Pressable>
+  );
+}
+
+function Timestamp({ time }: { time: string }): ReactElement {
+  return (
+    <Text variant="amountSmall" color="primary" className="min-w-9 pt-0.5">
+      {time}
+    </Text>
   );
 }
 
@@ -74,9 +82,7 @@ export const TranscriptLine = memo(function TranscriptLine({
           onPress={() => onPress(segment)}
           className="min-h-touch flex-1 flex-row items-start gap-3 py-3 pl-2 active:opacity-60"
         >
-          <Text variant="amountSmall" color="primary" className="min-w-9 pt-0.5">
-            {time}
-          </Text>
+          <Timestamp time={time} />
           <View className="flex-1 gap-1.5">
             <LineText text={segment.text} />
             {isMissed && (
@@ -93,10 +99,17 @@ export const TranscriptLine = memo(function TranscriptLine({
         />
       </View>
       {items && (
-        <View className="-mt-1 gap-1 pb-2 pl-14 pr-2">
-          {items.map((item) => (
-            <ItemLink key={item.id} item={item} onPress={() => onEditItem(item)} />
-          ))}
+        <View className="-mt-1 flex-row gap-3 px-2 pb-2">
+          {/* An invisible timestamp indents the links as far as the text, at any text size. */}
+          <View aria-hidden className="opacity-0">
+            <Timestamp time={time} />
+          </View>
+          <View className="flex-1 gap-1">
+            {/* Keyed by index, a recycled row keeps its links mounted. */}
+            {items.map((item, index) => (
+              <ItemLink key={index} item={item} onPress={() => onEditItem(item)} />
+            ))}
+          </View>
         </View>
       )}
     </View>

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SCREEN_PADDING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useEditItem } from '@/hooks/useEditItem';
 import type { Playback } from '@/lib/playback/playback';
 import type { Job, ScopeItem, TranscriptSegment } from '@/types/records';
 import { findSegmentIndex, groupItemsBySegment } from '@/utils/transcript';
@@ -16,20 +16,23 @@ import { TranscriptLine } from './TranscriptLine';
 /** Where the current line is scrolled to, as a fraction of the list's height. */
 const CURRENT_LINE_POSITION = 0.25;
 
-interface TranscriptListProps {
-  job: Job;
-  segments: readonly TranscriptSegment[];
-  /** The segments to list. */
+/** The segments to list, and the search that selected them. */
+export interface LineSelection {
   segmentIndexes: readonly number[];
-  missedIndexes: readonly number[];
-  items: readonly ScopeItem[];
   query: string;
   isFiltered: boolean;
+}
+
+interface TranscriptListProps extends LineSelection {
+  job: Job;
+  segments: readonly TranscriptSegment[];
+  missedIndexes: readonly number[];
+  items: readonly ScopeItem[];
   playback: Playback;
   onAddItem: (segmentIndex: number) => void;
 }
 
-export function TranscriptList({
+export const TranscriptList = memo(function TranscriptList({
   job,
   segments,
   segmentIndexes,
@@ -40,7 +43,7 @@ export function TranscriptList({
   playback,
   onAddItem,
 }: TranscriptListProps): ReactElement {
-  const navigation = useNavigation();
+  const editItem = useEditItem();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<number>>(null);
   const isFollowing = useRef(true);
@@ -74,31 +77,34 @@ export function TranscriptList({
   }, [currentIndex, isFiltered, isLoaded]);
 
   const playLine = useCallback(
-    ({ startSec }: TranscriptSegment) =>
-      hasAudio ? void playback.play(startSec) : playback.seekTo(startSec),
+    ({ startSec }: TranscriptSegment) => {
+      // The keyboard covers the player.
+      Keyboard.dismiss();
+      if (hasAudio) void playback.play(startSec);
+      else playback.seekTo(startSec);
+    },
     [hasAudio, playback],
   );
-  const editItem = useCallback(
-    ({ id, jobId }: ScopeItem) => navigation.navigate('ItemEditor', { jobId, itemId: id }),
-    [navigation],
-  );
 
-  function renderLine({ item: index }: { item: number }): ReactElement | null {
-    const segment = segments[index];
-    if (!segment) return null;
-    return (
-      <TranscriptLine
-        segment={segment}
-        segmentIndex={index}
-        items={itemsBySegment.get(index)}
-        isCurrent={index === currentIndex}
-        isMissed={missedIndexes.includes(index)}
-        onPress={playLine}
-        onAddItem={onAddItem}
-        onEditItem={editItem}
-      />
-    );
-  }
+  const renderLine = useCallback(
+    ({ item: index }: { item: number }): ReactElement | null => {
+      const segment = segments[index];
+      if (!segment) return null;
+      return (
+        <TranscriptLine
+          segment={segment}
+          segmentIndex={index}
+          items={itemsBySegment.get(index)}
+          isCurrent={index === currentIndex}
+          isMissed={missedIndexes.includes(index)}
+          onPress={playLine}
+          onAddItem={onAddItem}
+          onEditItem={editItem}
+        />
+      );
+    },
+    [currentIndex, editItem, itemsBySegment, missedIndexes, onAddItem, playLine, segments],
+  );
 
   return (
     <SearchQueryContext value={query}>
@@ -118,4 +124,4 @@ export function TranscriptList({
       />
     </SearchQueryContext>
   );
-}
+});

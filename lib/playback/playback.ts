@@ -6,7 +6,7 @@ import type { AudioPlayer, PlaybackDevice, PlayerStatus } from '../device/playba
 const URL_RENEWAL_MARGIN_MS = 60_000;
 const SEEK_TOLERANCE_SEC = 2;
 const RECORDING_MESSAGE = 'Pause your recording to listen.';
-const FAILURE_MESSAGE = 'The audio couldn’t be played. Check your connection and try again.';
+const FAILURE_MESSAGE = 'The audio couldn’t be played. Check your connection.';
 
 export interface PlaybackState {
   status: 'paused' | 'loading' | 'playing';
@@ -49,7 +49,7 @@ export class Playback {
   play(startSec: number, endSec = Infinity): Promise<void> {
     this.endSec = endSec;
     this.canReopenStream = true;
-    return this.start(startSec);
+    return this.startStream(startSec);
   }
 
   pause(): void {
@@ -74,7 +74,7 @@ export class Playback {
     this.closeStream();
   }
 
-  private async start(positionSec: number): Promise<void> {
+  private async startStream(positionSec: number): Promise<void> {
     const commandIndex = ++this.commandCount;
     const isCancelled = () => commandIndex !== this.commandCount;
     if (this.options.isRecording()) {
@@ -97,7 +97,8 @@ export class Playback {
       stream.player.setSpeed(this.store.getState().speed);
       stream.player.play();
     } catch (error) {
-      if (!isCancelled()) this.fail(error instanceof ApiError ? error.message : FAILURE_MESSAGE);
+      if (!isCancelled())
+        this.reportFailure(error instanceof ApiError ? error.message : FAILURE_MESSAGE);
     }
   }
 
@@ -144,13 +145,13 @@ export class Playback {
     if (status === 'paused') return;
     if (this.canReopenStream) {
       this.canReopenStream = false;
-      void this.start(positionSec ?? 0);
+      void this.startStream(positionSec ?? 0);
     } else {
-      this.fail(FAILURE_MESSAGE);
+      this.reportFailure(FAILURE_MESSAGE);
     }
   }
 
-  private fail(errorMessage: string): void {
+  private reportFailure(errorMessage: string): void {
     this.release();
     this.store.setState({ errorMessage });
   }
