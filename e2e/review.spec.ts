@@ -87,6 +87,28 @@ test('acceptance check 11: tapping the line at 01:12 plays the audio from 01:12'
   expect(Math.floor(await waitForPlaybackStartSec(page))).toBe(72);
 });
 
+test('the next flag starts at its top after the last one was scrolled', async ({
+  page,
+  account,
+}) => {
+  const flag = {
+    flag: 'unclear',
+    flagReason: 'Which finish did they choose? '.repeat(15),
+  } as const;
+  await account.createJob({}, [flag, { ...flag, trade: 'Tile' }]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openScope(page, account);
+  await getButton(page, '2 open flags').click();
+  await page
+    .getByText(flag.flagReason)
+    .last()
+    .evaluate((reason) => reason.scrollIntoView());
+
+  await getButton(page, 'Keep').click();
+
+  await expect(page.getByText('Kitchen · Tile')).toBeInViewport();
+});
+
 test('scrubbing chooses where the audio plays from', async ({ page, account }) => {
   const jobId = await account.createJob();
   await draftFromAudio(account, jobId, await delayFixture('kitchen-short.wav', 32));

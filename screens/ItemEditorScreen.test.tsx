@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { COUNTERS, getButton, openScope, WALLS } from '@/jest/scopeHelpers';
 import { enterText, pressButton } from '@/jest/userActions';
@@ -44,4 +44,18 @@ test('going back with an edit asks first', async () => {
   await pressButton('Back');
 
   expect(getButton('Discard')).toBeOnTheScreen();
+});
+
+test('a double tap on Save adds one item', async () => {
+  await openScope([WALLS]);
+  await pressButton('New item');
+  await enterText('Description', 'Paint trim');
+  const saveButton = getButton('Save');
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(screen.getAllByRole('button', { name: 'Options for Paint trim' })).toHaveLength(1);
 });

@@ -31,17 +31,21 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   const { isDirty } = form.formState;
   const { dialogProps, allowRemoval } = useDiscardConfirmation(isDirty && job !== undefined);
 
-  function finishEdit(result: EditResult | null): void {
+  function finishEdit(applyEdit: () => EditResult | null): void {
+    // A second tap can arrive while the screen is closing.
+    if (!navigation.isFocused()) return;
+    const result = applyEdit();
     if (!result) return;
     allowRemoval();
     navigation.goBack();
     showEditResult(result);
   }
 
-  const resolveFlag = form.handleSubmit((values) => finishEdit(saveItem(values, true)));
-  const save = form.handleSubmit((values) =>
-    storedItem && !isDirty ? navigation.goBack() : finishEdit(saveItem(values, false)),
-  );
+  const resolveFlag = form.handleSubmit((values) => finishEdit(() => saveItem(values, true)));
+  const submitForm = form.handleSubmit((values) => {
+    if (!storedItem || isDirty) finishEdit(() => saveItem(values, false));
+    else if (navigation.isFocused()) navigation.goBack();
+  });
 
   if (!job) return <MissingJobScreen />;
 
@@ -55,7 +59,7 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
             icon={Delete02Icon}
             label="Delete item"
             color="danger"
-            onPress={() => finishEdit(edits.settleItems([storedItem], 'remove'))}
+            onPress={() => finishEdit(() => edits.settleItems([storedItem], 'remove'))}
           />
         )
       }
@@ -63,10 +67,10 @@ export function ItemEditorScreen({ navigation, route }: ScreenProps<'ItemEditor'
   );
   const footer =
     initialContent.flag === 'none' ? (
-      <Button label="Save" onPress={save} />
+      <Button label="Save" onPress={submitForm} />
     ) : (
       <ButtonRow>
-        <Button label="Save" variant="secondary" onPress={save} />
+        <Button label="Save" variant="secondary" onPress={submitForm} />
         <Button
           label="Resolve flag"
           accessibilityHint="Saves the item and clears its flag"

@@ -5,6 +5,7 @@ import {
   COUNTERS,
   getButton,
   openScope,
+  openScopeDuringFirstSync,
   RECORDED_JOB,
   seedScope,
   TEMPLATE_TASKS,
@@ -12,9 +13,23 @@ import {
 } from '@/jest/scopeHelpers';
 import { enterText, pressButton, pressControl } from '@/jest/userActions';
 import { computeScopeHash } from '@/utils/scopeHash';
+import { MAX_ITEM_COUNT } from '@/utils/scopeItem';
 
 // The preset ends native animations on a timer, which would update the screen outside `act`.
 jest.useFakeTimers();
+
+const SAVE_FAILURE = /^Not saved\. Free up space/;
+
+async function openRenameSheet() {
+  await pressButton('Options for area Kitchen');
+  await pressButton('Rename or merge');
+}
+
+async function renameKitchen(name: string) {
+  await openRenameSheet();
+  await enterText('Area', name);
+  await pressButton('Rename');
+}
 
 test('Approve is disabled by open flags, and says why', async () => {
   await openScope([COUNTERS, ...TEMPLATE_TASKS]);
@@ -96,10 +111,7 @@ test('the arrows reorder items without dragging', async () => {
 test('an area can be renamed', async () => {
   await openScope([WALLS]);
 
-  await pressButton('Options for area Kitchen');
-  await pressButton('Rename or merge');
-  await enterText('Area', 'Galley');
-  await pressButton('Rename');
+  await renameKitchen('Galley');
 
   expect(getButton('Options for area Galley')).toBeOnTheScreen();
 });
@@ -113,4 +125,40 @@ test('a rate becomes a linked item', async () => {
   await pressControl(/^Trip fee/, 'radio');
 
   await waitFor(() => expect(listItems()).toMatchObject([{ rateId: rate.id, quantity: 1 }]));
+});
+
+test('a rename that could not be stored says so', async () => {
+  const { phone } = await openScope([WALLS]);
+  phone.device.textFiles.isFull = true;
+
+  await renameKitchen('Galley');
+
+  expect(screen.getByText(SAVE_FAILURE)).toBeOnTheScreen();
+});
+
+test('the rename sheet reopens without its last save failure', async () => {
+  const { phone } = await openScope([WALLS]);
+  phone.device.textFiles.isFull = true;
+  await renameKitchen('Galley');
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  await openRenameSheet();
+
+  expect(screen.queryByText(SAVE_FAILURE)).toBeNull();
+});
+
+test('a scope whose first sync is cut off says that there is no connection', async () => {
+  await openScopeDuringFirstSync();
+
+  expect(await screen.findByText(/^Your scope will load/)).toBeOnTheScreen();
+});
+
+test('a job at the item limit refuses another item', async () => {
+  await openScope(Array(MAX_ITEM_COUNT).fill(WALLS));
+
+  await pressButton('New item');
+
+  expect(screen.getByText('A job holds up to 1,000 items')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Description')).toBeNull();
 });

@@ -4,15 +4,16 @@ import { UNITS } from '@/constants/trades';
 import type { Rate, ScopeItem } from '@/types/records';
 
 import { formatQuantity, getQuantityExpression, MAX_QUANTITY, parseQuantity } from './quantity';
+import { createTextSchema } from './textSchema';
 import { normalizeUnit } from './units';
 
 export const MAX_ITEM_COUNT = 1_000;
+export const MAX_LABEL_LENGTH = 200;
+export const MAX_DESCRIPTION_LENGTH = 2_000;
 export const DEFAULT_AREA = 'General';
 export const DEFAULT_TRADE = 'General';
 export const RESOLVED_FLAG = { flag: 'none', flagReason: null } as const;
 
-const MAX_LABEL_LENGTH = 200;
-const MAX_DESCRIPTION_LENGTH = 2_000;
 const MAX_QUANTITY_TEXT_LENGTH = 50;
 const QUANTITY_FORMAT_MESSAGE = 'Enter a number, like 40 or 12x14';
 const MEASURED_UNITS: readonly string[] = UNITS.filter(
@@ -22,17 +23,13 @@ const MEASURED_UNITS: readonly string[] = UNITS.filter(
 /** What the contractor and the drafter decide about an item. */
 export type ItemContent = Omit<ScopeItem, 'id' | 'jobId' | 'sortOrder' | 'updatedAt'>;
 
-function createTextSchema(maxLength: number): z.ZodString {
-  const message = `Use ${formatQuantity(maxLength)} characters or fewer`;
-  return z.string().trim().max(maxLength, message);
-}
-
 export const areaSchema = createTextSchema(MAX_LABEL_LENGTH).min(1, 'Area required');
+export const tradeSchema = createTextSchema(MAX_LABEL_LENGTH).min(1, 'Trade required');
 
 export const itemFormSchema = z.object({
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, 'Description required'),
   area: areaSchema,
-  trade: createTextSchema(MAX_LABEL_LENGTH).min(1, 'Trade required'),
+  trade: tradeSchema,
   quantityText: createTextSchema(MAX_QUANTITY_TEXT_LENGTH)
     .refine((text) => text === '' || parseQuantity(text) !== null, QUANTITY_FORMAT_MESSAGE)
     .refine(

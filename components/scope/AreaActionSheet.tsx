@@ -26,16 +26,15 @@ interface AreaSheetProps {
 
 function RenameAreaSheet({ area, areas, edits, isVisible, onClose }: AreaSheetProps): ReactElement {
   const form = useSheetForm(isVisible, { area }, resolver);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const name = useWatch({ control: form.control, name: 'area' }) ?? '';
   const otherAreas = areas.filter((other) => other !== area);
   const targetArea = findArea(otherAreas, name);
 
-  const submit = form.handleSubmit((values) => {
+  const submitName = form.handleSubmit((values) => {
     if (values.area === area) return onClose();
     const result = edits.renameArea(area, values.area);
-    setHasSaveFailed(result === null);
     if (result) onClose();
+    else form.setError('root', { type: 'storage' });
     showEditResult(result);
   });
 
@@ -47,9 +46,9 @@ function RenameAreaSheet({ area, areas, edits, isVisible, onClose }: AreaSheetPr
         targetArea ? `Everything in ${area} moves to ${targetArea}.` : `Applies to all of ${area}.`
       }
       isDirty={form.formState.isDirty}
-      hasSaveFailed={hasSaveFailed}
+      hasSaveFailed={Boolean(form.formState.errors.root)}
       submitLabel={targetArea ? 'Merge' : 'Rename'}
-      onSubmit={submit}
+      onSubmit={submitName}
       onClose={onClose}
     >
       <AreaField control={form.control} name="area" suggestions={otherAreas} />

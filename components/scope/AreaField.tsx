@@ -24,11 +24,13 @@ export function AreaField<Values extends FieldValues>({
         ref={ref}
         label="Area"
         isRequired
+        placeholder="Such as Kitchen"
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
         error={fieldState.error?.message}
         autoCapitalize="sentences"
+        autoComplete="off"
         returnKeyType="done"
         selectTextOnFocus
       />

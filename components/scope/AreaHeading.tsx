@@ -8,31 +8,29 @@ import { ICON_SIZES } from '@/constants/theme';
 import { formatCount } from '@/utils/formatCount';
 
 interface AreaHeadingProps {
-  title: string;
+  area: string;
   itemCount: number;
-  onOpenMenu?: (area: string) => void;
+  onOpenMenu: (area: string) => void;
 }
 
 export const AreaHeading = memo(function AreaHeading({
-  title,
+  area,
   itemCount,
   onOpenMenu,
 }: AreaHeadingProps): ReactElement {
   return (
     <View className="pt-3">
       <GroupHeading
-        title={title}
+        title={area}
         detail={formatCount(itemCount, 'item')}
         action={
-          onOpenMenu && (
-            <IconButton
-              icon={MoreVerticalIcon}
-              label={`Options for area ${title}`}
-              color="muted"
-              size={ICON_SIZES.row}
-              onPress={() => onOpenMenu(title)}
-            />
-          )
+          <IconButton
+            icon={MoreVerticalIcon}
+            label={`Options for area ${area}`}
+            color="muted"
+            size={ICON_SIZES.row}
+            onPress={() => onOpenMenu(area)}
+          />
         }
       />
     </View>

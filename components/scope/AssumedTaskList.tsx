@@ -7,7 +7,7 @@ import type { ScopeItem } from '@/types/records';
 import { formatCount } from '@/utils/formatCount';
 import { listAreas } from '@/utils/scopeItem';
 
-import { FLAG_STYLES } from './FlagChip';
+import { FLAG_STYLES } from './flagStyles';
 
 interface AssumedTaskListProps {
   tasks: readonly ScopeItem[];

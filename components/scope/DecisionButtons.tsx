@@ -63,7 +63,7 @@ export function DecisionButtons({
             key={variant}
             role="button"
             onPress={() => onDecide(decision)}
-            className={`min-h-16 min-w-[30%] shrink grow items-center justify-center gap-0.5 overflow-hidden rounded-button px-0.5 py-2 active:opacity-70 ${fill}`}
+            className={`min-h-16 min-w-[25%] shrink grow items-center gap-0.5 overflow-hidden rounded-button px-1.5 py-2.5 active:opacity-70 ${fill}`}
           >
             {variant === 'primary' && <PrimaryGradient />}
             <Icon icon={icon} color={color} strokeWidth={2} />

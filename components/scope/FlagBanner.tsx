@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import type { ScopeItem } from '@/types/records';
 
-import { FLAG_STYLES } from './FlagChip';
+import { FLAG_STYLES } from './flagStyles';
 
 export function FlagBanner({
   flag,

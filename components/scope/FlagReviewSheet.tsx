@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { SheetScrollView } from '@/components/ui/SheetScrollView';
 import type { Playback } from '@/lib/playback/playback';
 import type { EditResult, ScopeEdits } from '@/store/scopeEdits';
 import type { Job, ScopeItem } from '@/types/records';
@@ -73,7 +74,7 @@ export function FlagReviewSheet({
     onClose();
   }
 
-  function decide(decision: FlagDecision): void {
+  function applyDecision(decision: FlagDecision): void {
     if (!openStep) return;
     const settledItems = selectedItems.length > 0 ? selectedItems : openStep;
     const result = edits.settleItems(settledItems, decision);
@@ -112,7 +113,7 @@ export function FlagReviewSheet({
           ))}
         </View>
       )}
-      <DecisionButtons step={step} selectedCount={selectedItems.length} onDecide={decide} />
+      <DecisionButtons step={step} selectedCount={selectedItems.length} onDecide={applyDecision} />
     </>
   );
 
@@ -122,10 +123,13 @@ export function FlagReviewSheet({
       onClose={closeSheet}
       title={`${formatCount(flagCount || step.length, 'flag')} to settle`}
       footer={footer}
-      isScrollable={isSingleItem}
+      isScrollable={false}
     >
       {isSingleItem ? (
-        <FlaggedItemDetails job={job} item={step[0]} playback={playback} />
+        // The key starts each flag at the top, however far the last one was scrolled.
+        <SheetScrollView key={step[0].id}>
+          <FlaggedItemDetails job={job} item={step[0]} playback={playback} />
+        </SheetScrollView>
       ) : (
         <AssumedTaskList
           tasks={step}

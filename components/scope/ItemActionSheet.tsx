@@ -27,21 +27,21 @@ export function ItemActionSheet({
   ...sheetProps
 }: ItemActionSheetProps): ReactElement | null {
   if (!item) return null;
-  const settle = (decision: FlagDecision) => () =>
+  const createSettleHandler = (decision: FlagDecision) => () =>
     showEditResult(edits.settleItems([item], decision));
 
   const resolveAction: SheetAction = {
     label: 'Resolve flag',
     icon: CheckmarkCircle02Icon,
-    onPress: settle(item.isExcluded ? 'exclude' : 'keep'),
+    onPress: createSettleHandler(item.isExcluded ? 'exclude' : 'keep'),
   };
   const inclusionAction: SheetAction = item.isExcluded
-    ? { label: 'Include in scope', icon: PlusSignCircleIcon, onPress: settle('keep') }
+    ? { label: 'Include in scope', icon: PlusSignCircleIcon, onPress: createSettleHandler('keep') }
     : {
         label: 'Move to Not included',
         description: 'Listed on the proposal, and never priced',
         icon: MinusSignCircleIcon,
-        onPress: settle('exclude'),
+        onPress: createSettleHandler('exclude'),
       };
 
   return (
@@ -57,7 +57,7 @@ export function ItemActionSheet({
           label: 'Delete item',
           icon: Delete02Icon,
           isDestructive: true,
-          onPress: settle('remove'),
+          onPress: createSettleHandler('remove'),
         },
       ]}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -15,23 +15,26 @@ interface ItemSummaryProps {
   item: ScopeItem;
   /** Omit it to show the whole description. */
   maxLineCount?: number;
-  /** Follows the quantity on its line. */
-  children?: ReactNode;
 }
 
-export function ItemSummary({ item, maxLineCount, children }: ItemSummaryProps): ReactElement {
+/** The description, with the quantity at its right, or under it when both do not fit. */
+export function ItemSummary({ item, maxLineCount }: ItemSummaryProps): ReactElement {
   const quantity = describeQuantity(item);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-      <Text variant="subheading" numberOfLines={maxLineCount} className="shrink">
+    <View className="flex-row flex-wrap items-baseline gap-x-3 gap-y-0.5">
+      <Text
+        variant="subheading"
+        color={item.isExcluded ? 'muted' : 'foreground'}
+        numberOfLines={maxLineCount}
+        className="max-w-full grow basis-1/2"
+      >
         {item.description}
       </Text>
       {quantity ? (
-        <Text variant="amount" color="muted" className="shrink">
+        <Text variant="amountSmall" className="shrink">
           {quantity}
         </Text>
       ) : null}
-      {children}
     </View>
   );
 }

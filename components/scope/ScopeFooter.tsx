@@ -1,3 +1,4 @@
+import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
 import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon';
 import { useNavigation } from '@react-navigation/native';
@@ -7,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
+import { StatusChip } from '@/components/ui/StatusChip';
 import { StickyFooter } from '@/components/ui/StickyFooter';
 import { Text } from '@/components/ui/Text';
 import { hideToast } from '@/components/ui/Toast';
@@ -116,9 +118,7 @@ function ApprovedActions({ job, items }: ScopeProps): ReactElement {
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text color="muted">{quote.kind === 'estimate' ? 'Estimate' : 'Quote'}</Text>
           {isOutOfDate ? (
-            <Text variant="label" color="warning">
-              Out of date
-            </Text>
+            <StatusChip tone="warning" icon={AlertCircleIcon} label="Out of date" />
           ) : (
             <Text variant="amount">{formatMoney(quote.total)}</Text>
           )}

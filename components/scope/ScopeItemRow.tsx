@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { GroupRow } from '@/components/ui/GroupedCard';
 import { IconButton } from '@/components/ui/IconButton';
+import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { ICON_SIZES } from '@/constants/theme';
 import type { ScopeItem, TranscriptSegment } from '@/types/records';
 import { formatDuration } from '@/utils/formatTime';
 
-import { FLAG_STYLES, FlagChip } from './FlagChip';
+import { FLAG_STYLES } from './flagStyles';
 import { GroupLabel } from './GroupLabel';
 import { describeQuantity, ItemSummary } from './ItemSummary';
 
@@ -46,25 +47,28 @@ export const ScopeItemRow = memo(function ScopeItemRow({
         aria-label={getAccessibleName(item)}
         onPress={() => onPress(item)}
         onLongPress={() => onOpenMenu(item)}
-        className="gap-1"
+        className="gap-1.5"
         action={
-          <IconButton
-            icon={MoreVerticalIcon}
-            label={`Options for ${item.description}`}
-            color="muted"
-            size={ICON_SIZES.row}
-            onPress={() => onOpenMenu(item)}
-          />
+          <View className="self-start pt-0.5">
+            <IconButton
+              icon={MoreVerticalIcon}
+              label={`Options for ${item.description}`}
+              color="muted"
+              size={ICON_SIZES.row}
+              onPress={() => onOpenMenu(item)}
+            />
+          </View>
         }
       >
-        <ItemSummary item={item} maxLineCount={4}>
-          <FlagChip flag={item.flag} />
-        </ItemSummary>
-        {item.flag !== 'none' && item.flagReason ? (
-          <Text variant="caption" color={FLAG_STYLES[item.flag].tone} numberOfLines={4}>
-            {item.flagReason}
-          </Text>
-        ) : null}
+        <ItemSummary item={item} maxLineCount={4} />
+        {item.flag !== 'none' && (
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <StatusChip {...FLAG_STYLES[item.flag]} />
+            <Text variant="caption" color="neutral" numberOfLines={4} className="grow basis-44">
+              {item.flagReason}
+            </Text>
+          </View>
+        )}
         {source && (
           <Text variant="caption" color="muted" numberOfLines={1}>
             {`${formatDuration(source.startSec)} · “${source.text}”`}

@@ -6,6 +6,7 @@ import type { ScopeItem, TranscriptSegment } from '@/types/records';
 import { buildScopeRows, type ScopeRow } from '@/utils/scopeRows';
 
 import { AreaHeading } from './AreaHeading';
+import { ExcludedHeading } from './ExcludedHeading';
 import { ScopeItemRow } from './ScopeItemRow';
 
 const CONTENT_STYLE = { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING };
@@ -36,10 +37,10 @@ export function ScopeList({
       switch (row.type) {
         case 'area':
           return (
-            <AreaHeading title={row.area} itemCount={row.itemCount} onOpenMenu={onOpenAreaMenu} />
+            <AreaHeading area={row.area} itemCount={row.itemCount} onOpenMenu={onOpenAreaMenu} />
           );
         case 'excludedHeading':
-          return <AreaHeading title="Not included" itemCount={row.itemCount} />;
+          return <ExcludedHeading itemCount={row.itemCount} />;
         case 'item':
           return (
             <ScopeItemRow

@@ -1,16 +1,16 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Tag01Icon from '@hugeicons/core-free-icons/Tag01Icon';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { SentRevisions } from '@/components/proposal/SentRevisions';
+import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { RejectedChanges } from '@/components/sync/RejectedChanges';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useEditItem } from '@/hooks/useEditItem';
 import { useItems, useTranscript } from '@/hooks/useLocalData';
 import { useScopeEdits } from '@/hooks/useScopeEdits';
 import { useSubjectSheet } from '@/hooks/useSubjectSheet';
@@ -27,6 +27,7 @@ import { ItemActionSheet } from './ItemActionSheet';
 import { ScopeFooter } from './ScopeFooter';
 import { ScopeList } from './ScopeList';
 import { ScopeReorderer } from './ScopeReorderer';
+import { ScopeSkeleton } from './ScopeSkeleton';
 import { ScopeSummary } from './ScopeSummary';
 
 interface AddActions {
@@ -87,7 +88,7 @@ export function ScopeTab({
   onShowMissedLines,
   ...addActions
 }: ScopeTabProps): ReactElement {
-  const navigation = useNavigation();
+  const editItem = useEditItem();
   const items = useItems(job.id);
   const transcript = useTranscript(job.id);
   const isFirstSyncComplete = useIsFirstSyncComplete();
@@ -99,15 +100,10 @@ export function ScopeTab({
   // The last flag can also be resolved in the Item Editor, or on another phone.
   if (isReviewingFlags && countOpenFlags(items) === 0) setIsReviewingFlags(false);
 
-  const editItem = useCallback(
-    ({ id, jobId }: ScopeItem) => navigation.navigate('ItemEditor', { jobId, itemId: id }),
-    [navigation],
-  );
-
   if (items.length === 0 && !isFirstSyncComplete) {
     return (
       <ScrollContent>
-        <SkeletonCards label="Loading scope" />
+        <FirstSyncState recordName="scope" skeleton={<ScopeSkeleton />} />
       </ScrollContent>
     );
   }

@@ -21,9 +21,9 @@ export function Pill({ label, count, isSelected, onPress }: PillProps): ReactEle
       className="min-h-touch justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-4 py-1 ${isSelected ? 'border-primary bg-primary-soft' : 'border-divider'}`}
+        className={`min-h-9 max-w-72 flex-row items-center gap-1.5 rounded-full border px-4 py-1 ${isSelected ? 'border-primary bg-primary-soft' : 'border-divider'}`}
       >
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>
         {count !== undefined && (

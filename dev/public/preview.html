@@ -25,6 +25,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores thumbColor on a switch that is on. */
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;

@@ -7,10 +7,12 @@ import type { Page } from '@playwright/test';
 import { SERVER_DIRECTORY } from '@/dev/serverCommands';
 import { deleteItem, putQuote, sendProposal } from '@/lib/api/generated';
 import { computeScopeHash } from '@/utils/scopeHash';
+import { MAX_ITEM_COUNT } from '@/utils/scopeItem';
 
-import { draftFromAudio, KITCHEN_TEMPLATE_ID, openScope } from '../support/review';
+import { draftFromAudio, editFirstPull, KITCHEN_TEMPLATE_ID, openScope } from '../support/review';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { keepToastVisible } from '../support/keepToastVisible';
 import { getButton, getField } from '../support/locators';
 import type { TestAccount } from '../support/testAccount';
 
@@ -45,6 +47,8 @@ test('flag review', async ({ page, account }) => {
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'scope-assumed-tasks');
   await getButton(page, 'Keep 1').click();
+  await captureScreen(page, 'scope-assumed-tasks-all');
+  await keepToastVisible(page);
   await getButton(page, 'Remove all').click();
   await captureScreen(page, 'scope-flags-settled');
 });
@@ -63,13 +67,26 @@ test('transcript', async ({ page, account }) => {
   await captureScreen(page, 'transcript-playing');
   await getButton(page, 'Pause').click();
   await page.getByRole('searchbox', { name: 'Search transcript' }).fill('cabinet');
+  await expect(page.getByText('Walk me through')).toBeHidden();
   await captureScreen(page, 'transcript-search');
   await page.getByRole('searchbox', { name: 'Search transcript' }).fill('skylight');
+  await expect(page.getByText('No matching lines')).toBeVisible();
   await captureScreen(page, 'transcript-no-matches');
   await getButton(page, 'Clear search').click();
   await page.getByRole('radio', { name: /Possibly missed/ }).click();
   await page.context().setOffline(true);
+  await expect(page.getByText('Audio needs a connection.')).toBeVisible();
   await captureScreen(page, 'transcript-missed-offline');
+});
+
+test('possibly missed lines', async ({ page, account }) => {
+  await editFirstPull(page, ({ jobs }) => {
+    for (const job of jobs) job.possiblyMissedSegmentIndexes = [1, 7];
+  });
+  await openDraftedKitchen(page, account);
+  await captureScreen(page, 'scope-missed-lines');
+  await getButton(page, /possibly missed/).click();
+  await captureScreen(page, 'transcript-missed');
 });
 
 test('editing', async ({ page, account }) => {
@@ -98,6 +115,7 @@ test('editing', async ({ page, account }) => {
   await page.getByRole('radio', { name: /^Paint walls/ }).click();
   await captureScreen(page, 'item-editor');
   await getButton(page, 'Save').click();
+  await expect(page.getByText('Item saved')).toBeHidden();
   await getButton(page, 'New item').click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('a few');
   await getButton(page, 'Save').click();
@@ -114,6 +132,12 @@ test('approved and sent', async ({ page, account }) => {
   await openScope(page, account);
   await expect(getButton(page, 'See revisions')).toBeVisible();
   await captureScreen(page, 'scope-sent');
+  await getButton(page, /^Paint walls,/).click();
+  await captureScreen(page, 'item-editor-approved');
+  await getField(page, 'Quantity').fill('12x14');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Changed since it was sent')).toBeVisible();
+  await captureScreen(page, 'scope-changed-since-sent');
 });
 
 test('quote, current and out of date', async ({ page, account }) => {
@@ -176,14 +200,29 @@ test('a flagged exclusion', async ({ page, account }) => {
 
 test('loading', async ({ page, account }) => {
   await account.createJob(CUSTOMER, []);
-  // The first page announces another, which never arrives.
-  await page.route('**/changes?*', async (route) => {
-    if (!route.request().url().endsWith('cursor=0')) return;
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
-  });
+  await editFirstPull(page, (changes) => (changes.hasMore = true));
   await openScope(page, account);
   await captureScreen(page, 'scope-loading');
+  await page.getByRole('tab', { name: 'Transcript' }).click();
+  await captureScreen(page, 'transcript-loading');
+  await page.getByRole('tab', { name: 'Scope' }).click();
+  await page.context().setOffline(true);
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureScreen(page, 'scope-first-sync-offline');
+});
+
+test('item limit', async ({ page, account }) => {
+  await account.createJob(CUSTOMER, PRICED_ITEMS.slice(0, 2));
+  await editFirstPull(page, (changes) => {
+    changes.items = changes.items.flatMap((item) =>
+      Array.from({ length: MAX_ITEM_COUNT / 2 }, () => ({ ...item, id: randomUUID() })),
+    );
+  });
+  await openScope(page, account);
+  await keepToastVisible(page);
+  await getButton(page, 'New item').click();
+  await expect(page.getByText('A job holds up to 1,000 items')).toBeVisible();
+  await captureScreen(page, 'scope-item-limit');
 });
 
 test('empty and long content', async ({ page, account }) => {
@@ -207,4 +246,8 @@ test('empty and long content', async ({ page, account }) => {
   await openScope(page, account, customerName);
   await page.context().setOffline(true);
   await captureScreen(page, 'scope-long-offline');
+  await getButton(page, '1 open flag').click();
+  await captureScreen(page, 'scope-flag-long');
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'item-editor-long');
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { Changes } from '@/lib/api/generated';
 import starterTemplates from '@/server/job_templates/starter_templates.json';
 
 import { expect, openApp } from './fixtures';
@@ -28,4 +29,20 @@ export async function openScope(
   await openApp(page, account);
   await page.getByText(customerName).click();
   await expect(page.getByRole('tab', { name: 'Scope' })).toBeVisible();
+}
+
+/** `editChanges` modifies the first pull's reply. If it sets `hasMore`, no other page arrives. */
+export async function editFirstPull(
+  page: Page,
+  editChanges: (changes: Changes) => void,
+): Promise<void> {
+  let hasMore = false;
+  await page.route('**/changes?*', async (route) => {
+    if (!route.request().url().endsWith('cursor=0')) return hasMore ? undefined : route.continue();
+    const response = await route.fetch();
+    const changes: Changes = await response.json();
+    editChanges(changes);
+    hasMore = changes.hasMore;
+    await route.fulfill({ response, json: changes });
+  });
 }
