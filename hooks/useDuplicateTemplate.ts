@@ -9,5 +9,10 @@ export function useDuplicateTemplate(): (template: Template) => string | null {
   const actions = useActions();
   const templates = useTemplates();
   return ({ name, jobType, tasks }) =>
-    actions.saveTemplate({ name: createCopyName(name, templates), jobType, tasks });
+    actions.saveTemplate({
+      name: createCopyName(name, templates),
+      // A starter's `jobType` is in lower case, and the editor shows the copy's.
+      jobType: jobType.charAt(0).toUpperCase() + jobType.slice(1),
+      tasks,
+    });
 }

@@ -5,6 +5,7 @@ import { createSignedInPhone, type SignedInPhone } from '@/dev/testing/signedInP
 import { renderApp } from '@/jest/renderApp';
 import { pressButton } from '@/jest/userActions';
 import { createId } from '@/lib/createId';
+import { MAX_TASK_COUNT } from '@/utils/templates';
 
 const BOARDS = { area: 'Deck', trade: 'Carpentry', description: 'Replace boards' };
 const STAIN = { area: 'Deck', trade: 'Painting', description: 'Stain railing' };
@@ -26,8 +27,8 @@ async function openTemplates() {
   fireEvent.press(await screen.findByRole('tab', { name: 'Templates' }));
 }
 
-function seedDeckTemplate() {
-  const fields = { name: 'Deck rebuild', jobType: '', tasks: [BOARDS, STAIN], isStarter: false };
+function seedDeckTemplate(tasks = [BOARDS, STAIN]) {
+  const fields = { name: 'Deck rebuild', jobType: '', tasks, isStarter: false };
   const id = createId();
   account.save('template', id, { ...fields, id, updatedAt: '2020-01-01T00:00:00.000Z' });
 }
@@ -53,6 +54,21 @@ test('duplicating a starter opens the copy in the editor', async () => {
   await openTemplates();
   await pressButton('Duplicate Flooring');
   expect(await screen.findByLabelText('Template name')).toHaveDisplayValue('Flooring copy');
+});
+
+test('the copy of a starter has a capitalized job type', async () => {
+  await openTemplates();
+  await pressButton('Duplicate Flooring');
+  expect(await screen.findByLabelText('Job type')).toHaveDisplayValue('Flooring');
+});
+
+test('a template at the task limit refuses another task', async () => {
+  seedDeckTemplate(Array(MAX_TASK_COUNT).fill(BOARDS));
+  await openTemplates();
+  await pressButton(/^Deck rebuild/);
+  await pressButton('Add task');
+  expect(screen.getByText('A template holds up to 1,000 tasks')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Task')).toBeNull();
 });
 
 test('a new template needs a name and a task', async () => {

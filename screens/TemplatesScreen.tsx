@@ -6,6 +6,7 @@ import { FirstSyncState } from '@/components/sync/FirstSyncState';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { TemplateSections } from '@/components/templates/TemplateSections';
+import { TemplatesSkeleton } from '@/components/templates/TemplatesSkeleton';
 import { FloatingAction } from '@/components/ui/FloatingAction';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -20,8 +21,12 @@ export function TemplatesScreen(): ReactElement {
     <Screen>
       <Header title="Templates" subtitle="Checklists that catch forgotten work" />
       {hasTemplates && <SyncIndicator />}
-      <ScrollContent hasFloatingAction refreshControl={<SyncRefreshControl />}>
-        {hasTemplates ? <TemplateSections /> : <FirstSyncState recordName="templates" />}
+      <ScrollContent hasFloatingAction={hasTemplates} refreshControl={<SyncRefreshControl />}>
+        {hasTemplates ? (
+          <TemplateSections />
+        ) : (
+          <FirstSyncState recordName="templates" skeleton={<TemplatesSkeleton />} />
+        )}
       </ScrollContent>
       {hasTemplates && (
         <FloatingAction

@@ -3,11 +3,10 @@ import { z } from 'zod';
 import type { RecordsById, ScopeItem, Template, TemplateTask } from '@/types/records';
 
 import { formatCount } from './formatCount';
+import { areaSchema, MAX_DESCRIPTION_LENGTH, MAX_LABEL_LENGTH, tradeSchema } from './scopeItem';
 import { createTextSchema } from './textSchema';
 
 export const MAX_TASK_COUNT = 1000;
-const MAX_LABEL_LENGTH = 200;
-const MAX_DESCRIPTION_LENGTH = 2000;
 const COPY_SUFFIX = ' copy';
 
 export const templateDetailsSchema = z.object({
@@ -18,8 +17,8 @@ export const templateDetailsSchema = z.object({
 export type TemplateDetails = z.infer<typeof templateDetailsSchema>;
 
 export const templateTaskSchema = z.object({
-  area: createTextSchema(MAX_LABEL_LENGTH).min(1, 'Area required'),
-  trade: createTextSchema(MAX_LABEL_LENGTH).min(1, 'Trade required'),
+  area: areaSchema,
+  trade: tradeSchema,
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, 'Task required'),
 });
 

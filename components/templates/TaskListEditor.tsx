@@ -3,7 +3,6 @@ import { type FlatList, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useSubjectSheet } from '@/hooks/useSubjectSheet';
@@ -41,7 +40,7 @@ export function TaskListEditor({
   const listHeader = (
     <View className="gap-4 pb-2">
       {header}
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pt-2">
         <Text variant="subheading" role="heading">
           {entries.length > 0 ? formatCount(entries.length, 'task') : 'Tasks'}
         </Text>
@@ -54,15 +53,16 @@ export function TaskListEditor({
     </View>
   );
   const emptyState = (
-    <Card className="gap-1">
+    <View
+      className={`gap-1 rounded-card border p-4 ${error ? 'border-danger bg-invalid' : 'border-card bg-card'}`}
+    >
       <Text variant="label" color={error ? 'danger' : 'foreground'} aria-live="polite">
         {error ?? 'No tasks yet'}
       </Text>
       <Text color="muted">
-        List what this kind of job usually needs. Any task that doesn’t come up in a walkthrough is
-        flagged for you.
+        List what this kind of job usually needs. Tasks that a walkthrough skips get flagged.
       </Text>
-    </Card>
+    </View>
   );
 
   return (

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { Controller } from 'react-hook-form';
 
+import { AreaField } from '@/components/scope/AreaField';
 import { TradeField } from '@/components/scope/TradeField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SuggestionChips } from '@/components/ui/SuggestionChips';
 import { useSheetForm } from '@/hooks/useSheetForm';
 import type { TemplateTask } from '@/types/records';
 import { templateTaskSchema } from '@/utils/templates';
@@ -28,7 +27,6 @@ export function TaskSheet({
   ...sheetProps
 }: TaskSheetProps): ReactElement {
   const form = useSheetForm(sheetProps.isVisible, initialTask, zodResolver(templateTaskSchema));
-  const area = useWatch({ control: form.control, name: 'area' });
   return (
     <FormSheet
       {...sheetProps}
@@ -40,29 +38,12 @@ export function TaskSheet({
         name="description"
         label="Task"
         isRequired
-        placeholder="Such as Replace deck boards"
+        placeholder="Such as Stain railing"
         autoComplete="off"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('area')}
       />
-      <View className="gap-1">
-        <FormTextField
-          control={form.control}
-          name="area"
-          label="Area"
-          isRequired
-          placeholder="Room or part of the house"
-          autoComplete="off"
-          returnKeyType="done"
-        />
-        <SuggestionChips
-          suggestions={areaSuggestions}
-          value={area}
-          onSelect={(suggestion) =>
-            form.setValue('area', suggestion, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      </View>
+      <AreaField control={form.control} name="area" suggestions={areaSuggestions} />
       <Controller
         control={form.control}
         name="trade"

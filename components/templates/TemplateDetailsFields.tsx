@@ -25,7 +25,7 @@ export function TemplateDetailsFields({ form }: TemplateDetailsFieldsProps): Rea
         control={form.control}
         name="jobType"
         label="Job type"
-        placeholder="Such as exterior"
+        placeholder="Such as Exterior"
         autoComplete="off"
         returnKeyType="done"
       />

@@ -48,12 +48,9 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
   const { dialogProps, allowRemoval } = useDiscardConfirmation(isDirty || taskList.isDirty);
 
   function openNewTask(): void {
-    if (tasks.length < MAX_TASK_COUNT) taskSheet.open(null);
-    else
-      showToast({
-        variant: 'warning',
-        title: `A template holds up to ${formatCount(MAX_TASK_COUNT, 'task')}`,
-      });
+    if (tasks.length < MAX_TASK_COUNT) return taskSheet.open(null);
+    const title = `A template holds up to ${formatCount(MAX_TASK_COUNT, 'task')}`;
+    showToast({ variant: 'error', title, detail: 'Remove a task to add another.' });
   }
 
   function submitTask(task: TemplateTask): void {

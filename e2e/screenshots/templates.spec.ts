@@ -1,14 +1,29 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen } from '../support/captureScreen';
 import { expect, openApp, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
+import type { TestAccount } from '../support/testAccount';
 
-test.beforeEach(async ({ page, account }) => {
+async function openTemplates(page: Page, account: TestAccount): Promise<void> {
   await openApp(page, account);
   await page.getByRole('tab', { name: 'Templates' }).click();
-  await expect(page.getByText('No custom templates yet')).toBeVisible();
+}
+
+test('first sync', async ({ page, account }) => {
+  await page.route('**/changes?*', () => undefined);
+  await openTemplates(page, account);
+  await expect(page.getByLabel('Loading templates')).toBeVisible();
+  await captureScreen(page, 'templates-loading');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Your templates will load/)).toBeVisible();
+  await captureScreen(page, 'templates-first-sync-offline');
 });
 
-test('starter template and its copy', async ({ page }) => {
+test('starter template and its copy', async ({ page, account }) => {
+  await openTemplates(page, account);
+  await expect(page.getByText('No custom templates yet')).toBeVisible();
   await captureScreen(page, 'templates-empty');
 
   await page.getByRole('button', { name: /^Bath/ }).click();
@@ -18,6 +33,7 @@ test('starter template and its copy', async ({ page }) => {
   await page
     .getByLabel('Template name')
     .fill('Primary bath gut with curbless shower and heated floor');
+  await page.getByLabel('Template name').blur();
   await captureScreen(page, 'template-editor');
 
   await page.getByRole('button', { name: /^Options for Protect/ }).click();
@@ -29,15 +45,20 @@ test('starter template and its copy', async ({ page }) => {
 
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Save').click();
-  await captureScreen(page, 'templates-list');
+  await expect(page.getByText('Template saved')).toBeHidden();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'templates-list-offline');
 
   await page.getByRole('button', { name: /^Options for Primary/ }).click();
   await getButton(page, 'Delete template').click();
+  await expect(page.getByText('Delete this template?')).toBeVisible();
   await captureScreen(page, 'template-delete');
 });
 
-test('new template', async ({ page }) => {
+test('new template', async ({ page, account }) => {
+  await openTemplates(page, account);
   await getButton(page, 'New template').click();
+  await captureScreen(page, 'template-new');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'template-new-invalid');
 });
