@@ -2,10 +2,10 @@
 
 import runpy
 import ssl
-import subprocess
 from urllib.parse import quote
 
 import pytest
+import trustme
 from aiosmtpd.smtp import AuthResult
 
 from proposals.tests.helpers import request_send
@@ -13,18 +13,6 @@ from proposals.tests.smtp_server import LocalSmtpServer
 
 USERNAME = "mailer@scopewright.test"
 PASSWORD = "p@ss/w:rd #1+%"
-
-
-@pytest.fixture(scope="module")
-def certificate_directory(tmp_path_factory):
-    """Holds a self-signed certificate for 127.0.0.1, and its key."""
-    directory = tmp_path_factory.mktemp("certificate")
-    command = (
-        "openssl req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out certificate.pem"
-        " -subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1"
-    )
-    subprocess.run(command.split(), cwd=directory, check=True, capture_output=True)
-    return directory
 
 
 @pytest.fixture
@@ -51,11 +39,12 @@ def start_server(received_logins):
 
 
 @pytest.fixture
-def tls_server(start_server, certificate_directory, monkeypatch):
-    certificate_path = certificate_directory / "certificate.pem"
-    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+def tls_server(start_server, tmp_path, monkeypatch):
+    authority = trustme.CA()
+    authority.cert_pem.write_to_path(tmp_path / "authority.pem")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
     context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    context.load_cert_chain(certificate_path, certificate_directory / "key.pem")
+    authority.issue_cert("127.0.0.1").configure_cert(context)
     return start_server(tls_context=context, require_starttls=True, auth_required=True)
 
 
