@@ -80,16 +80,16 @@ export function measureRateFit(item: ItemWork, rate: WorkName): RateFit | null {
 
   const rateOnlyWords = listUnsharedWords(rate, item, item.areaWords);
   const itemOnlyWords = listUnsharedWords(item, rate, item.areaWords);
-  const hasExtraWords = rateOnlyWords.some((word) => mayChangePrice(word, item));
+  const isSignificant = (word: string): boolean => mayChangePrice(word, item);
   // "Quartz countertop" and "laminate countertop" each have a word that the other lacks.
-  if (hasExtraWords && itemOnlyWords.some((word) => mayChangePrice(word, item))) return null;
+  if (rateOnlyWords.some(isSignificant) && itemOnlyWords.some(isSignificant)) return null;
   if (rateOnlyWords.some((word) => LOCATION_WORDS.has(word))) return null;
   if (mayHaveUnknownVerb(rate, rateOnlyWords) || mayHaveUnknownVerb(item, itemOnlyWords))
     return null;
 
   return {
     sharedWordCount: rate.words.length - rateOnlyWords.length,
-    hasExtraWords,
+    hasExtraWords: rateOnlyWords.length > 0,
     hasSameVerb: item.actionKey === rate.actionKey,
   };
 }

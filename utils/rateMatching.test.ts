@@ -22,6 +22,7 @@ describe('among several candidates', () => {
     ['Replace toilet', ['Install toilet', 'Replace toilet', 'Remove toilet'], 'Replace toilet'],
     ['Install bar faucet', ['Install faucet', 'Install bar faucet'], 'Install bar faucet'],
     ['Install faucet', ['Install faucet', 'Install bar faucet'], 'Install faucet'],
+    ['Replace faucet', ['Replace faucet', 'Replace leaking faucet'], 'Replace faucet'],
     ['Replace toilet seat', ['Install toilet', 'Toilet seat'], 'Toilet seat'],
   ])('"%s" takes the rate that names it', (description, names, name) => {
     expect(matchItem(names, description)).toEqual({ name, needsCheck: false });
