@@ -3,9 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { COUNTERS, getButton, openScope, WALLS } from '@/jest/scopeHelpers';
 import { enterText, pressButton } from '@/jest/userActions';
 
-// The preset ends native animations on a timer, which would update the screen outside `act`.
-jest.useFakeTimers();
-
 test('a typed product is saved as its result', async () => {
   await openScope([{ ...WALLS, quantityExpression: '50 × 8' }]);
 

@@ -15,9 +15,6 @@ import { enterText, pressButton, pressControl } from '@/jest/userActions';
 import { computeScopeHash } from '@/utils/scopeHash';
 import { MAX_ITEM_COUNT } from '@/utils/scopeItem';
 
-// The preset ends native animations on a timer, which would update the screen outside `act`.
-jest.useFakeTimers();
-
 const SAVE_FAILURE = /^Not saved\. Free up space/;
 
 async function openRenameSheet() {

@@ -10,9 +10,6 @@ import { MAX_TASK_COUNT } from '@/utils/templates';
 const BOARDS = { area: 'Deck', trade: 'Carpentry', description: 'Replace boards' };
 const STAIN = { area: 'Deck', trade: 'Painting', description: 'Stain railing' };
 
-// Lists and animations update on timers, which must fire only while a test awaits them.
-jest.useFakeTimers();
-
 let phone: SignedInPhone['phone'];
 let account: SignedInPhone['account'];
 

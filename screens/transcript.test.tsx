@@ -12,9 +12,6 @@ import {
 } from '@/jest/scopeHelpers';
 import { enterText, pressButton, pressControl } from '@/jest/userActions';
 
-// The preset ends native animations on a timer, which would update the screen outside `act`.
-jest.useFakeTimers();
-
 test('the line that is playing is selected', async () => {
   const { phone } = await openScope([COUNTERS], RECORDED_JOB);
   await pressControl('Transcript', 'tab');
