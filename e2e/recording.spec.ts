@@ -30,7 +30,7 @@ async function waitForReview(account: TestAccount, jobId: string): Promise<void>
 }
 
 async function countSinkMentions(account: TestAccount, jobId: string): Promise<number> {
-  const { segments } = (await getTranscript(account.forId(jobId))).data;
+  const { segments } = (await getTranscript(account.getOptions(jobId))).data;
   return segments.flatMap(({ text }) => text.match(/sink/gi) ?? []).length;
 }
 

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { draftFromAudio, KITCHEN_TEMPLATE_ID, openScope } from './support/review';
 import { getAudioPath } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getRaisedRow } from './support/locators';
 
 const WAV_BYTES_PER_SECOND = 32_000;
 
@@ -134,12 +134,7 @@ test('dragging an item into another area moves it there', async ({ page, account
   await getButton(page, 'Drag Paint vanity').hover();
   await page.mouse.down();
   const target = await getButton(page, 'Drag Paint ceiling').boundingBox();
-  // The list raises the row once the drag has started.
-  await expect(
-    getButton(page, 'Drag Paint vanity').locator(
-      'xpath=ancestor::*[contains(@style, "z-index: 999")]',
-    ),
-  ).toBeVisible();
+  await expect(getRaisedRow(getButton(page, 'Drag Paint vanity'))).toBeVisible();
   await page.mouse.move(target?.x ?? 0, (target?.y ?? 0) + 50, { steps: 20 });
   await page.mouse.up();
 

@@ -21,7 +21,7 @@ async function createDeckTemplate(account: TestAccount): Promise<string> {
     tasks: [BOARDS, STAIN],
     updatedAt: new Date().toISOString(),
   };
-  return (await api.putTemplate({ ...account.forId(randomUUID()), body })).data.id;
+  return (await api.putTemplate({ ...account.getOptions(randomUUID()), body })).data.id;
 }
 
 async function openTemplates(page: Page, account: TestAccount): Promise<void> {

@@ -37,7 +37,7 @@ async function createQuotedJob(account: TestAccount): Promise<void> {
     lines,
     updatedAt: getPastTime(0),
   };
-  await api.putQuote({ ...account.forId(randomUUID()), body });
+  await api.putQuote({ ...account.getOptions(randomUUID()), body });
 }
 
 async function createFlaggedJob(account: TestAccount): Promise<void> {

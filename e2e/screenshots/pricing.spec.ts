@@ -142,8 +142,11 @@ test('quote builder', async ({ page, account }) => {
   const [toilet] = await account.listItems(jobId);
   const updatedAt = new Date().toISOString();
   const faucet = { ...toilet!, description: 'Replace faucet', updatedAt };
-  await putItem({ ...account.forId(toilet!.id), body: { ...toilet!, quantity: 2, updatedAt } });
-  await putItem({ ...account.forId(randomUUID()), body: faucet });
+  await putItem({
+    ...account.getOptions(toilet!.id),
+    body: { ...toilet!, quantity: 2, updatedAt },
+  });
+  await putItem({ ...account.getOptions(randomUUID()), body: faucet });
   await account.approveJob(jobId);
   await page.reload();
   await expect(page.getByText('Approved').first()).toBeVisible();
@@ -174,7 +177,7 @@ test('a scope that another phone edits while its quote is open', async ({ page, 
   await page.context().setOffline(true);
   const [walls] = await account.listItems(jobId);
   const body = { ...walls!, quantity: 520, updatedAt: new Date().toISOString() };
-  await putItem({ ...account.forId(walls!.id), body });
+  await putItem({ ...account.getOptions(walls!.id), body });
   await page.context().setOffline(false);
   await expect(page.getByText('The scope is back in review')).toBeVisible();
   await captureScreen(page, 'quote-back-in-review');

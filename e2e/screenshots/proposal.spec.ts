@@ -173,7 +173,7 @@ test('outdated quote', async ({ page, account }) => {
   const jobId = await createApprovedJob(account);
   await addQuote(account, jobId, UNIT_PRICES);
   const [item] = await account.listItems(jobId);
-  await deleteItem(account.forId(item?.id ?? ''));
+  await deleteItem(account.getOptions(item?.id ?? ''));
   await account.approveJob(jobId);
   await openPreview(page, account);
   await captureScreen(page, 'proposal-outdated-quote');
@@ -184,7 +184,7 @@ test('scope edited after the preview', async ({ page, account }) => {
   await openPreview(page, account);
   await waitForPages(page);
   const [item] = await account.listItems(jobId);
-  await deleteItem(account.forId(item?.id ?? ''));
+  await deleteItem(account.getOptions(item?.id ?? ''));
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Review scope')).toBeVisible();
   await captureScreen(page, 'proposal-unapproved');

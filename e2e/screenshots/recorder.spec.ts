@@ -134,7 +134,7 @@ test('upload', async ({ page, context, account }) => {
   await captureState(page, 'Not uploaded', 'jobs-refused');
 
   await getButton(page, 'Choose what to do').click();
-  await deleteJob(account.forId(jobId));
+  await deleteJob(account.getOptions(jobId));
   await getButton(page, 'Retry').click();
   await captureState(page, 'This recording needs a job', 'processing-orphaned');
   await getButton(page, 'Back').click();

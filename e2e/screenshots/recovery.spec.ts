@@ -9,7 +9,7 @@ test('a job that another phone deletes while it is open', async ({ page, account
   const jobId = await account.createJob({}, [{}]);
   await openScope(page, account);
   await page.context().setOffline(true);
-  await deleteJob(account.forId(jobId));
+  await deleteJob(account.getOptions(jobId));
   await page.context().setOffline(false);
   await expect(page.getByText('This job was deleted')).toBeVisible();
   await captureScreen(page, 'scope-deleted');

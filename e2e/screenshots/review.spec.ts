@@ -128,7 +128,7 @@ test('approved and sent', async ({ page, account }) => {
   await getButton(page, 'Approve').click();
   await captureScreen(page, 'scope-approved');
   const body = { proposalId: randomUUID(), recipientEmail: 'dana@example.com', message: '' };
-  await sendProposal({ ...account.forId(jobId), body });
+  await sendProposal({ ...account.getOptions(jobId), body });
   await openScope(page, account);
   await expect(getButton(page, 'See revisions')).toBeVisible();
   await captureScreen(page, 'scope-sent');
@@ -155,7 +155,7 @@ test('quote, current and out of date', async ({ page, account }) => {
   }));
   const { scopeHash, updatedAt } = await account.getJob(jobId);
   await putQuote({
-    ...account.forId(randomUUID()),
+    ...account.getOptions(randomUUID()),
     body: {
       jobId,
       kind: 'quote',
@@ -181,7 +181,7 @@ test('refused approval', async ({ page, account }) => {
   await openScope(page, account);
   await page.context().setOffline(true);
   await getButton(page, 'Approve').click();
-  await deleteItem(account.forId(item?.id ?? ''));
+  await deleteItem(account.getOptions(item?.id ?? ''));
   await page.context().setOffline(false);
   await expect(getButton(page, 'Dismiss')).toBeVisible();
   await captureScreen(page, 'scope-approval-refused');

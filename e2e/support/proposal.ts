@@ -38,7 +38,7 @@ export async function addQuote(
     }));
   const scopeHash = computeScopeHash(items);
   const body = { jobId, lines, scopeHash, taxRatePct: 8, updatedAt: new Date().toISOString() };
-  await putQuote({ ...account.forId(randomUUID()), body });
+  await putQuote({ ...account.getOptions(randomUUID()), body });
 }
 
 /** Launches the app and opens the scope of the job whose card shows `jobTitle`. */

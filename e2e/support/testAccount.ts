@@ -41,7 +41,7 @@ export class TestAccount {
 
   async createRate(fields: Omit<api.RateRequest, 'updatedAt'>): Promise<api.Rate> {
     const body = { ...fields, updatedAt: getTimestamp() };
-    return (await api.putRate({ ...this.forId(randomUUID()), body })).data;
+    return (await api.putRate({ ...this.getOptions(randomUUID()), body })).data;
   }
 
   /** With `items`, the job is in review. Without, it has not been recorded. */
@@ -52,12 +52,12 @@ export class TestAccount {
     const jobId = randomUUID();
     const customer = { customerName: 'Dana Ortiz', customerEmail: createEmail() };
     const times = { createdAt: getTimestamp(), updatedAt: getTimestamp() };
-    await api.putJob({ ...this.forId(jobId), body: { ...customer, ...times, ...fields } });
-    if (items) await api.startManualScope(this.forId(jobId));
+    await api.putJob({ ...this.getOptions(jobId), body: { ...customer, ...times, ...fields } });
+    if (items) await api.startManualScope(this.getOptions(jobId));
     for (const [sortOrder, item] of (items ?? []).entries()) {
       const defaults = { area: 'Kitchen', trade: 'Painting', description: 'Paint walls' };
       const body = { ...defaults, jobId, sortOrder, updatedAt: getTimestamp(), ...item };
-      await api.putItem({ ...this.forId(randomUUID()), body });
+      await api.putItem({ ...this.getOptions(randomUUID()), body });
     }
     return jobId;
   }
@@ -66,23 +66,27 @@ export class TestAccount {
   async uploadRecording(jobId: string, audio: string | Blob): Promise<void> {
     const file =
       typeof audio === 'string' ? new Blob([await readFile(getAudioPath(audio))]) : audio;
-    await api.uploadRecording({ ...this.forId(jobId), body: { recordingId: randomUUID(), file } });
+    await api.uploadRecording({
+      ...this.getOptions(jobId),
+      body: { recordingId: randomUUID(), file },
+    });
   }
 
   async getJob(jobId: string): Promise<api.JobDetail> {
-    return (await api.getJob(this.forId(jobId))).data;
+    return (await api.getJob(this.getOptions(jobId))).data;
   }
 
   async listItems(jobId: string): Promise<api.ScopeItem[]> {
-    return (await api.listJobItems(this.forId(jobId))).data;
+    return (await api.listJobItems(this.getOptions(jobId))).data;
   }
 
   async approveJob(jobId: string): Promise<void> {
     const { scopeHash } = await this.getJob(jobId);
-    await api.approveJob({ ...this.forId(jobId), body: { scopeHash } });
+    await api.approveJob({ ...this.getOptions(jobId), body: { scopeHash } });
   }
 
-  forId(id: string): { client: Client; path: { id: string } } {
+  /** Returns the options of a generated function whose route has this `id`. */
+  getOptions(id: string): { client: Client; path: { id: string } } {
     return { client: this.client, path: { id } };
   }
 }
