@@ -46,7 +46,7 @@ function NoMissedLines({ onShowScope }: Pick<TranscriptProps, 'onShowScope'>): R
       <EmptyState
         illustration="scope"
         title="No missed lines found"
-        message="Every line that sounded like work has an item."
+        message="Nothing else sounded like work."
         action={{ label: 'Back to scope', onPress: onShowScope }}
       />
     </ScrollContent>
