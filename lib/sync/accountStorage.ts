@@ -7,6 +7,14 @@ const FORMAT_VERSION = 1;
 
 type StorageDevice = Pick<DeviceServices, 'textFiles' | 'keyValueStorage'>;
 
+/** iOS throws on reading a file that ends inside a character, which an ASCII file cannot do. */
+function formatAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 function parseJson<T>(text: string | null, onDamage?: () => void): T | null {
   if (text === null) return null;
   try {
@@ -38,7 +46,7 @@ export class AccountStorage {
   }
 
   writeJson(name: string, value: unknown): void {
-    this.device.textFiles.write(this.getPath(name), JSON.stringify(value));
+    this.device.textFiles.write(this.getPath(name), formatAsciiJson(value));
   }
 
   moveJson(sourceName: string, destinationName: string): void {

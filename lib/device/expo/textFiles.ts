@@ -16,20 +16,11 @@ function finishInterruptedWrite(path: string): void {
   if (completeFile.exists) completeFile.moveSync(getFile(path), { overwrite: true });
 }
 
-function readText(file: File): string {
-  try {
-    return file.textSync();
-  } catch {
-    // iOS throws for a file that was truncated inside a character. An I/O error throws again here.
-    return new TextDecoder().decode(file.bytesSync());
-  }
-}
-
 export const expoTextFiles: TextFiles = {
   read(path) {
     finishInterruptedWrite(path);
     const file = getFile(path);
-    return file.exists ? readText(file) : null;
+    return file.exists ? file.textSync() : null;
   },
 
   write(path, text) {
