@@ -7,6 +7,8 @@ import { browserAudioFiles, writeAudio } from './audioFiles';
 const FLUSH_INTERVAL_MS = 1000;
 /** Dispatching this event on the window stands for an incoming call. */
 const CALL_EVENT = 'phonecall';
+/** Setting this key in `sessionStorage` stands for turning the app's notifications off. */
+const NOTIFICATIONS_DENIED_KEY = 'notificationsDenied';
 
 function openMicrophone(): Promise<MediaStream> {
   // Voice processing is made for calls, and distorts speech for the recognizer.
@@ -80,9 +82,12 @@ async function requestMicrophone(): Promise<boolean> {
 
 export const browserRecordingDevice: RecordingDevice = {
   files: browserAudioFiles,
-  requiresNotifications: false,
+  requiresNotifications: navigator.userAgent.includes('Android'),
   prepareCapture,
-  requestPermissions: async () => ({ microphone: await requestMicrophone(), notifications: true }),
+  requestPermissions: async () => ({
+    microphone: await requestMicrophone(),
+    notifications: !sessionStorage.getItem(NOTIFICATIONS_DENIED_KEY),
+  }),
   openSettings: () => alert('On a phone, this opens the app’s settings.'),
   showNotification: ({ title, body }) => console.info(`Notification: ${title}. ${body}`),
   dismissNotification: () => undefined,

@@ -69,3 +69,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize(MEDIUM);
   await writeContactSheet(page, images, `${directory}.png`);
 }
+
+/** Captures the screen once it shows `text`. */
+export async function captureState(page: Page, text: string, name: string): Promise<void> {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}
