@@ -37,13 +37,16 @@ function describeDuration(durationSec: number): string {
   return `${minutes} ${formatCount(durationSec % 60, 'second')} recorded`;
 }
 
-function RecorderVisual({ phase }: { phase: RecorderPhase }): ReactElement | null {
+function RecorderVisual({
+  phase,
+  hasTips,
+}: Pick<RecorderDisplayProps, 'phase' | 'hasTips'>): ReactElement | null {
   const isShort = useIsShortWindow();
   const [hasLevels, setHasLevels] = useState(false);
   if (phase === 'recording' && !hasLevels) setHasLevels(true);
 
-  if (phase === 'ready') return <RecordingTips />;
-  if (hasLevels) {
+  if (hasTips) return <RecordingTips />;
+  if (hasLevels && phase !== 'ready') {
     return (
       <View className="max-h-56 min-h-10 grow">
         <LevelMeter isLive={phase === 'recording'} />
@@ -53,7 +56,7 @@ function RecorderVisual({ phase }: { phase: RecorderPhase }): ReactElement | nul
   // The levels of audio from before this screen opened are unknown, and a flat meter means silence.
   return isShort ? null : (
     <View className="items-center">
-      <Illustration name="microphone" width={200} />
+      <Illustration name="microphone" width={180} />
     </View>
   );
 }
@@ -63,6 +66,7 @@ interface RecorderDisplayProps {
   /** Shown unless `phase` is `recording`. */
   savedDurationMs: number;
   isFinished: boolean;
+  hasTips: boolean;
 }
 
 /** The state, the timer and the level meter, in a card that fills the free height. */
@@ -70,6 +74,7 @@ export function RecorderDisplay({
   phase,
   savedDurationMs,
   isFinished,
+  hasTips,
 }: RecorderDisplayProps): ReactElement {
   const isLive = phase === 'recording';
   const durationSec = useRecorderState(({ durationMs }) =>
@@ -85,7 +90,7 @@ export function RecorderDisplay({
           {formatDuration(durationSec)}
         </Text>
       </View>
-      <RecorderVisual phase={phase} />
+      <RecorderVisual phase={phase} hasTips={hasTips} />
       <Text color="muted" className="px-3 text-center">
         {HINTS[phase]}
       </Text>

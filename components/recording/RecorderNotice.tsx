@@ -32,13 +32,13 @@ const PAUSE_NOTICES: Record<PauseReason, Notice | null> = {
   },
   failed: {
     variant: 'error',
-    title: 'Recording stopped unexpectedly',
+    title: 'Recording stopped early',
     message: 'What you recorded is saved. Tap Resume.',
   },
   emptyChunk: {
     variant: 'error',
     title: 'The last part didn’t record',
-    message: 'Everything before it is saved. Resume and say it again, or finish.',
+    message: 'The rest is saved. Resume and say it again, or finish.',
   },
 };
 

@@ -38,6 +38,7 @@ export function RecorderPanel(props: RecorderPanelProps): ReactElement {
         {isUnfinished && <RecorderNotice recording={recording} isLive={isLive} />}
         <RecorderDisplay
           phase={phase}
+          hasTips={phase === 'ready' && !isUnfinished}
           isFinished={recording?.status === 'queued'}
           savedDurationMs={recording ? getDurationMs(recording) : 0}
         />

@@ -130,7 +130,7 @@ test('recorder with a failing microphone', async ({ page, account }) => {
     Cache.prototype.delete = () => Promise.reject(new Error('The file could not be moved.'));
   });
   await getButton(page, 'Pause').click();
-  await captureState(page, 'Recording stopped unexpectedly', 'recorder-failed');
+  await captureState(page, 'Recording stopped early', 'recorder-failed');
 });
 
 for (const [userAgent, text] of [
