@@ -10,21 +10,17 @@ import { showToast } from '@/components/ui/Toast';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import { useSession } from '@/hooks/useSession';
 import { useIsOnline } from '@/hooks/useSyncStatus';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { deleteAccount } from '@/lib/api/generated';
 import type { ScreenProps } from '@/types/navigation';
 import { passwordConfirmationSchema } from '@/utils/credentials';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
-  const { api } = useWorkspace();
-  const { eraseLocalAccount } = useSession();
+  const { deleteAccount } = useSession();
   const isOnline = useIsOnline();
   const { form, isSubmitting, submitForm } = useRequestForm({
     schema: passwordConfirmationSchema,
     defaultValues: { password: '' },
-    async sendRequest(body) {
-      await deleteAccount({ client: api.client, body });
-      await eraseLocalAccount();
+    async sendRequest({ password }) {
+      await deleteAccount(password);
       showToast({ title: 'Your account was deleted' });
     },
   });

@@ -1,6 +1,7 @@
 import { seedJob } from '@/dev/testing/factories';
 import { createSignedInPhone } from '@/dev/testing/signedInPhone';
 import { launchWorkspace } from '@/jest/launchWorkspace';
+import { flushPromises } from '@/jest/timers';
 import { getAccount } from '@/lib/api/generated';
 
 const HOUR_MS = 3_600_000;
@@ -15,6 +16,13 @@ async function signIn(sessionStore, phone, account) {
   phone.device.isOnline.setValue(true);
   await workspace.sync.syncNow();
   return workspace;
+}
+
+async function revokeSession(phone, sync) {
+  phone.api.sessions.clear();
+  advanceClock(HOUR_MS);
+  await expect(sync.syncNow()).rejects.toThrow();
+  await flushPromises();
 }
 
 test('the app starts signed in with no network and an expired access token', async () => {
@@ -64,10 +72,8 @@ test('the contractor stays signed in when the reply to a refresh is lost', async
 test('a revoked session ends as expired', async () => {
   const { phone } = await createSignedInPhone();
   const { sync, sessionStore } = await launchWorkspace(phone);
-  phone.api.sessions.clear();
-  advanceClock(HOUR_MS);
 
-  await expect(sync.syncNow()).rejects.toThrow();
+  await revokeSession(phone, sync);
 
   expect(sessionStore.getState().session).toEqual({ status: 'signedOut', hasExpired: true });
 });
@@ -99,14 +105,76 @@ test('another account on the same phone sees and sends nothing of the first', as
   expect(otherAccount.list('job')).toEqual([]);
 });
 
-test('erasing the account leaves nothing on the phone', async () => {
+test('deleting the account leaves nothing on the phone', async () => {
   const { phone, account } = await createSignedInPhone();
   seedJob(account);
   const { sessionStore } = await launchWorkspace(phone);
 
-  await sessionStore.getState().eraseLocalAccount();
+  await sessionStore.getState().deleteAccount(account.password);
 
   expect(phone.device.textFiles.files.size).toBe(0);
   expect(await phone.device.keyValueStorage.getAllKeys()).toEqual([]);
   expect(await phone.device.secureStorage.read('session')).toBeNull();
+});
+
+describe('a request to delete the account that gets no reply', () => {
+  async function requestDeletion({ reachesServer }) {
+    const { phone, account } = await createSignedInPhone();
+    const workspace = await launchWorkspace(phone);
+    if (reachesServer) phone.network.loseNextReply(/DELETE \/account/);
+    else phone.network.interceptOnce(/DELETE \/account/, () => Promise.reject(new Error('Lost.')));
+    const deletion = workspace.sessionStore.getState().deleteAccount(account.password);
+    await expect(deletion).rejects.toThrow('No network');
+    return { phone, ...workspace };
+  }
+
+  test('erases the phone once the server no longer knows the session', async () => {
+    const { phone, sync } = await requestDeletion({ reachesServer: true });
+
+    sync.requestSync();
+    await flushPromises();
+
+    expect(phone.device.textFiles.files.size).toBe(0);
+  });
+
+  test('erases the phone also after a restart', async () => {
+    const { phone, sessionStore } = await requestDeletion({ reachesServer: true });
+    await sessionStore.getState().suspendSession();
+
+    await sessionStore.getState().restoreSession();
+    await flushPromises();
+
+    expect(phone.device.textFiles.files.size).toBe(0);
+  });
+
+  test('is forgotten when a renewal shows that the account still exists', async () => {
+    const { phone, sync } = await requestDeletion({ reachesServer: false });
+    advanceClock(HOUR_MS);
+    await sync.syncNow();
+
+    await revokeSession(phone, sync);
+
+    expect(phone.device.textFiles.files.size).toBeGreaterThan(0);
+  });
+});
+
+test('after a refused deletion, a revoked session leaves the data on the phone', async () => {
+  const { phone } = await createSignedInPhone();
+  const { sync, sessionStore } = await launchWorkspace(phone);
+  await expect(sessionStore.getState().deleteAccount('wrong')).rejects.toThrow('Wrong password.');
+
+  await revokeSession(phone, sync);
+
+  expect(phone.device.textFiles.files.size).toBeGreaterThan(0);
+});
+
+test('a deletion that is asked of a revoked session leaves the data on the phone', async () => {
+  const { phone, account } = await createSignedInPhone();
+  const { sessionStore } = await launchWorkspace(phone);
+  phone.api.sessions.clear();
+
+  await expect(sessionStore.getState().deleteAccount(account.password)).rejects.toThrow();
+  await flushPromises();
+
+  expect(phone.device.textFiles.files.size).toBeGreaterThan(0);
 });

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createAccountApi } from '@/lib/api/accountApi';
-import type { AuthTokens } from '@/lib/api/generated';
+import { ApiError } from '@/lib/api/apiError';
+import { deleteAccount, type AuthTokens } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 import { createAnonymousClient } from '@/lib/api/httpClient';
 import type { AppServices } from '@/lib/appServices';
@@ -32,8 +33,8 @@ export interface SessionState {
   startSession(tokens: AuthTokens, options?: { isNewAccount: boolean }): Promise<void>;
   /** Keeps the outbox and unsent audio for this account's next sign-in. */
   signOut(): Promise<void>;
-  /** Signs out and removes the account's data from the phone. */
-  eraseLocalAccount(): Promise<void>;
+  /** Deletes the account on the server, then signs out and removes its data from the phone. */
+  deleteAccount(password: string): Promise<void>;
   /** Stops all background work and leaves the stored session for `restoreSession`. */
   suspendSession(): Promise<void>;
 }
@@ -42,22 +43,17 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
   const { device } = services;
   const { secureStorage } = device;
   const anonymousClient = createAnonymousClient(services);
-  /** Outlives its session, which a sync can find revoked while the account is being deleted. */
-  let lastWorkspace: Workspace | null = null;
 
   return createStore<SessionState>((set, get) => {
     async function openSession(storedSession: StoredSession, isNewAccount = false): Promise<void> {
+      const storage = new AccountStorage(device, storedSession.authSubject);
       const tokens = new TokenManager(storedSession, {
         anonymousClient,
         secureStorage,
-        onSessionExpired: () => void endSession({ hasExpired: true }),
+        onSessionExpired: ({ isDeletionPending }) =>
+          void (isDeletionPending ? eraseAccount(storage) : endSession({ hasExpired: true })),
       });
-      const workspace = await loadWorkspace(
-        createAccountApi(services, tokens),
-        new AccountStorage(device, storedSession.authSubject),
-        device,
-      );
-      lastWorkspace = workspace;
+      const workspace = await loadWorkspace(createAccountApi(services, tokens), storage, device);
       await replaceSession({ status: 'signedIn', workspace, tokens, isNewAccount });
       workspace.sync.start(device);
       workspace.recording.start();
@@ -77,6 +73,11 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
         replaceSession({ status: 'signedOut', hasExpired }),
         removeStoredSession(secureStorage),
       ]);
+    }
+
+    async function eraseAccount(storage: AccountStorage): Promise<void> {
+      await endSession({ hasExpired: false });
+      await storage.erase();
     }
 
     return {
@@ -106,9 +107,19 @@ export function createSessionStore(services: AppServices): StoreApi<SessionState
         if (session.status === 'signedIn') session.tokens.revokeSession().catch(() => undefined);
       },
 
-      async eraseLocalAccount() {
-        await endSession({ hasExpired: false });
-        await lastWorkspace?.storage.erase();
+      async deleteAccount(password) {
+        const { session } = get();
+        if (session.status !== 'signedIn') return;
+        const { tokens, workspace } = session;
+        await tokens.markDeletionPending();
+        try {
+          await deleteAccount({ client: workspace.api.client, body: { password } });
+        } catch (error) {
+          const isRefused = error instanceof ApiError && error.status !== null;
+          if (isRefused) await tokens.clearDeletionPending();
+          throw error;
+        }
+        await eraseAccount(workspace.storage);
       },
 
       suspendSession: () => replaceSession({ status: 'loading' }),

@@ -186,10 +186,10 @@ describe('the end of a session', () => {
     expect(microphone.notification?.title).toBe('Recording paused');
   });
 
-  test('erasing the account while recording leaves no file', async () => {
-    const { phone, workspace } = await launchRecordingService();
+  test('deleting the account while recording leaves no file', async () => {
+    const { phone, account, workspace } = await launchRecordingService();
     await recordAudio(phone, workspace);
-    await workspace.sessionStore.getState().eraseLocalAccount();
+    await workspace.sessionStore.getState().deleteAccount(account.password);
     await flushPromises();
     expect([...phone.device.textFiles.files.keys()]).toEqual([]);
   });

@@ -10,6 +10,8 @@ export interface StoredSession extends AuthTokens {
   authSubject: string;
   /** When the access token expires by this phone's clock, which may differ from the server's. */
   expiresAtMs: number;
+  /** True while a request to delete the account has no answer. A renewal drops it. */
+  isDeletionPending?: boolean;
 }
 
 export function createStoredSession({ accessToken, refreshToken }: AuthTokens): StoredSession {

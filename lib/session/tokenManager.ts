@@ -10,7 +10,7 @@ interface TokenManagerOptions {
   anonymousClient: Client;
   secureStorage: SecureStorage;
   /** Called when the server refuses the refresh token. */
-  onSessionExpired: () => void;
+  onSessionExpired: (session: StoredSession) => void;
 }
 
 /** Holds one session's tokens and renews them, one request at a time. */
@@ -37,6 +37,16 @@ export class TokenManager {
     return this.renewal;
   }
 
+  /** Renews first, so that a session that was already revoked cannot pass for a deleted account. */
+  async markDeletionPending(): Promise<void> {
+    await this.renewAccessToken(this.session.accessToken);
+    await this.saveSession({ ...this.session, isDeletionPending: true });
+  }
+
+  clearDeletionPending(): Promise<void> {
+    return this.saveSession({ ...this.session, isDeletionPending: false });
+  }
+
   /** Stops a renewal in flight from storing this session over a later one. */
   close(): void {
     this.isClosed = true;
@@ -48,19 +58,27 @@ export class TokenManager {
   }
 
   private async requestTokens(): Promise<string> {
-    const { anonymousClient, secureStorage, onSessionExpired } = this.options;
+    const { anonymousClient, onSessionExpired } = this.options;
+    let session: StoredSession;
     try {
       const body = { refreshToken: this.session.refreshToken };
       const { data } = await refreshTokens({ client: anonymousClient, body });
-      this.session = createStoredSession(data);
+      session = createStoredSession(data);
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401 && !this.isClosed) onSessionExpired();
+      if (error instanceof ApiError && error.status === 401 && !this.isClosed) {
+        onSessionExpired(this.session);
+      }
       // A refused renewal says nothing about the request that was waiting for it.
       throw error instanceof ApiError && error.isRejection
         ? new ApiError(error.message, error.code, null)
         : error;
     }
-    if (!this.isClosed) await writeStoredSession(secureStorage, this.session);
-    return this.session.accessToken;
+    await this.saveSession(session);
+    return session.accessToken;
+  }
+
+  private async saveSession(session: StoredSession): Promise<void> {
+    this.session = session;
+    if (!this.isClosed) await writeStoredSession(this.options.secureStorage, session);
   }
 }

@@ -61,6 +61,9 @@ export const accountRoutes: Routes = {
       throw new ErrorReply(401, 'invalid_credentials', message, { password: [message] });
     }
     api.accounts.delete(account.id);
+    for (const [refreshToken, owner] of api.sessions) {
+      if (owner === account) api.sessions.delete(refreshToken);
+    }
   },
 
   'POST /profile/logo': ({ account }) => saveLogoUrl(account, '/logos/signed'),
