@@ -87,6 +87,26 @@ test('a recording whose job was lost with the outbox is offered as a new job', a
   await flushPromises();
 
   expect(recording.repository.recordings).toMatchObject([
-    { status: 'orphaned', chunks: [{ durationMs: 1_200_000 }] },
+    {
+      status: 'orphaned',
+      failureReason: 'Its job no longer exists.',
+      chunks: [{ durationMs: 1_200_000 }],
+    },
   ]);
+});
+
+test('audio that another account left open is not offered after a power loss', async () => {
+  const { phone, account, workspace } = await recordTwentyMinutes();
+  jest.spyOn(phone.device.recording.files, 'move').mockRejectedValueOnce(new Error('I/O error.'));
+  const { signOut, startSession } = workspace.sessionStore.getState();
+  await signOut();
+  const otherAccount = phone.api.createAccount('other@example.com', account.password);
+  await startSession(phone.api.issueTokens(otherAccount));
+  const otherWorkspace = workspace.sessionStore.getState().session.workspace;
+  jest.advanceTimersByTime(60_000);
+  await recordAudio(phone, otherWorkspace, { durationSec: 25 });
+
+  const { recording } = await restartAfterPowerLoss(phone, otherWorkspace);
+
+  expect(recording.repository.recordings.map(getDurationMs)).toEqual([25_000]);
 });

@@ -7,6 +7,7 @@ import { BackedUpFile } from '../sync/backedUpFile';
 import { pickJobDetails, type Chunk, type LocalRecording } from './localRecording';
 
 const FILE_NAME = 'recordings';
+const FOREIGN_CAPTURES_FILE_NAME = 'foreign-captures';
 
 /** Audio whose job is unknown. As an open chunk, it is moved and measured like a recovered one. */
 function createOrphanedRecording(capturePath: string): LocalRecording {
@@ -43,6 +44,7 @@ export class RecordingRepository {
     const { value, isOutdated } = repository.stateFile.read();
     repository.store.setState({ recordings: value ?? [] });
     if (isOutdated) await repository.addUnlistedAudio();
+    else await repository.storeForeignCapturePaths().catch(() => undefined);
     // A recording that cannot be checked now stays as it is, and must not keep the app closed.
     for (const { id } of repository.recordings) await repository.recover(id).catch(() => undefined);
     return repository;
@@ -116,17 +118,35 @@ export class RecordingRepository {
 
   /** Adds a recording for each audio file that only a damaged version of the state listed. */
   private async addUnlistedAudio(): Promise<void> {
-    const { captureDirectory } = this.files;
-    const names = [
-      ...(await this.files.listCaptureNames(this.storage.directory)),
-      ...(await this.files.listCaptureNames(captureDirectory)),
+    const foreignPaths = this.readForeignCapturePaths();
+    const unlistedPaths = [
+      ...(await this.findUnlistedCapturePaths(this.storage.directory)),
+      ...(await this.findUnlistedCapturePaths(this.files.captureDirectory)),
     ];
+    const ownPaths = unlistedPaths.filter((path) => !foreignPaths.includes(path));
+    this.publish([...this.recordings, ...ownPaths.map(createOrphanedRecording)]);
+  }
+
+  /** All accounts share the capture directory, so what an intact state lacks there is another's. */
+  private async storeForeignCapturePaths(): Promise<void> {
+    const paths = await this.findUnlistedCapturePaths(this.files.captureDirectory);
+    const storedPaths = this.readForeignCapturePaths();
+    if (paths.some((path) => !storedPaths.includes(path))) {
+      this.storage.writeJson(FOREIGN_CAPTURES_FILE_NAME, paths);
+    }
+  }
+
+  private readForeignCapturePaths(): string[] {
+    return this.storage.readJson<string[]>(FOREIGN_CAPTURES_FILE_NAME) ?? [];
+  }
+
+  /** Returns the path that the microphone wrote to, for each unlisted audio file in `directory`. */
+  private async findUnlistedCapturePaths(directory: string): Promise<string[]> {
+    const names = await this.files.listCaptureNames(directory);
     const listedPaths = this.recordings.flatMap((recording) => this.listChunkPaths(recording));
-    const unlistedRecordings = names
-      .map((name) => `${captureDirectory}/${name}`)
-      .filter((capturePath) => !listedPaths.includes(this.getChunkPath(capturePath)))
-      .map(createOrphanedRecording);
-    this.publish([...this.recordings, ...unlistedRecordings]);
+    return names
+      .map((name) => `${this.files.captureDirectory}/${name}`)
+      .filter((capturePath) => !listedPaths.includes(this.getChunkPath(capturePath)));
   }
 
   private async recover(id: string): Promise<void> {

@@ -17,9 +17,10 @@ interface UploadContext {
   onProgress(fraction: number): void;
 }
 
-const JOB_DELETED: UploadOutcome = {
+// Deleted on another phone, or lost with this phone's outbox in a power loss.
+const JOB_MISSING: UploadOutcome = {
   status: 'orphaned',
-  failureReason: 'Its job was deleted on another phone.',
+  failureReason: 'Its job no longer exists.',
 };
 const JOB_TAKEN: UploadOutcome = {
   status: 'orphaned',
@@ -32,8 +33,8 @@ const CHECKSUM_MISMATCH: UploadOutcome = {
 };
 
 const OUTCOMES_BY_ERROR_CODE: Partial<Record<string, UploadOutcome>> = {
-  not_found: JOB_DELETED,
-  deleted: JOB_DELETED,
+  not_found: JOB_MISSING,
+  deleted: JOB_MISSING,
   recording_exists: JOB_TAKEN,
 };
 
@@ -42,7 +43,7 @@ export async function uploadRecording(
   recording: LocalRecording,
   { api, repository, job, signal, onProgress }: UploadContext,
 ): Promise<UploadOutcome> {
-  if (!job) return JOB_DELETED;
+  if (!job) return JOB_MISSING;
   try {
     return await repository.withJoinedAudio(recording, async ({ file, md5 }) => {
       const receipt = await api.uploadFile<RecordingReceipt>(`/jobs/${job.id}/recording`, {
