@@ -52,6 +52,7 @@ export const COMPOUND_WORDS: ReadonlyMap<string, string> = new Map([
     'garage door',
     'handheld shower',
     'laundry tub',
+    'luxury vinyl',
     'medicine cabinet',
     'patio door',
     'pocket door',
@@ -61,9 +62,12 @@ export const COMPOUND_WORDS: ReadonlyMap<string, string> = new Map([
     'storm door',
     'water heater',
   ].map((pair) => [pair, pair] as const),
+  // "Light" is no paint word by itself, as it also names a fixture.
+  ...['blue', 'brown', 'gray', 'green', 'grey'].map((color) => [`light ${color}`, color] as const),
   ['back house', 'exterior'],
   ['front house', 'exterior'],
   ['garbage disposal', 'disposal'],
+  ['luxury vinyl plank', 'lvp'],
   ['rip out', 'tearout'],
   ['side house', 'exterior'],
   ['tear off', 'tearout'],
@@ -129,21 +133,23 @@ function createWordSet(text: string): ReadonlySet<string> {
 }
 
 /** Words that leave the price of any work the same. */
-export const NEUTRAL_WORDS = createWordSet('be decided fixture ft lin selection sq tbd unit work');
+export const NEUTRAL_WORDS = createWordSet(
+  'be decided fixture ft lin or selection sq tbd unit work',
+);
 
 /** Colors and sheens, which leave the price of painting the same. */
 export const PAINT_WORDS = createWordSet(`
-  beige black blue brown charcoal color cream eggshell flat gloss gray green grey ivory matte navy
-  off red sage satin semi tan warm white yellow
+  almond beige black blue bright brown charcoal color cream dark eggshell flat gloss gray green
+  greige grey ivory matte navy off pale pink red sage satin semi tan taupe teal warm white yellow
 `);
 
 /** Reasons for the work, which leave its price the same in every trade but painting. */
 export const CONDITION_WORDS = createWordSet(`
-  bad broken chipped clogged corroded cracked damaged dead dripping failed leaking leaky loose
-  rotted rotten rusted rusty worn
+  bad bent broken chipped clogged corroded cracked damaged dead dripping failed fogged foggy leaking
+  leaky loose rotted rotten rusted rusty squeaky sticking swollen torn warped wobbly worn
 `);
 
-/** What a rate means unless it says otherwise. */
+/** What a rate or an item means unless it says otherwise. */
 export const DEFAULT_WORDS: ReadonlySet<string> = new Set(['2 coat', 'interior']);
 
 /** A rate that names no room covers work in any of these. */

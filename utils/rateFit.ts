@@ -132,14 +132,11 @@ export function describesSameWork(item: ItemWork, rate: WorkName): boolean {
   // In "Paint bedroom and hall", a room is an object and not a location.
   const isObjectRoom = item.headNouns.some((noun) => ROOM_WORDS.has(noun));
   const uncoveredWords = item.words.filter(
-    (word) =>
-      !rate.words.includes(word) &&
-      !DEFAULT_WORDS.has(word) &&
-      (isObjectRoom || !ROOM_WORDS.has(word)),
+    (word) => !rate.words.includes(word) && (isObjectRoom || !ROOM_WORDS.has(word)),
   );
   const differingWords = [...uncoveredWords, ...listUnsharedWords(rate, item, item.areaWords)];
   return (
-    !differingWords.some((word) => mayChangePrice(word, item)) &&
+    !differingWords.some((word) => !DEFAULT_WORDS.has(word) && mayChangePrice(word, item)) &&
     hasEquivalentAction(item, rate) &&
     !isInteriorRateForExteriorItem(item, rate)
   );

@@ -86,7 +86,13 @@ describe('a sole candidate', () => {
     ['Painting', 'Interior walls', 'Paint walls'],
     ['Painting', 'Paint ceiling', 'Paint ceiling flat white, two coats'],
     ['Painting', 'Paint walls white', 'Paint walls sage green, color to be decided'],
+    ['Painting', 'Paint walls', 'Paint walls, light gray, eggshell'],
+    ['Painting', 'Paint walls', 'Paint walls, greige or taupe'],
+    ['Painting', 'Paint walls, 2 coats', 'Paint walls'],
+    ['Carpentry', 'Replace door', 'Replace warped door'],
+    ['Cabinets', 'Install 30" vanity', 'Install new 30-inch vanity'],
     ['Flooring', 'Install LVP', 'Install vinyl plank flooring'],
+    ['Flooring', 'Install LVP', 'Install luxury vinyl plank flooring'],
     ['Tile', 'Backsplash', 'Install tile backsplash'],
   ])('in %s, "%s" prices "%s" without a question', (trade, name, description) => {
     expect(matchItem([name], description, { trade })).toEqual({ name, needsCheck: false });
@@ -107,6 +113,7 @@ describe('the closest of several candidates needs a check', () => {
     ['Tear off shingles', 'Tear off shingles, 3 layers'],
     ['Paint bedroom', 'Paint bedroom, hall and bathroom'],
     ['Replace roof', 'Replace flat roof'],
+    ['Replace faucet', 'Replace or repair faucet'],
   ])('when "%s" says less than "%s"', (name, description) => expectCheck(name, description));
 
   test.each([

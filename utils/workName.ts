@@ -28,9 +28,10 @@ export interface WorkName {
 }
 
 const TOKEN_PATTERN = /\d+(?:[./]\d+)?|[\p{L}¼-¾]+|[,(&/+]/gu;
+const INCH_MARK_PATTERN = /(\d)["″”]/g;
 const CONJUNCTIONS: ReadonlySet<string> = new Set(['and', '&', '/', '+']);
 
-const COMPOUND_ENDINGS = new Set([...COMPOUND_WORDS.keys()].map((pair) => pair.split(' ')[1]));
+const COMPOUND_ENDINGS = new Set([...COMPOUND_WORDS.keys()].map((pair) => pair.split(' ').at(-1)));
 
 const ACTIONS_BY_WORD = new Map(
   Object.entries(ACTION_WORDS).flatMap(([action, words]) =>
@@ -46,7 +47,8 @@ function getSingular(word: string): string {
 
 export function splitWords(text: string): string[] {
   const words: string[] = [];
-  for (const token of text.toLowerCase().match(TOKEN_PATTERN) ?? []) {
+  const normalizedText = text.toLowerCase().replace(INCH_MARK_PATTERN, '$1 inch ');
+  for (const token of normalizedText.match(TOKEN_PATTERN) ?? []) {
     const singular = getSingular(token);
     const word = WORD_SYNONYMS.get(singular) ?? singular;
     const compound = COMPOUND_ENDINGS.has(word) && COMPOUND_WORDS.get(`${words.at(-1)} ${word}`);
