@@ -56,7 +56,7 @@ export function DraftProposal({ job, sending }: DraftProposalProps): ReactElemen
   const sendBlocker = findSendBlocker(job);
   const isBlocked = previewBlocker !== null || sendBlocker !== null;
   // On a small phone, the failure's banner would otherwise cover the address that it is about.
-  const pageHeightRatio = describeSendFailure(sending.outcome, draft) ? 0.18 : 0.34;
+  const pageHeightRatio = describeSendFailure(sending.outcome, draft) ? 0.18 : 0.3;
 
   // A blocker replaces the refusal that revealed it, which must not return once it is fixed.
   useEffect(() => {

@@ -39,7 +39,7 @@ function PageBand({ caption, children }: PropsWithChildren<{ caption: string }>)
 function PageSkeleton({ pageSize }: { pageSize: PageSize }): ReactElement {
   return (
     <Skeleton label="Loading pages">
-      <View className="gap-2.5 self-center overflow-hidden rounded bg-sheet p-4" style={pageSize}>
+      <View className="gap-2 self-center overflow-hidden rounded bg-sheet p-3" style={pageSize}>
         <SkeletonBlock className="mb-2 h-5 w-2/5" />
         <SkeletonBlock className="mb-2 h-3.5 w-3/5" />
         <SkeletonBlock className="h-2 w-full" />

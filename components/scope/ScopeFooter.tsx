@@ -12,6 +12,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { StickyFooter } from '@/components/ui/StickyFooter';
 import { Text } from '@/components/ui/Text';
 import { hideToast } from '@/components/ui/Toast';
+import { QUOTE_KIND_LABELS } from '@/constants/quoteLabels';
 import { ICON_SIZES } from '@/constants/theme';
 import { useQuote } from '@/hooks/useLocalData';
 import { useActions } from '@/hooks/useWorkspace';
@@ -116,7 +117,7 @@ function ApprovedActions({ job, items }: ScopeProps): ReactElement {
     <>
       {quote && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text color="muted">{quote.kind === 'estimate' ? 'Estimate' : 'Quote'}</Text>
+          <Text color="muted">{QUOTE_KIND_LABELS[quote.kind]}</Text>
           {isOutOfDate ? (
             <StatusChip tone="warning" icon={AlertCircleIcon} label="Out of date" />
           ) : (

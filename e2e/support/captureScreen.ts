@@ -14,7 +14,7 @@ const LARGE = { width: 430, height: 932 };
 /** Runs in the page. Scales every text as the system setting would, through one style tag. */
 function scaleText(scale: number): void {
   const rules = [
-    ...document.querySelectorAll<HTMLElement>('[dir], [dir] > span, input, textarea'),
+    ...document.querySelectorAll<HTMLElement>('[dir], [dir]:not(html) span, input, textarea'),
   ].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.textIndex = String(index);
