@@ -2,17 +2,18 @@
 
 from collections.abc import Sequence
 
+from drafting.builtin.clauses import ROOM
 from drafting.builtin.context import Context
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
 from drafting.builtin.references import is_paintable
 from drafting.builtin.tasks import Task, get_likely_trade
-from drafting.lexicon.entries import Action
+from drafting.lexicon.entries import Action, WorkObject
 from drafting.lexicon.tables import ACTIONS
 from drafting.parsing.sentences import Sentence
 
 SINGLE_VERB_FAMILIES = frozenset(["install", "remove"])
-MAX_VERB_COUNT = 3
+MAX_VERB_COUNT = 4
 NEIGHBOR_COUNT = 6
 PHYSICAL_VERBS = frozenset(
     [
@@ -28,6 +29,7 @@ PHYSICAL_VERBS = frozenset(
         "Clean",
     ]
 )
+FAULTS = frozenset(["leak", "crack", "rot", "chip", "nail pop", "floor squeak", "foundation crack"])
 UNSPOKEN_VERBS = ("Install", "Replace", "Remove", "Paint", "Repair")
 
 
@@ -36,16 +38,24 @@ def is_painting_step(task: Task, mention: Mention, action: Action) -> bool:
     return task.stage == "finish" and action.verb in ("Prime", "Paint") and is_stated
 
 
-def get_spoken_actions(task: Task) -> list[Action]:
-    """Return the actions of the sentence that states the task. Removing and installing replace."""
+def list_stated_actions(task: Task) -> list[Action]:
+    """Return the actions of the sentence that states the task, and any later coats of paint."""
     actions = {
         action.verb: action
         for mention in task.mentions
         for action in mention.actions
         if action.verb
         and (mention.sentence is task.anchor.sentence or is_painting_step(task, mention, action))
-    }.values()
+    }
+    return list(actions.values())
+
+
+def get_spoken_actions(task: Task) -> list[Action]:
+    """Return the stated actions that the scope line names. Removing and installing replace."""
+    actions = list_stated_actions(task)
     families = {action.family for action in actions}
+    if task.work_object is ROOM and "replace" in families:
+        return [ACTIONS["Remodel"]]
     is_new = any(mention.is_new for mention in task.mentions)
     is_renewed = is_new and "remove" in families
     if is_new and families == {"vent"}:
@@ -84,16 +94,28 @@ def needs_verb(task: Task) -> bool:
     return not get_spoken_actions(task) or is_fixture_removal(task)
 
 
-def is_about_painting(neighbors: Sequence[Task], sentences: Sequence[Sentence]) -> bool:
+def is_about_painting(
+    work_object: WorkObject, neighbors: Sequence[Task], sentences: Sequence[Sentence]
+) -> bool:
     has_finish = any(
         term.modifier and term.modifier.kind in ("color", "finish")
         for sentence in sentences
         for term in sentence.terms
     )
     painted_count = sum(
-        other.stage == "finish" or other.work_object.trade == "Painting" for other in neighbors
+        other.stage == "finish" or (other.work_object.trade == "Painting" and not other.stage)
+        for other in neighbors
     )
-    return painted_count + has_finish >= 2
+    is_part_painted = any(
+        other.stage == "finish" and other.work_object.trade == work_object.trade != "Painting"
+        for other in neighbors
+    )
+    return painted_count + has_finish >= 2 or is_part_painted
+
+
+def is_painted(mention: Mention, context: Context) -> bool:
+    task = context.task_by_mention.get(mention)
+    return mention.name.work_object.default_verb == "Paint" or bool(task and task.stage == "finish")
 
 
 def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
@@ -123,16 +145,26 @@ def list_verb_options(task: Task, context: Context) -> list[LabelOption]:
     verbs = [work_object.default_verb, *UNSPOKEN_VERBS]
     if is_fixture_removal(task):
         verbs, features = ["Remove", "Replace"], [f"removal&{feature}" for feature in features]
-    elif work_object.default_verb not in PHYSICAL_VERBS:
+    elif work_object.default_verb not in PHYSICAL_VERBS or work_object.name in FAULTS:
         verbs = [work_object.default_verb]
     elif anchor.is_new:
         verbs = ["Install", "Replace"]
     elif not is_paintable(work_object):
         verbs.remove("Paint")
-    elif anchor.conjunct_of and anchor.conjunct_of.name.work_object.default_verb == "Paint":
+    elif anchor.conjunct_of and is_painted(anchor.conjunct_of, context):
         verbs = ["Paint"]
-    elif "damage" in anchor.sentence.cue_categories or not is_about_painting(neighbors, sentences):
+    elif "damage" in anchor.sentence.cue_categories or not is_about_painting(
+        work_object, neighbors, sentences
+    ):
         verbs.remove("Paint")
+    if (
+        task.is_fault_only
+        and context.is_dictation
+        and work_object.default_verb in ("Install", "Replace")
+    ):
+        verbs = ["Repair"]
+    elif task.is_fault_only:
+        verbs = [verb for verb in verbs if verb != "Install"]
     return [
         LabelOption(
             verb,
@@ -169,6 +201,10 @@ def list_trade_options(
         return [LabelOption("Demolition", [])]
     if work_object.name in ("wall", "ceiling") and action.family == "repair":
         return [LabelOption("Drywall", [])]
+    place = context.get_next_mention(task.anchor)
+    place_trade = place.name.work_object.trade if place and place.preposition == "in" else None
+    if work_object.name in ("crack", "hole") and place_trade == "Concrete & Masonry":
+        return [LabelOption(place_trade, [])]
     trades = dict.fromkeys(
         [work_object.trade, *sources["action"], *sources["neighbors"], *sources["job"], "Carpentry"]
     )

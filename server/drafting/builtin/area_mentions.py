@@ -22,7 +22,15 @@ HEADING_PATTERN = re.compile(
     r"|\b(see|look at|about|show me|show you|then|leaves|onto)"
     r")( ,)?( (the|our|your|my|her|his|their))?$"
 )
-PLACE_PATTERN = re.compile(r"\b(in|on|for|at|to)( (the|our|your|my|this|that|her|his|their))?$")
+# Where something is or goes, as in "they can go in the garage".
+STORAGE_PATTERN = re.compile(r"(?<!we )(?<!you )\b(are|can go|to go( out)?) (in|to) the$")
+# A story about an area, or where it lies: "the roof was done", "the bathroom is right above".
+REMARK_PATTERN = re.compile(
+    r"(was|were|leaked|had|used)\b|('s|is) (right |just |directly )?(above|below|overhead|under)\b"
+)
+PLACE_PATTERN = re.compile(
+    r"\b(in|on|for|at|to)( (the|our|your|my|this|that|her|his|their|each))?$"
+)
 OUTDOOR_AREAS = frozenset(area.name for area in AREAS.values() if area.kind == "outdoor")
 # The areas in which an object is also at home, by the area that the lexicon gives it.
 EQUIVALENT_AREAS = {
@@ -86,8 +94,10 @@ def classify_role(sentence: Sentence, start: int, end: int) -> str:
     is_comparison = re.search(r"\b(as|like|than|from|match|matches|matching)( the)?$", lead)
     if is_indefinite or is_comparison or sum(term.area is not None for term in terms) > 2:
         return "indefinite"
+    if REMARK_PATTERN.match(" ".join(term.text for term in terms[end + 1 : end + 4])):
+        return "passing"
     if (
-        HEADING_PATTERN.search(lead)
+        (HEADING_PATTERN.search(lead) and not STORAGE_PATTERN.search(lead))
         or re.match(r"both|same.* in\b", lead)
         or all(t.text in OPENING_WORDS or t.area or t.measurement for t in terms[:start])
     ):

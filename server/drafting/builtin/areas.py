@@ -12,17 +12,45 @@ from drafting.builtin.area_mentions import (
 )
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import LabelOption, Weights, choose_label, get_bucket
-from drafting.builtin.route import OPENING_SENTENCE_COUNT, find_route, is_misplaced
+from drafting.builtin.route import (
+    INDOOR_TRADES,
+    OPENING_SENTENCE_COUNT,
+    Evidence,
+    find_route,
+    is_misplaced,
+)
+from drafting.lexicon.inflection import join_words
 from drafting.parsing.sentences import Sentence
+from drafting.parsing.terms import get_term
 
 MAX_SENTENCES_BEFORE = 8
 MAX_SENTENCES_AFTER = 2
 OUTDOOR_USUAL_AREAS = frozenset(["Yard", "Backyard"])
+UNROOFED_AREAS = frozenset(["Driveway", "Yard", "Front yard", "Side yard", "Roof"])
 NEARBY_AREA_COUNT = 4
+LIST_WORDS = frozenset([",", "and", "the", "both"])
 
 
 def is_short_form(name: str, full_name: str) -> bool:
     return " " not in name and is_same_area(name, full_name)
+
+
+def join_listed_rooms(mention: Mention, items: Sequence[AreaMention]) -> str | None:
+    """Return "Den and office" if `items`, the rooms of a sentence, are one list."""
+    if len(items) < 2:
+        return None
+    terms = items[0].sentence.terms
+    between = terms[items[0].position : items[-1].position]
+    # "Two fans, one in the den and one in the office" is in both, unlike "a fan in the den and…".
+    is_placed = get_term(terms, mention.position + 1).text == "in"
+    words = LIST_WORDS if is_placed else LIST_WORDS | {"in"}
+    is_list = all(term.area or term.measurement or term.text in words for term in between)
+    is_boundary = "between" in [term.text for term in terms[: items[0].position]]
+    if not is_list or is_boundary or all(term.text != "and" for term in between):
+        return None
+    return join_words(
+        [items[0].name, *(item.name[0].lower() + item.name[1:] for item in items[1:])]
+    )
 
 
 class AreaMap:
@@ -30,7 +58,9 @@ class AreaMap:
 
     def __init__(self, sentences: Sequence[Sentence], mentions: Sequence[Mention]) -> None:
         self.area_mentions = find_area_mentions(sentences)
-        self.route = find_route(sentences, self.area_mentions, mentions)
+        evidence = Evidence(len(sentences), self.area_mentions, mentions)
+        self.main_area = evidence.main_area
+        self.route = find_route(sentences, evidence)
         self.is_whole_house_job = any(
             item.kind == "general" and item.sentence.index < OPENING_SENTENCE_COUNT
             for item in self.area_mentions
@@ -40,7 +70,9 @@ class AreaMap:
         index = bisect_right(self.area_mentions, mention.offset, key=lambda item: item.offset)
         return [
             item
-            for item in self.area_mentions[max(index - NEARBY_AREA_COUNT, 0) : index + 2]
+            for item in self.area_mentions[
+                max(index - NEARBY_AREA_COUNT, 0) : index + NEARBY_AREA_COUNT
+            ]
             if -MAX_SENTENCES_BEFORE
             <= item.sentence.index - mention.sentence.index
             <= MAX_SENTENCES_AFTER
@@ -55,6 +87,8 @@ class AreaMap:
         ]
         if mention.name.work_object.default_area == GENERAL_AREA:
             return None
+        if listed_names := join_listed_rooms(mention, items):
+            return listed_names
         for item in items:
             gap = item.position - mention.position
             is_place = (
@@ -96,6 +130,16 @@ class AreaMap:
         options.setdefault(GENERAL_AREA, []).extend(
             ["general", f"general&trade={work_object.trade}", f"general&object={work_object.name}"]
         )
+        main = f"main={self.main_area}"
+        options.setdefault(self.main_area, []).extend(
+            [
+                "main",
+                f"{main}&trade={work_object.trade}",
+                f"{main}&usual={usual_area}",
+                f"{main}&route={route_area}",
+            ]
+        )
+        options[route_area].append(f"route={route_area}&trade={work_object.trade}")
         if usual_area:
             name = route_area if is_same_area(route_area, usual_area) else usual_area
             options.setdefault(name, []).extend(
@@ -117,7 +161,9 @@ class AreaMap:
         if mention.antecedent and mention.antecedent.area:
             options.setdefault(mention.antecedent.area, []).append("antecedent")
         return [
-            LabelOption(name, list(dict.fromkeys(features))) for name, features in options.items()
+            LabelOption(name, list(dict.fromkeys(features)))
+            for name, features in options.items()
+            if not (work_object.trade in INDOOR_TRADES and name in UNROOFED_AREAS)
         ]
 
 

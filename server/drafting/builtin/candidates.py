@@ -7,7 +7,10 @@ from drafting.builtin.actions import choose_actions, list_trade_options
 from drafting.builtin.areas import AreaMap, assign_areas
 from drafting.builtin.context import Context, find_surface_sizes
 from drafting.builtin.descriptions import ScopeLine, write_scope_line
+from drafting.builtin.distributions import read_distribution
 from drafting.builtin.features import describe_task
+from drafting.builtin.history import find_mentions
+from drafting.builtin.late_corrections import revise_quantity
 from drafting.builtin.model import (
     Features,
     Model,
@@ -20,15 +23,15 @@ from drafting.builtin.quantities import (
     Quantity,
     choose_quantity,
     list_quantity_options,
-    revise_quantity,
 )
-from drafting.builtin.references import can_apply, find_mentions
+from drafting.builtin.references import can_apply
 from drafting.builtin.speakers import estimate_speakers
 from drafting.builtin.stances import Stance, classify_stance
 from drafting.builtin.tasks import Task, group_mentions
 from drafting.parsing.sentences import Sentence
 
 MIN_CANDIDATE_PROBABILITY = 0.08
+DISTRIBUTION_PROBABILITY = 0.85
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -93,11 +96,18 @@ def describe_quantity(task: Task, quantity: Quantity) -> list[str]:
     ]
 
 
+def find_quantity(task: Task, context: Context, weights: Weights) -> Quantity:
+    quantity = choose_quantity(task, list_quantity_options(task, context), weights)
+    distributed = read_distribution(task, context)
+    if distributed and not (quantity.reading and quantity.reading.value > distributed.value):
+        return Quantity(distributed, None, DISTRIBUTION_PROBABILITY)
+    return revise_quantity(task, context, quantity)
+
+
 def build_candidate(task: Task, context: Context, model: Model) -> Candidate:
     actions = choose_actions(task, context, model["verb"])
     trade = choose_label(list_trade_options(task, actions, context), model["trade"])
-    quantity = choose_quantity(list_quantity_options(task, context), model["quantity"])
-    quantity = revise_quantity(task, context, quantity)
+    quantity = find_quantity(task, context, model["quantity"])
     is_noun = task.anchor.origin == "noun"
     features = [
         *describe_task(task, context),

@@ -5,9 +5,11 @@ from dataclasses import dataclass
 
 from drafting.builtin.links import (
     absorb_attributes,
+    bind_coats,
     bind_particles,
     link_lists,
     link_recipients,
+    list_room_counts,
     share_actions,
 )
 from drafting.builtin.mentions import (
@@ -16,6 +18,7 @@ from drafting.builtin.mentions import (
     Mention,
     find_noun_phrases,
     get_modifier,
+    is_ceiling_height,
     read_noun_phrase,
 )
 from drafting.builtin.verbs import (
@@ -24,10 +27,11 @@ from drafting.builtin.verbs import (
     find_pronoun,
     is_acting_verb,
     is_intransitive,
+    is_listed_paint,
     read_verb_chain,
 )
 from drafting.lexicon.entries import Action, ObjectName, WorkObject
-from drafting.lexicon.tables import DETERMINERS, OBJECTS, PRONOUNS
+from drafting.lexicon.tables import ACTIONS, DETERMINERS, OBJECTS, PRONOUNS
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
@@ -71,6 +75,8 @@ def find_subject(mentions: Sequence[Mention], verb_index: int) -> Mention | None
     if not preceding:
         return None
     between = preceding[-1].sentence.terms[preceding[-1].position + 1 : verb_index]
+    if is_listed_paint(preceding[-1].sentence.terms, verb_index):
+        return None
     if len(between) > 5 or any(term.text in PRONOUNS | SUBJECT_PRONOUNS for term in between):
         return None
     heads = [mention for mention in preceding if not mention.is_location]
@@ -113,6 +119,8 @@ def read_area_object(sentence: Sentence, start: int, actions: Sequence[Action]) 
     implied_names = [action.implied_object_name for action in actions if action.implied_object_name]
     if implied_names and actions[-1].family != "remove":
         name = get_implied_name(OBJECTS[implied_names[-1]])
+    if name.work_object.name == "wall" and area and area.name == "exterior":
+        name = ObjectName(OBJECTS["house"], "exterior")
     return Mention(sentence, start, index, name, origin="implied")
 
 
@@ -126,6 +134,8 @@ def find_verb_object(
     """Return the object of the verbs: one of `mentions`, a new mention, or None for a pronoun."""
     terms = sentence.terms
     previous = get_term(terms, first_index - 1)
+    if previous.object_name and get_term(terms, last_index + 1).text in ("in", "on"):
+        return find_subject(mentions, first_index)  # "Drywall repair in the ceiling".
     if not is_intransitive(terms, last_index):
         target = find_direct_object(mentions, last_index)
         if target is None and (actions[0].verb or previous.text == "not"):
@@ -141,6 +151,13 @@ def find_verb_object(
     return find_subject(mentions, first_index)
 
 
+def is_pulled_out(verb: str, target: Mention) -> bool:
+    """Return whether the phrase is "pull the tub", and not "pull a permit" or "pull the wire"."""
+    is_supplied = target.name.work_object.trade in ("General", "Electrical")
+    is_existing = target.determiner not in ("", "a", "an") and not target.is_new
+    return verb in ("pull", "pulling") and is_existing and not is_supplied
+
+
 def bind_verbs(sentence: Sentence, mentions: list[Mention]) -> list[Reference]:
     """Give `mentions` their actions, adding any that a verb reveals. Return the other verbs."""
     terms = sentence.terms
@@ -153,6 +170,8 @@ def bind_verbs(sentence: Sentence, mentions: list[Mention]) -> list[Reference]:
             actions, last_index = read_verb_chain(terms, index)
             target = find_verb_object(sentence, noun_phrases, index, last_index, actions)
             if target and (actions[0].verb or not target.actions):
+                if is_pulled_out(terms[index].text, target):
+                    actions = [ACTIONS["Remove"]]
                 target.actions = [*(action for action in target.actions if action.verb), *actions]
                 if target.verb_position is None:
                     target.verb_position = index
@@ -197,8 +216,10 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
     mentions.sort(key=lambda mention: mention.position)
     link_lists([mention for mention in mentions if mention.origin != "implied"])
     bind_particles(mentions)
+    bind_coats(mentions)
     link_recipients(mentions)
     share_actions(mentions)
+    mentions += list_room_counts(mentions)
     for mention in mentions:
         if mention.origin == "ellipsis":
             text = sentence.terms[mention.position].text
@@ -206,5 +227,9 @@ def parse_clauses(sentence: Sentence) -> tuple[list[Mention], list[Reference]]:
             references.append(
                 Reference(sentence, mention.position, mention.actions, pronoun, mention)
             )
-    named_mentions = [mention for mention in mentions if mention.origin != "ellipsis"]
+    named_mentions = [
+        mention
+        for mention in mentions
+        if mention.origin != "ellipsis" and (mention.actions or not is_ceiling_height(mention))
+    ]
     return named_mentions, sorted(references, key=lambda reference: reference.position)

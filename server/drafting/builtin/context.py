@@ -3,17 +3,21 @@
 from bisect import bisect_left, bisect_right
 from collections import Counter
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from drafting.builtin.mentions import Mention
 from drafting.builtin.model import get_bucket
 from drafting.builtin.revisions import Revision, find_revisions
 from drafting.builtin.tasks import Task, get_likely_trade
 from drafting.parsing.measurements import Measurement
-from drafting.parsing.sentences import Sentence, is_dictation
+from drafting.parsing.sentences import Cue, Sentence, is_dictation
 
 MAX_WINDOW_MENTION_COUNT = 8
 MAX_RELATED_TASK_COUNT = 5
+CUE_SENTENCE_COUNT = 6
+CLOSING_SENTENCE_COUNT = 8
+# From a cue to the object that it is about, in terms.
+CUE_SUBJECT_DISTANCES = range(-3, 7)
 
 MIN_TOPIC_PROBABILITY = 0.25
 
@@ -65,6 +69,20 @@ def find_surface_sizes(sentences: Sequence[Sentence]) -> set[int]:
     }
 
 
+def is_list_of_work(sentence: Sentence) -> bool:
+    terms = sentence.terms
+    work_count = sum(bool(term.object_name or term.verb_form) for term in terms)
+    return sum(term.text == "," for term in terms) >= 2 and work_count >= max(3, len(terms) / 5)
+
+
+def find_closing(sentences: Sequence[Sentence]) -> Sentence | None:
+    """Return the list of the job's work with which a conversation often ends."""
+    if is_dictation(sentences):
+        return None
+    lists = filter(is_list_of_work, sentences[-CLOSING_SENTENCE_COUNT:])
+    return max(lists, key=lambda sentence: len(sentence.terms), default=None)
+
+
 def rate_distance(mention: Mention, sentence: Sentence, offset: int) -> tuple[bool, int]:
     """Order mentions by how likely the term at `offset` is about them: an earlier one wins."""
     distance = offset - mention.offset
@@ -94,8 +112,10 @@ class Context:
             for revision in find_revisions(sentence):
                 self.revisions.setdefault(revision.old_values, []).append(revision)
         self.relations: dict[tuple[Task, int], Relation] = {}
+        self.closing = find_closing(sentences)
         self.is_dictation = is_dictation(sentences)
         self.related_tasks: dict[Task, list[Task]] = {}
+        self.cues_by_task: dict[Task, list[tuple[Cue, Relation]]] = {}
         self.recap_by_index: dict[int, bool] = {}
         self.probabilities = probabilities
         tasks = list(probabilities)
@@ -185,6 +205,31 @@ class Context:
         index = bisect_right(self.topic_offsets, get_offset(task))
         neighbors = dict.fromkeys(self.topic_tasks[max(index - 1 - count, 0) : index + count])
         return [other for other in neighbors if other is not task]
+
+    def list_cues(self, task: Task) -> list[tuple[Cue, Relation]]:
+        """Return the cues from just before the task to the end of the talk about it, in order."""
+        if task not in self.cues_by_task:
+            self.cues_by_task[task] = [
+                (cue, self.relate_cue(task, sentence, cue))
+                for sentence in self.list_nearby_sentences(task, 1, CUE_SENTENCE_COUNT)
+                for cue in sentence.cues
+            ]
+        return self.cues_by_task[task]
+
+    def relate_cue(self, task: Task, sentence: Sentence, cue: Cue) -> Relation:
+        """Return the cue's relation. In "leave the tub alone" it is to the tub, topic or not."""
+        relation = self.get_relation(task, sentence, cue.position)
+        if not relation.is_on_topic or relation.sentence_distance == 0:
+            return relation
+        has_other_subject = any(
+            mention.position - cue.position in CUE_SUBJECT_DISTANCES
+            and all(term.text != "," for term in sentence.terms[cue.position : mention.position])
+            and mention.origin == "noun"
+            and is_topic(mention)
+            and not mention.name.work_object.is_related_to(task.work_object)
+            for mention in self.list_mentions_in(sentence)
+        )
+        return replace(relation, intervening_count=1) if has_other_subject else relation
 
     def find_range(self, task: Task) -> Measurement | None:
         """Return the "two or three" that was given for the task's quantity."""

@@ -5,13 +5,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 from functools import lru_cache
 
-from drafting.builtin.context import Context
+from drafting.builtin.context import Context, is_topic
 from drafting.builtin.readings import Reading, list_units
 from drafting.builtin.tasks import Task
 from drafting.parsing.sentences import Sentence
 from drafting.parsing.terms import get_term
 
-MAX_SENTENCE_DISTANCE = 9
+MAX_CORRECTION_SENTENCE_DISTANCE = 9
 RATIO_RANGE = (0.45, 2.6)
 LEAD_PATTERN = re.compile(
     r"(\b(make|makes|call) (that|it)|that makes"
@@ -25,14 +25,11 @@ TRAIL_PATTERN = re.compile(
 FILLER_WORDS = frozenset(["okay", "yeah", "right", "oh", "so", "all", "yep", "fine", ",", "."])
 
 
-def is_restatement(sentence: Sentence, position: int) -> bool:
-    """Return whether the number is worded as the new value of an earlier one."""
-    return matches_restatement(tuple(term.text for term in sentence.terms), position)
-
-
 # Every task near a number asks about it.
 @lru_cache(maxsize=256)
-def matches_restatement(texts: tuple[str, ...], position: int) -> bool:
+def is_restatement(sentence: Sentence, position: int) -> bool:
+    """Return whether the number is worded as the new value of an earlier one."""
+    texts = [term.text for term in sentence.terms]
     others = [*texts[:position], *texts[position + 1 :]]
     return bool(
         LEAD_PATTERN.search(" ".join(texts[max(position - 7, 0) : position]))
@@ -45,7 +42,7 @@ def starts_other_work(task: Task, context: Context, sentence: Sentence) -> bool:
     """Return whether the sentence states another task, to which later numbers then belong."""
     for mention in context.list_mentions_in(sentence):
         other = context.task_by_mention[mention]
-        is_stated = mention is other.anchor and (other.stage or mention.count)
+        is_stated = mention is other.anchor or (mention.origin == "noun" and is_topic(mention))
         is_same_work = other.work_object.is_related_to(task.work_object) and other.stage in (
             "",
             task.stage,
@@ -85,7 +82,9 @@ def list_restatements(
 ) -> list[tuple[Sentence, int]]:
     """Return the sentence and position of each restated number that can still be about the task."""
     restatements = []
-    for sentence in context.sentences[source.index : source.index + MAX_SENTENCE_DISTANCE + 1]:
+    for sentence in context.sentences[
+        source.index : source.index + MAX_CORRECTION_SENTENCE_DISTANCE + 1
+    ]:
         if sentence is source:
             positions = [item for item in sentence.measurement_positions if item > source_position]
         elif starts_other_work(task, context, sentence):

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from drafting.builtin.actions import list_stated_actions
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.mentions import SELECTION_KINDS, Mention
 from drafting.builtin.modifiers import (
@@ -20,6 +21,7 @@ from drafting.builtin.modifiers import (
 )
 from drafting.builtin.tasks import Task
 from drafting.lexicon.entries import Action, Modifier, WorkObject
+from drafting.lexicon.inflection import join_words
 from drafting.lexicon.tables import ACTIONS
 
 MAX_WORD_COUNT = 15
@@ -46,6 +48,7 @@ PLACE_PREPOSITIONS = frozenset(
 )
 # After these verbs the selections follow the noun: "Tile surround in white subway".
 SELECTION_PREPOSITIONS = {"Tile": "in", "Carpet": "in", "Upgrade": "to", "Insulate": "with"}
+NOUNS_BY_VERB = {"Hang drywall on": "drywall", "Insulate": "insulation", "Waterproof": "membrane"}
 SUPPLY_FAMILIES = frozenset(["install", "replace", "tile", "carpet", "drywall", "insulate"])
 
 
@@ -77,10 +80,6 @@ def append_within_limit(text: str, additions: Sequence[str]) -> str:
     return text
 
 
-def join_words(words: Sequence[str]) -> str:
-    return " and ".join(filter(None, [", ".join(words[:-1]), words[-1]]))
-
-
 def format_noun_phrase(mention: Mention, modifiers: Sequence[Modifier]) -> str:
     return " ".join([*format_modifiers(modifiers, mention.name.text), mention.name.text])
 
@@ -104,7 +103,8 @@ def find_complement(task: Task, context: Context) -> str:
             )
         ):
             phrase = format_noun_phrase(following, get_own_modifiers(following))
-            return f" {following.preposition} {phrase}"
+            each = "each " if following.determiner in ("each", "every") else ""
+            return f" {following.preposition} {each}{phrase}"
     recipient = task.anchor.recipient
     return f" at {format_noun_phrase(recipient, get_own_modifiers(recipient))}" if recipient else ""
 
@@ -180,17 +180,25 @@ def write_noun_phrase(
     return phrase, selection or place
 
 
+def repeats_noun(action: Action, phrase: str) -> bool:
+    """Return whether the line would read "Tile tile" or "Insulate insulation"."""
+    return phrase.split()[-1] == NOUNS_BY_VERB.get(action.verb, action.verb.lower())
+
+
 def write_scope_line(task: Task, actions: Sequence[Action], context: Context) -> ScopeLine:
     family = actions[-1].family
     alternatives = find_alternatives(task, context) if family in SUPPLY_FAMILIES else []
     phrase, complement = write_noun_phrase(task, actions[-1], context, alternatives)
-    if phrase.split()[-1] == actions[-1].verb.lower():
-        actions = [ACTIONS["Install"]]  # Not "Tile tile".
+    actions = [ACTIONS["Install"] if repeats_noun(action, phrase) else action for action in actions]
     finishes = list_finishes(task, context) if family in ("finish", "seal") else []
     suffixes = [
         " or ".join(item.text for item in alternatives),
         *format_modifiers(finishes, phrase)[::-1],
     ]
+    if family == "replace":
+        actions += [
+            action for action in list_stated_actions(task) if action.verb in ("Paint", "Stain")
+        ][:1]
     verbs = dict.fromkeys(verb for action in actions for verb in action.verb.lower().split(" and "))
     return ScopeLine(
         verbs=join_words(list(verbs)).capitalize(),

@@ -22,7 +22,7 @@ from drafting.parsing.sentences import parse_sentences
 from drafting.schema import MAX_LABEL_LENGTH, MAX_QUANTITY, ChecklistTask, DraftItem
 from transcription.schema import Segment
 
-MIN_ITEM_PROBABILITY = 0.4
+MIN_ITEM_PROBABILITY = 0.44
 STATED_ACTION_BONUS = 0.3
 MIN_BORROWED_QUANTITY_PROBABILITY = 0.6
 
@@ -32,14 +32,16 @@ def get_reading(candidate: Candidate) -> Reading | None:
     task, reading = candidate.task, candidate.quantity.reading
     if reading and reading.value <= MAX_QUANTITY:
         return reading
-    is_single = task.work_object.units[:1] == ("each",) and not task.anchor.name.is_plural
-    return Reading(1, "each") if is_single else None
+    return Reading(1, "each") if task.is_single else None
 
 
 def is_recount(main: Candidate, other: Candidate) -> bool:
     source = other.quantity.source
     is_own = source is not None and source.sentence is other.task.anchor.sentence
-    return other is main or (is_own and other.task.work_object is main.task.work_object)
+    is_total = source is not None and "increment" not in source.cue_categories
+    return other is main or (
+        is_own and is_total and other.task.work_object is main.task.work_object
+    )
 
 
 def find_measured(main: Candidate, group: Sequence[Candidate]) -> Candidate:

@@ -1,5 +1,6 @@
 """Writes the work that was declined, postponed or left to others as "Not included" items."""
 
+import re
 from collections.abc import Mapping, Sequence
 from itertools import islice
 
@@ -7,6 +8,7 @@ from drafting.builtin.candidates import Candidate
 from drafting.builtin.clauses import ROOM
 from drafting.builtin.context import Context
 from drafting.builtin.outcomes import Outcome
+from drafting.builtin.stances import OPPOSING_CUES
 from drafting.builtin.tasks import STAGES
 from drafting.schema import DraftItem
 
@@ -25,7 +27,9 @@ def describe_exclusion(candidate: Candidate, context: Context) -> str:
     line, anchor = candidate.line, candidate.task.anchor
     is_existing = anchor.determiner in DEFINITE_DETERMINERS and not anchor.is_new
     is_painting = line.family == "finish" and context.main_trade == "Painting"
-    if line.is_verb_spoken or is_painting or line.verbs == ROOM.default_verb:
+    if line.verbs == ROOM.default_verb:
+        return re.sub(r" in (?=(up|down)stairs$)", " ", line.text)
+    if line.is_verb_spoken or is_painting:
         return line.text
     if "summary:any_verdict=retention" in candidate.features and line.verbs in SUPPLY_VERBS:
         return f"Replace {line.noun_phrase}"
@@ -46,8 +50,20 @@ def is_repeat(candidate: Candidate, earlier: Candidate) -> bool:
         item.line.noun_phrase.split()[-1].removesuffix("s") for item in (earlier, candidate)
     }
     is_nearby_synonym = distance <= MAX_REPEAT_SENTENCE_DISTANCE and len(head_nouns) == 1
-    return first.area == second.area and (
-        first.work_object is second.work_object or is_nearby_synonym
+    is_same_place = first.area == second.area or distance <= 1
+    return is_same_place and (first.work_object is second.work_object or is_nearby_synonym)
+
+
+def is_opposed(candidate: Candidate, context: Context) -> bool:
+    """Return whether anything was said against the work, unlike of "the toilet keeps running"."""
+    is_priced = any(feature.startswith("summary:priced") for feature in candidate.features)
+    return is_priced or any(
+        relation.is_on_topic
+        and (
+            cue.category in OPPOSING_CUES | {"objection", "hearsay"}
+            or (cue.category == "negation" and relation.sentence_distance > 0)
+        )
+        for cue, relation in context.list_cues(candidate.task)
     )
 
 
@@ -60,7 +76,11 @@ def build_excluded_items(
     for candidate in candidates:
         outcome = outcomes[candidate]
         is_unnamed = all(mention.antecedent for mention in candidate.task.mentions)
-        is_unfounded = is_unnamed or get_work_key(candidate) in agreed_work
+        is_unfounded = (
+            is_unnamed
+            or get_work_key(candidate) in agreed_work
+            or (context.is_dictation and not is_opposed(candidate, context))
+        )
         if outcome.is_excluded and (
             outcome.excluded >= MIN_CERTAIN_PROBABILITY or not is_unfounded
         ):

@@ -56,18 +56,16 @@ def describe_phrases(task: Task) -> Iterator[str]:
 
 def describe_cues(task: Task, context: Context) -> Iterator[str]:
     last_mention = get_main_mentions(task)[-1]
-    for sentence in context.list_nearby_sentences(task, 1, SENTENCES_AFTER):
-        for cue in sentence.cues:
-            relation = context.get_relation(task, sentence, cue.position)
-            yield f"cue={cue.category}@{relation.label}"
-            if relation.is_on_topic:
-                yield f"cue={cue.category}"
-                if relation.mention is last_mention:
-                    yield f"cue={cue.category}@last"
-                if relation.mention is task.anchor and relation.sentence_distance == 0:
-                    yield f"cue={cue.category}@anchor_{relation.direction}"
-                if -3 <= relation.term_distance <= 3:
-                    yield f"cue={cue.category}@adjacent_{relation.direction}"
+    for cue, relation in context.list_cues(task):
+        yield f"cue={cue.category}@{relation.label}"
+        if relation.is_on_topic:
+            yield f"cue={cue.category}"
+            if relation.mention is last_mention:
+                yield f"cue={cue.category}@last"
+            if relation.mention is task.anchor and relation.sentence_distance == 0:
+                yield f"cue={cue.category}@anchor_{relation.direction}"
+            if -3 <= relation.term_distance <= 3:
+                yield f"cue={cue.category}@adjacent_{relation.direction}"
 
 
 def describe_discussion(task: Task, context: Context) -> Iterator[str]:
@@ -160,6 +158,19 @@ def describe_neighbors(task: Task, context: Context) -> Iterator[str]:
                 yield f"same_segment={compare_tasks(task, other, context)}&trade={is_same_trade}"
 
 
+def describe_closing(task: Task, context: Context) -> Iterator[str]:
+    """Describe whether the closing recap, if there is one, names the task."""
+    closing = context.closing
+    if closing is None:
+        return
+    if task.anchor.sentence.index >= closing.index:
+        yield "summary:closing=in"
+        return
+    recapped = {term.text.split()[-1].removesuffix("s") for term in closing.terms}
+    words = (word for mention in task.mentions for word in mention.name.text.split())
+    yield f"summary:closing={any(word.removesuffix('s') in recapped for word in words)}"
+
+
 def describe_task(task: Task, context: Context) -> list[str]:
     mentions = get_main_mentions(task)
     anchor, work_object = task.anchor, task.work_object
@@ -192,6 +203,7 @@ def describe_task(task: Task, context: Context) -> list[str]:
         f"is_late={remaining_count < 7}&short={context.is_dictation}",
         f"length={get_bucket(len(anchor.sentence.terms), (3, 6, 12, 20))}",
         *describe_phrases(task),
+        *describe_closing(task, context),
         *(f"summary:{feature}" for feature in summarize_discussion(task, context)),
         *describe_cues(task, context),
         *describe_discussion(task, context),

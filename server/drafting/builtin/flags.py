@@ -3,11 +3,12 @@
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import takewhile
 
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.context import Context, get_main_mentions
+from drafting.builtin.distributions import is_distributed
 from drafting.builtin.model import Weights, compute_probabilities
+from drafting.builtin.readings import Reading
 from drafting.builtin.spoken_measurements import SpokenMeasurement, is_room_walls
 from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
@@ -18,8 +19,9 @@ MIN_FLAGGED_PROBABILITY = 0.4
 DICTATION_DOUBT_WEIGHT = 0.8
 # An object that was inferred from a verb or a material is wrong more often than a named one.
 INFERRED_ORIGINS = frozenset(["implied", "material", "unknown"])
-INFERRED_OBJECT_CONFIDENCE = 0.75
-MAX_DISTRIBUTION_TERM_DISTANCE = 7
+INFERRED_OBJECT_CONFIDENCE = 0.65
+# An object that was repaired by its sound is flagged unless its item is this probable.
+MIN_REPAIRED_PROBABILITY = 0.85
 
 WALL_COVERINGS = frozenset(["drywall", "paneling", "shiplap", "beadboard", "wall tile"])
 
@@ -46,15 +48,25 @@ def is_left_open(task: Task) -> bool:
     )
 
 
+def is_reversed(task: Task, context: Context) -> bool:
+    """Return whether "actually, no" follows the task in its sentence, or opens the next."""
+    return any(
+        cue.category == "reversal"
+        and relation.mention is task.anchor
+        and relation.direction == "after"
+        and (
+            relation.sentence_distance == 0
+            or (relation.sentence_distance == 1 and cue.position == 0 and relation.is_on_topic)
+        )
+        for cue, relation in context.list_cues(task)
+    )
+
+
 def find_open_question(candidate: Candidate, context: Context, weights: Weights) -> Doubt:
     probability = compute_probabilities(weights, [[], candidate.features])[1]
-    if is_left_open(candidate.task):
+    if is_left_open(candidate.task) or " or " in candidate.line.suffix:
         probability = max(probability, MIN_FLAGGED_PROBABILITY)
-    anchor = candidate.task.anchor
-    if any(
-        cue.category == "reversal" and cue.position > anchor.position
-        for cue in anchor.sentence.cues
-    ):
+    if is_reversed(candidate.task, context):
         return Doubt(1, "This was changed as it was said. Confirm what was decided.")
     if spoken_range := context.find_range(candidate.task):
         low, high = map(format_number, spoken_range.values)
@@ -74,6 +86,15 @@ def is_floor_area_for_walls(task: Task, source: SpokenMeasurement) -> bool:
     return is_floor_plan and is_elsewhere and task.work_object.name in WALL_COVERINGS
 
 
+def is_size_of_each(source: SpokenMeasurement, reading: Reading) -> bool:
+    """Return whether the reading is that of one room in "two bedrooms, each ten by twelve"."""
+    return (
+        "distribution" in source.cue_categories
+        and reading.unit != "each"
+        and reading.method != "product"
+    )
+
+
 def has_room_dimensions(task: Task, context: Context) -> bool:
     return any(
         term.measurement and term.measurement.kind == "dimensions"
@@ -83,20 +104,16 @@ def has_room_dimensions(task: Task, context: Context) -> bool:
     )
 
 
-def is_one_for_each(task: Task) -> bool:
-    """Return whether a single object is distributed, as in "a mirror over each sink"."""
-    anchor = task.anchor
-    trail = anchor.sentence.terms[anchor.position + 1 :][:MAX_DISTRIBUTION_TERM_DISTANCE]
-    clause = takewhile(lambda term: term.text not in (",", "and"), trail)
-    is_single = task.work_object.units[:1] == ("each",) and not anchor.name.is_plural
-    return is_single and any(term.text in ("each", "every", "per") for term in clause)
-
-
 def find_outcome_doubt(task: Task, item_probability: float, context: Context) -> Doubt:
     noun = task.anchor.name.text
     if task.anchor.origin == "unknown" and not all(word in WORD_COUNTS for word in noun.split()):
         return Doubt(1, f"“{noun}” may have been misheard. Confirm what this work is.")
+    term = task.anchor.sentence.terms[task.anchor.position]
+    if term.heard_as and (context.is_dictation or item_probability < MIN_REPAIRED_PROBABILITY):
+        return Doubt(1, f"“{term.heard_as}” was read as “{term.text}”. Confirm what this work is.")
     reason = "This came up but was not clearly agreed. Confirm that it is part of the job."
+    if context.is_dictation and task.is_fault_only:
+        return Doubt(1, "A problem was described, but not the work. Confirm what is to be done.")
     if context.is_dictation:
         return Doubt(DICTATION_DOUBT_WEIGHT * (1 - item_probability), reason)
     confidence = INFERRED_OBJECT_CONFIDENCE if task.anchor.origin in INFERRED_ORIGINS else 1
@@ -112,8 +129,16 @@ def find_quantity_doubt(candidate: Candidate, context: Context) -> Doubt:
         return Doubt(1, "The room’s size was given without its height. Confirm the wall area.")
     if quantity.source and quantity.reading and is_floor_area_for_walls(task, quantity.source):
         return Doubt(1, "This is the room’s floor area. Confirm the area of the walls or ceiling.")
-    if quantity.reading is None and is_one_for_each(task):
+    if quantity.reading is None and task.is_single and is_distributed(task.anchor):
         return Doubt(1, "This was asked for in each of several places. Confirm how many.")
+    if (
+        quantity.reading is None
+        and not task.is_single
+        and "same_quantity" in task.anchor.sentence.cue_categories
+    ):
+        return Doubt(1, "This was said to be the same size as other work. Confirm the quantity.")
+    if quantity.source and quantity.reading and is_size_of_each(quantity.source, quantity.reading):
+        return Doubt(1, "This size was given for each of several. Confirm the total.")
     reason = "It was not clear which number belongs to this item. Confirm the quantity."
     return Doubt(1 - quantity.probability, reason)
 

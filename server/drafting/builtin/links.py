@@ -3,12 +3,13 @@
 import re
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import pairwise
 
 from drafting.builtin.mentions import Mention
 from drafting.lexicon.entries import Modifier
 from drafting.lexicon.tables import ACTIONS, AUXILIARIES
-from drafting.parsing.terms import get_term
+from drafting.parsing.terms import Term, get_term
 
 # A longer list is a recap, whose members each have their own action.
 MAX_LIST_LENGTH = 4
@@ -81,6 +82,50 @@ def bind_particles(mentions: Sequence[Mention]) -> None:
         if is_idle and ends_clause and particle in REMOVAL_PARTICLES | {"in"}:
             action = ACTIONS["Install" if particle == "in" else "Remove"]
             mention.actions, mention.verb_position = [action], index
+
+
+def bind_coats(mentions: Sequence[Mention]) -> None:
+    """Read the "two coats on the siding" and "the siding gets two coats" as painting it."""
+    for mention in mentions:
+        terms = mention.sentence.terms
+        is_receiver = get_term(terms, mention.position + 1).text in ("get", "gets")
+        index = mention.position + 2 if is_receiver else mention.start - 2
+        is_listed = mention.preposition == "on" and get_term(terms, index - 1).text in (
+            ",",
+            "and",
+            "then",
+        )
+        coats = get_term(terms, index).measurement
+        if (
+            coats
+            and coats.unit == "coat"
+            and (is_receiver or is_listed)
+            and not mention.has_named_action
+        ):
+            mention.actions, mention.verb_position = [ACTIONS["Paint"]], index
+
+
+def names_room_at(terms: Sequence[Term], index: int) -> bool:
+    """Return whether "in the den" starts at `index`."""
+    texts = [get_term(terms, index + step).text for step in (0, 1)]
+    area = get_term(terms, index + 2).area
+    return texts == ["in", "the"] and area is not None and area.kind == "room"
+
+
+def list_room_counts(mentions: Sequence[Mention]) -> list[Mention]:
+    """Return the unnamed windows of "three windows in the den and two in the office"."""
+    repeats = []
+    for mention in mentions:
+        terms = mention.sentence.terms
+        if not (mention.count and names_room_at(terms, mention.position + 1)):
+            continue
+        for index in range(mention.position + 4, len(terms)):
+            if terms[index].object_name:
+                break
+            if terms[index].measurement and names_room_at(terms, index + 1):
+                count = terms[index].measurement
+                repeats.append(replace(mention, start=index, position=index, count=count))
+    return repeats
 
 
 def names_replacement(mention: Mention) -> bool:

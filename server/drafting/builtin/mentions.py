@@ -123,17 +123,17 @@ def read_noun_phrase(sentence: Sentence, position: int, name: ObjectName, limit:
             break
         index -= 1
     mention.start = index + 1
-    if get_term(terms, index).text in PREPOSITIONS:
+    is_inspected = get_term(terms, index - 1).text == "look"
+    if get_term(terms, index).text in PREPOSITIONS and not is_inspected:
         mention.preposition = terms[index].text
-    if is_ceiling_height(terms, mention):
-        mention.preposition = "at"
     return mention
 
 
-def is_ceiling_height(terms: Sequence[Term], mention: Mention) -> bool:
+def is_ceiling_height(mention: Mention) -> bool:
     """Return whether the phrase is "eight-foot ceilings" or "the ceiling is nine feet"."""
     if mention.name.work_object.name != "ceiling":
         return False
+    terms = mention.sentence.terms
     is_stated_after = get_term(terms, mention.position + 1).text in ("is", "are", "'s")
     term = get_term(terms, mention.position + (2 if is_stated_after else -1))
     measurement = term.measurement

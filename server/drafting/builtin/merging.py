@@ -6,6 +6,7 @@ from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.candidates import Candidate
 from drafting.builtin.model import Features, Weights, choose_option, get_bucket
 from drafting.builtin.outcomes import Outcome
+from drafting.builtin.tasks import is_addition
 from drafting.parsing.terms import get_symbol, get_term
 
 MAX_ADJACENT_SENTENCE_DISTANCE = 3
@@ -19,6 +20,8 @@ def can_be_repeat(earlier: Candidate, later: Candidate, distance: int) -> bool:
     are_settled = "open" not in (earlier.stance, later.stance)
     if second.anchor.conjunct_of in first.mentions or (are_settled and first.area != second.area):
         return False
+    if is_addition(second.anchor, first):
+        return False
     if earlier.stance == later.stance == "ordered" and first.stage == second.stage:
         is_same_object = first.work_object is second.work_object
         return is_same_object and compare_quantities(earlier, later) != "different"
@@ -29,7 +32,11 @@ def can_be_repeat(earlier: Candidate, later: Candidate, distance: int) -> bool:
 def can_be_one_step(earlier: Candidate, later: Candidate) -> bool:
     """Return whether two stated tasks of one sentence are a swap, or an object and its fitting."""
     anchor = later.task.anchor
-    is_swap = (earlier.task.stage, later.task.stage) == ("remove", "install")
+    # In "demo the shower, new pan, new tile" no one object takes the shower's place.
+    is_swap = (earlier.task.stage, later.task.stage) == (
+        "remove",
+        "install",
+    ) and anchor.has_named_action
     is_attached = anchor.preposition in ("with", "on") or not anchor.has_named_action
     is_lone_noun = anchor.origin == "noun" and not (anchor.conjunct_of or anchor.count)
     return (is_swap and earlier.trade != "Landscaping") or (is_attached and is_lone_noun)

@@ -73,7 +73,11 @@ def list_loose_modifiers(task: Task, context: Context) -> list[Modifier]:
                 and offset > anchor.offset
                 and suits_object(term.modifier, task.work_object)
                 and offset not in context.noun_phrase_offsets
+                and not get_term(sentence.terms, position + 1).object_name
                 and get_term(sentence.terms, position - 1).text not in NEGATIONS
+                and all(
+                    other.verb_position != position for other in context.list_mentions_in(sentence)
+                )
                 and context.get_relation(task, sentence, position).is_on_topic
             ):
                 modifiers.append(term.modifier)
@@ -103,10 +107,15 @@ def list_modifiers_of_new(
         *list_loose_modifiers(task, context),
         *(modifier for mention in others for modifier in get_own_modifiers(mention)),
     ]
+    # "Old" and a selection that was said later describe two different objects.
+    keeps_condition &= all(
+        item in anchor.modifiers for item in modifiers if item.kind in SELECTION_KINDS
+    )
     return [
         modifier
         for modifier in modifiers
-        if "coat" not in modifier.text and (keeps_condition or modifier.kind != "condition")
+        if not modifier.text.endswith(("coat", "coats", "sides"))
+        and (keeps_condition or modifier.kind != "condition")
     ]
 
 
@@ -119,9 +128,11 @@ def list_modifiers_of_existing(task: Task, named: Mention) -> list[Modifier]:
 
 
 def list_finishes(task: Task, context: Context) -> list[Modifier]:
+    # In "two coats on the siding", the coats stand for the verb.
+    verb = task.anchor.sentence.terms[task.anchor.verb_position or task.anchor.position]
     return [
         modifier
-        for modifier in list_loose_modifiers(task, context)
+        for modifier in [*filter(None, [verb.modifier]), *list_loose_modifiers(task, context)]
         if modifier.kind in ("color", "finish") or "coat" in modifier.text
     ]
 
@@ -163,10 +174,8 @@ def find_tiled_surface(task: Task, context: Context) -> Modifier | None:
 
 def is_owner_supplied(task: Task, context: Context) -> bool:
     return any(
-        cue.category == "owner_supply"
-        and context.get_relation(task, sentence, cue.position).is_on_topic
-        for sentence in context.list_nearby_sentences(task, 0, 1)
-        for cue in sentence.cues
+        cue.category == "owner_supply" and relation.is_on_topic and relation.sentence_distance <= 1
+        for cue, relation in context.list_cues(task)
     )
 
 

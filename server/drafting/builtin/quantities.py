@@ -1,15 +1,14 @@
 """Chooses a task's final quantity among the measurements that were spoken around it."""
 
-import math
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from functools import reduce
 
-from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context
 from drafting.builtin.corrections import apply_corrections, list_restatements
 from drafting.builtin.model import Features, Weights, compute_probabilities
+from drafting.builtin.ownership import belongs_elsewhere, is_size_of_other
 from drafting.builtin.quantity_features import (
     Pair,
     classify_fit,
@@ -31,7 +30,6 @@ from drafting.parsing.terms import get_term
 
 # Leaving out a stated quantity is the more common mistake, so "none" must win clearly.
 ABSENCE_WEIGHT = 0.4
-MAX_REVISION_SENTENCE_DISTANCE = 120
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,40 +48,17 @@ class Quantity:
     probability: float
 
 
-def belongs_elsewhere(task: Task, context: Context, spoken: SpokenMeasurement) -> bool:
-    """Return whether the measurement is the size of another room, or the count of another task."""
-    area = context.route[spoken.sentence.index]
-    is_other_room = (
-        not is_same_area(area, task.area) and area != context.route[task.anchor.sentence.index]
-    )
-    if spoken.measurement.is_surface:
-        return is_other_room and not (
-            spoken.relation.is_on_topic and spoken.relation.sentence_distance <= 1
-        )
-    for mention in context.list_mentions_in(spoken.sentence):
-        other = context.task_by_mention[mention]
-        is_size_of_new = mention.is_new and spoken.sentence.index > task.anchor.sentence.index
-        if is_size_of_new and task.stage == "remove" and other is not task and context.is_dictation:
-            return True
-        if mention.count is spoken.measurement and other not in (task, spoken.revisit):
-            is_stated = (other.stage or mention.conjunct_of) and context.probabilities[other] > 0.5
-            return bool(
-                is_stated
-                and other.work_object.name not in ("stairs", "tread")
-                and not other.work_object.is_related_to(task.work_object)
-            )
-    return False
-
-
 def can_measure(task: Task, context: Context, spoken: SpokenMeasurement, reading: Reading) -> bool:
     """Return whether the unit suits the task. An unusual one must be spoken right at the task."""
     relation = spoken.relation
     if belongs_elsewhere(task, context, spoken):
         return False
-    if reading.method == "area":
-        is_fixture = task.work_object.units == ("each",) and task.stage in ("install", "")
-        if is_fixture or is_product_size(spoken):
-            return False
+    is_strict = context.is_dictation or reading.unit not in task.work_object.units
+    if is_strict and is_size_of_other(task, context, spoken, reading):
+        return False
+    is_fixture = task.work_object.units == ("each",) and task.stage in ("install", "")
+    if reading.method in ("area", "perimeter") and (is_fixture or is_product_size(spoken)):
+        return False
     following = get_term(spoken.sentence.terms, spoken.position + 1).object_name
     if (
         following
@@ -204,6 +179,10 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
     ):
         nearest_by_fit.setdefault(classify_fit(task, spoken, reading), spoken)
     options = []
+    restatements = {
+        spoken: list_restatements(task, context, spoken.sentence, spoken.position)
+        for spoken in features_by_source
+    }
     for spoken, reading in usable_pairs:
         earlier = [pair for pair in pairs if pair[0].offset < spoken.offset]
         later = [pair for pair in usable_pairs if pair[0].offset > spoken.offset]
@@ -213,46 +192,25 @@ def list_quantity_options(task: Task, context: Context) -> list[QuantityOption]:
             *describe_sequence((spoken, reading), earlier, later),
             f"fit={fit}&nearest={nearest_by_fit[fit] is spoken}",
         ]
-        restatements = list_restatements(task, context, spoken.sentence, spoken.position)
         for variant in [reading, *list_combinations(spoken, reading, earlier)]:
-            corrected = apply_corrections(task, variant, restatements)
+            corrected = apply_corrections(task, variant, restatements[spoken])
             variant_features = [*features, *describe_reading(task, context, spoken, variant)]
             options.append(QuantityOption(corrected, spoken, variant_features))
     absence = QuantityOption(None, None, describe_absence(task, context))
     return narrow_options(task, options) or [absence, *options]
 
 
-def revise_quantity(task: Task, context: Context, quantity: Quantity) -> Quantity:
-    """Return the quantity after any later correction that quotes it: "ten lights, not eight"."""
-    reading, source = quantity.reading, quantity.source
-    if reading is None or source is None:
-        return quantity
-    old_values = source.measurement.values if reading.method == "area" else (reading.value,)
-    for revision in context.revisions.get(old_values, []):
-        sentence, position = revision.sentence, revision.position
-        measurement = sentence.terms[position].measurement
-        names = [term.object_name for term in sentence.terms if term.object_name]
-        distance = sentence.index - source.sentence.index
-        is_named = any(name.work_object.is_related_to(task.work_object) for name in names)
-        # A small count is too common to identify its task from afar.
-        is_identified = is_named or (not names and distance <= 3) or math.prod(old_values) > 12
-        if measurement and is_identified and 0 <= distance <= MAX_REVISION_SENTENCE_DISTANCE:
-            spoken = replace(source, measurement=measurement, sentence=sentence, position=position)
-            for revised in list_readings(task, context, spoken):
-                if revised.unit == reading.unit:
-                    return Quantity(revised, spoken, quantity.probability)
-    return quantity
-
-
-def choose_quantity(options: Sequence[QuantityOption], weights: Weights) -> Quantity:
+def choose_quantity(task: Task, options: Sequence[QuantityOption], weights: Weights) -> Quantity:
     """Return the most probable quantity. Options that agree on it pool their probability."""
     probabilities = compute_probabilities(weights, [option.features for option in options])
     totals: defaultdict[tuple[float, str] | None, float] = defaultdict(float)
     best_options = {}
+    # A singular object without a number counts as one, so its absence is no omission.
+    absence_key = (1, "each") if task.is_single else None
     for probability, option in sorted(
         zip(probabilities, options, strict=True), key=lambda pair: pair[0]
     ):
-        key = (option.reading.value, option.reading.unit) if option.reading else None
+        key = (option.reading.value, option.reading.unit) if option.reading else absence_key
         totals[key] += probability
         best_options[key] = option
     best_key = max(totals, key=lambda key: totals[key] * (1 if key else ABSENCE_WEIGHT))

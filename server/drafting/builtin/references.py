@@ -1,22 +1,35 @@
-"""Resolves pronouns, omitted nouns and "same in here" to the objects mentioned before."""
+"""Resolves pronouns and omitted nouns to the objects mentioned before."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 
-from drafting.builtin.clauses import Reference, get_implied_name, parse_clauses
-from drafting.builtin.mentions import Mention
-from drafting.builtin.speech_acts import classify_speech_act
+from drafting.builtin.clauses import ROOM, Reference, get_implied_name
+from drafting.builtin.mentions import SELECTION_KINDS, Mention
+from drafting.builtin.verbs import is_listed_paint
 from drafting.lexicon.entries import Action, Modifier, ObjectName, WorkObject
 from drafting.lexicon.tables import OBJECTS
-from drafting.parsing.sentences import Sentence
 
 MAX_HISTORY_LENGTH = 30
 MAX_SENTENCE_DISTANCE = 7
-REPEATED_TASK_COUNT = 2
 PLURAL_PRONOUNS = frozenset(["them", "these", "those", "they", "both", "ones"])
 UNPAINTED_TRADES = frozenset(
     ["Plumbing", "Electrical", "Appliances", "Countertops", "Insulation", "Landscaping", "General"]
 )
+UNPAINTED_OBJECTS = frozenset(
+    [
+        "wallpaper",
+        "lockset",
+        "cabinet hardware",
+        "cabinet pull",
+        "hinge",
+        "staples",
+        "glass",
+        "mirror",
+    ]
+)
+# What is sanded, skimmed or painted once the covering is off.
+SURFACES_BY_COVERING = {"popcorn ceiling": "ceiling", "wallpaper": "wall", "carpet": "flooring"}
+SURFACE_FAMILIES = frozenset(["prepare", "skim", "finish", "seal"])
 # An antecedent must score more than this to win over the object that the words imply.
 IMPLIED_OBJECT_SCORE = -1.6
 
@@ -47,7 +60,7 @@ def can_be_made_of(work_object: WorkObject, material: Modifier) -> bool:
 def is_paintable(work_object: WorkObject) -> bool:
     if work_object.trade in ("Flooring", "Tile", "HVAC"):
         return work_object.name in ("flooring", "hardwood flooring", "radiator", "shower wall")
-    return work_object.trade not in UNPAINTED_TRADES and work_object.name != "wallpaper"
+    return work_object.trade not in UNPAINTED_TRADES and work_object.name not in UNPAINTED_OBJECTS
 
 
 def can_apply(action: Action, work_object: WorkObject) -> bool:
@@ -75,16 +88,18 @@ def score_antecedent(reference: Reference, antecedent: Mention) -> float:
     )
     score -= 0.4 * (antecedent.conjunct_of is not None)
     score -= 0.02 * min(antecedent.start, 15) * (distance > 0)
-    score -= 1.2 * (antecedent.offset > reference.sentence.offset + reference.position)
+    score -= 3.0 * (reference.pronoun == "everything" and implied is not None)
+    if antecedent.offset > reference.sentence.offset + reference.position:
+        score -= 2.5 if reference.pronoun in ("it", "them") else 1.2
     score -= 1.0 * (antecedent.origin in ("unknown", "implied", "repeated"))
     score += 0.3 * bool(antecedent.actions)
     if reference.pronoun in PLURAL_PRONOUNS:
         score -= 1.2 * (not antecedent.name.is_plural)
     elif reference.pronoun in ("it", "that", "this"):
-        score -= 0.7 * antecedent.name.is_plural
+        score -= (1.2 if reference.pronoun == "it" else 0.7) * antecedent.name.is_plural
     families = {action.family for action in antecedent.actions if action.verb}
     if any(action.family in families for action in reference.actions):
-        score += 2.5 if reference.pronoun == "nominal" else 0.3
+        score += 2.5 if reference.pronoun == "nominal" else 0.3 * (not reference.pronoun)
     elif reference.pronoun == "nominal" and distance:
         score -= 2
     if implied and implied.is_related_to(work_object):
@@ -98,16 +113,41 @@ def is_removed(mention: Mention) -> bool:
     return any(action.family == "remove" for action in mention.actions)
 
 
+def get_worked_name(reference: Reference, antecedent: Mention) -> ObjectName:
+    """Return the antecedent's name, or the "ceiling" of "the popcorn goes, then we paint it"."""
+    surface = SURFACES_BY_COVERING.get(antecedent.name.work_object.name)
+    is_earlier = antecedent.offset < reference.sentence.offset + reference.position
+    if (
+        surface
+        and is_earlier
+        and reference.actions
+        and reference.actions[-1].family in SURFACE_FAMILIES
+    ):
+        is_scraped_off = reference.actions[-1].verb == "Scrape"
+        return antecedent.name if is_scraped_off else get_implied_name(OBJECTS[surface])
+    return antecedent.name
+
+
+def is_subject_of(mention: Mention, reference: Reference) -> bool:
+    """Return whether the mention is named earlier in the sentence, so that any verb can apply."""
+    is_earlier = mention.sentence is reference.sentence and mention.position <= reference.position
+    return is_earlier and mention.origin != "implied" and not is_removed(mention)
+
+
 def list_antecedents(reference: Reference, history: Sequence[Mention]) -> list[Mention]:
     material = get_material(reference)
     return [
         mention
         for mention in history[-MAX_HISTORY_LENGTH:]
         if reference.sentence.index - mention.sentence.index <= MAX_SENTENCE_DISTANCE
+        and (mention.actions or mention.name.work_object is not ROOM)
         and (material is None or can_be_made_of(mention.name.work_object, material))
         and (
-            (mention.sentence is reference.sentence and not is_removed(mention))
-            or all(can_apply(action, mention.name.work_object) for action in reference.actions)
+            is_subject_of(mention, reference)
+            or all(
+                can_apply(action, get_worked_name(reference, mention).work_object)
+                for action in reference.actions
+            )
         )
     ]
 
@@ -127,10 +167,14 @@ def build_mention(
     return replace(mention, name=name, origin=origin, antecedent=antecedent)
 
 
+def is_about_old_one(reference: Reference) -> bool:
+    start = reference.position + 2
+    trail = [term.text for term in reference.sentence.terms[start : start + 2]]
+    return trail in (["old", "one"], ["old", "ones"])
+
+
 def name_debris(reference: Reference, history: Sequence[Mention]) -> ObjectName | None:
     """Return "old water heater" for "haul away the old one" after its replacement."""
-    start = reference.position + 1
-    trail = [term.text for term in reference.sentence.terms[start : start + 3]]
     replaced = [
         mention
         for mention in history[-MAX_HISTORY_LENGTH:]
@@ -138,7 +182,7 @@ def name_debris(reference: Reference, history: Sequence[Mention]) -> ObjectName 
         and any(action.family in ("replace", "remove") for action in mention.actions)
     ]
     is_hauled = any(action.family == "haul" for action in reference.actions)
-    if is_hauled and replaced and trail[1:] in (["old", "one"], ["old", "ones"]):
+    if is_hauled and replaced and is_about_old_one(reference):
         return ObjectName(OBJECTS["debris"], f"old {replaced[-1].name.text}")
     return None
 
@@ -146,6 +190,8 @@ def name_debris(reference: Reference, history: Sequence[Mention]) -> ObjectName 
 def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Mention | None:
     if debris_name := name_debris(reference, history):
         return build_mention(reference, debris_name, "implied", None)
+    if is_listed_paint(reference.sentence.terms, reference.position):
+        return build_mention(reference, get_implied_name(OBJECTS["wall"]), "implied", None)
     scores = {
         item: score_antecedent(reference, item) for item in list_antecedents(reference, history)
     }
@@ -161,7 +207,14 @@ def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Menti
     is_narrowed = (
         implied and reference.phrase and antecedent.name.work_object.name in implied.parent_names
     )
-    name = get_implied_name(implied) if implied and is_narrowed else antecedent.name
+    name = get_worked_name(reference, antecedent)
+    if name is not antecedent.name:
+        return build_mention(reference, name, "implied", None)
+    if implied and is_narrowed:
+        name = get_implied_name(implied)
+    if is_about_old_one(reference) and not antecedent.actions:
+        # "Sixty feet of cedar fence. Tear out the old one."
+        antecedent.is_new |= any(item.kind in SELECTION_KINDS for item in antecedent.modifiers)
     mention = build_mention(
         reference, name, "ellipsis" if reference.phrase else "pronoun", antecedent
     )
@@ -169,92 +222,17 @@ def resolve_reference(reference: Reference, history: Sequence[Mention]) -> Menti
     return mention
 
 
-def repeats_work(sentence: Sentence, mentions: Sequence[Mention]) -> bool:
-    """Return whether the sentence is "same in here", or only a room and its size."""
-    if not all(
-        mention.is_location or sentence.terms[mention.position].area for mention in mentions
-    ):
-        return False
-    has_size = any(term.measurement and term.measurement.is_surface for term in sentence.terms)
-    has_area = any(term.area for term in sentence.terms)
-    return "repetition" in sentence.cue_categories or (has_area and has_size)
-
-
-def get_surface_kind(mention: Mention) -> str:
-    work_object = mention.name.work_object
-    return work_object.name if work_object.trade == "Painting" else work_object.trade
-
-
-def inherit_actions(mentions: Sequence[Mention], history: Sequence[Mention]) -> None:
-    """Give the stairs of "the stairs too" the action that was stated just before."""
-    for mention in mentions:
-        trail = [
-            term.text
-            for term in mention.sentence.terms[mention.position + 1 : mention.position + 3]
-        ]
-        if (
-            mention.actions
-            or mention.preposition
-            or not (trail[:1] == ["too"] or trail == ["as", "well"])
-        ):
-            continue
-        stated = [
-            other
-            for other in history[-MAX_HISTORY_LENGTH:]
-            if other.has_named_action and mention.sentence.index - other.sentence.index <= 4
-        ]
-        if stated:
-            mention.actions, mention.verb_position = stated[-1].actions, mention.position
-
-
-def repeat_recent_work(sentence: Sentence, history: Sequence[Mention]) -> Iterator[Mention]:
-    """Yield the latest work again, preferring work on floors, walls and ceilings."""
-    cue_positions = [cue.position for cue in sentence.cues if cue.category == "repetition"]
-    area_positions = [index for index, term in enumerate(sentence.terms) if term.area]
-    position = [*area_positions, *cue_positions][0]
-    stated = [
+def resolve_references(reference: Reference, history: Sequence[Mention]) -> list[Mention]:
+    """Return what the reference names. "Replace both" can name two different objects."""
+    first = resolve_reference(reference, history)
+    if first is None or reference.pronoun != "both" or first.name.is_plural:
+        return [first] if first else []
+    others = [
         mention
         for mention in history[-MAX_HISTORY_LENGTH:]
-        if (mention.actions or mention.name.work_object.trade == "Painting")
+        if first.antecedent
+        and mention.sentence is first.antecedent.sentence
+        and mention.name.work_object is not first.name.work_object
         and not mention.is_location
-        and mention.origin != "unknown"
     ]
-    surfaces = [
-        mention
-        for mention in stated
-        if mention.name.work_object.trade in ("Flooring", "Tile", "Painting")
-        and mention.name.work_object.units[:1] == ("sq ft",)
-    ]
-    latest = {
-        (get_surface_kind(mention), is_removed(mention)): mention
-        for mention in surfaces or (stated[-1:] if cue_positions else [])
-    }
-    for mention in sorted(latest.values(), key=lambda item: item.offset)[-REPEATED_TASK_COUNT:]:
-        yield Mention(
-            sentence,
-            position,
-            position,
-            mention.name,
-            origin="repeated",
-            modifiers=[modifier for modifier in mention.modifiers if modifier.kind != "area"],
-            actions=mention.actions,
-            verb_position=position,
-        )
-
-
-def find_mentions(sentences: Sequence[Sentence]) -> list[Mention]:
-    """Return every mention in the transcript, in order, with its references resolved."""
-    history: list[Mention] = []
-    for sentence in sentences:
-        mentions, references = parse_clauses(sentence)
-        inherit_actions(mentions, history)
-        if not references and repeats_work(sentence, mentions):
-            mentions += repeat_recent_work(sentence, history)
-        first_index = len(history)
-        history += mentions
-        for reference in references:
-            history += filter(None, [resolve_reference(reference, history)])
-        history[first_index:] = sorted(history[first_index:], key=lambda item: item.position)
-    for mention in history:
-        mention.speech_act = classify_speech_act(mention)
-    return history
+    return [first, *filter(None, [resolve_reference(reference, others)] if others else [])]

@@ -87,6 +87,8 @@ class Evidence:
         self.first_indexes.setdefault(item.name, index)
         if item.kind != "passage" and item.role != "modifier":
             opening_score, later_score = (2, 0.5) if item.role == "passing" else (3, 1)
+            if item.role == "indefinite" or (item.role == "passing" and index > opening_length):
+                later_score = 0.2
             self.prominence[item.name] += opening_score if index < opening_length else later_score
             self.prominence[item.name] += is_first and item.name in UNFINISHED_AREAS
         score = ROLE_SCORES[item.role] * (0.5 if item.name == "Roof" else 1)
@@ -124,10 +126,7 @@ class Evidence:
         return score - UNNAMED_AREA_COST * (index < self.first_indexes.get(area, 0))
 
 
-def find_route(
-    sentences: Sequence[Sentence], area_mentions: Sequence[AreaMention], mentions: Sequence[Mention]
-) -> list[str]:
-    evidence = Evidence(len(sentences), area_mentions, mentions)
+def find_route(sentences: Sequence[Sentence], evidence: Evidence) -> list[str]:
     free_starts = (evidence.main_area, GENERAL_AREA)
     totals = {area: 0 if area in free_starts else -START_COST for area in evidence.areas}
     # A short dictation jumps from area to area, and holds too little evidence to pay full cost.

@@ -64,10 +64,18 @@ def classify_speech_act(mention: Mention) -> str:
         return "place"
     if mention.has_named_action:
         return "order" if len(lead.split()) <= 1 else "action"
+    if mention.actions and re.fullmatch(r"(just )?(do|put)", lead):
+        return "order"
     rest = takewhile(
         lambda term: term.text not in CLAUSE_BOUNDARIES,
         mention.sentence.terms[mention.position + 1 : mention.position + 7],
     )
-    if any(term.text in STATE_VERBS for term in rest):
+    following = get_term(mention.sentence.terms, mention.position + 1)
+    has_verb = (
+        mention.determiner == "the"
+        and following.is_plain_word
+        and re.search(r"[^s'ua]s$", following.text)
+    )
+    if has_verb or any(term.text in STATE_VERBS for term in rest):
         return "description"
     return "fragment" if len(lead.split()) <= 1 else "aside"

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from drafting.builtin.area_mentions import is_same_area
 from drafting.builtin.context import Context, Relation
@@ -22,6 +23,7 @@ SENTENCES_BEFORE = 4
 SENTENCES_AFTER = 8
 ROOM_SIZE_SENTENCE_DISTANCE = 40
 MAX_NEARBY_COUNT = 9
+MAX_INTERVENING_COUNT = 3
 MAX_ROOM_SIZE_COUNT = 3
 MAX_REVISIT_COUNT = 4
 QUANTITY_CUES = frozenset(
@@ -31,7 +33,7 @@ BOTH = Measurement("amount", (2,))
 ANOTHER = Measurement("amount", (1,))
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(frozen=True, eq=False)
 class SpokenMeasurement:
     """`relation` is to the task, or to its `revisit` if it was spoken in later talk about it."""
 
@@ -41,11 +43,11 @@ class SpokenMeasurement:
     relation: Relation
     revisit: Task | None = None
 
-    @property
+    @cached_property
     def offset(self) -> int:
         return self.sentence.offset + self.position
 
-    @property
+    @cached_property
     def cue_categories(self) -> set[str]:
         return {
             cue.category
@@ -108,6 +110,7 @@ def list_measurements(task: Task, context: Context) -> list[SpokenMeasurement]:
     """Return the measurements around the task, around its revisits and of its room, in order."""
     sentences = context.list_nearby_sentences(task, SENTENCES_BEFORE, SENTENCES_AFTER)
     nearby = find_measurements(task, context, sentences)
+    nearby = [item for item in nearby if item.relation.intervening_count <= MAX_INTERVENING_COUNT]
     spoken = sorted(nearby, key=lambda item: abs(item.relation.term_distance))[:MAX_NEARBY_COUNT]
     for revisit in context.list_revisits(task)[:MAX_REVISIT_COUNT]:
         later = context.list_nearby_sentences(revisit, 0, 3)

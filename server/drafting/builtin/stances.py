@@ -4,6 +4,7 @@ import re
 from typing import Literal
 
 from drafting.builtin.area_mentions import is_same_area
+from drafting.builtin.clauses import ROOM
 from drafting.builtin.context import Context, get_main_mentions
 from drafting.builtin.mentions import Mention
 from drafting.builtin.speech_acts import get_lead
@@ -12,15 +13,17 @@ from drafting.builtin.tasks import Task
 Stance = Literal["ordered", "listed", "refused", "recapped", "open"]
 
 MIN_RECAP_LENGTH = 3
-VERDICT_SENTENCE_COUNT = 6
+MAX_ANSWER_SENTENCE_DISTANCE = 3
 OPPOSING_CUES = frozenset(["refusal", "retention", "deferral", "delegation", "completion"])
 UNDECIDED_CUES = frozenset(["indecision", "option", "unknown"])
 VERDICT_CUES = OPPOSING_CUES | UNDECIDED_CUES | {"acceptance"}
 REFUSING_LEAD_PATTERN = re.compile(
     r"\b(scratch|skip|skipping|forget|cancel|nix|never mind)( about)?$"
     r"|\b((we|i|they) (are|am|will)( be)?|(wants?|like|going|decided) to|s?he (is|'s)) keep(ing)?$"
-    r"|\b(do|does|will|would) not (need|want|touch|do)( to)?$"
+    r"|\b(do|does|will|would) not (need|want|touch|do)( to( touch| do)?)?$"
+    r"|^(just )?(keep|leave)$"
     r"|(^|\b(are|am|is|'s) )not (doing|touching)$"
+    r"|\b(customer|client|homeowner|owner)s? (will|(is|are|'s)( going to)?)( do| doing)?( the)?$"
 )
 NEGATED_VERB_PATTERN = re.compile(
     r"(^|\b(we|i|us) (\w+ )?)(do |are |am |will )?not( going to| be)?$"
@@ -52,7 +55,7 @@ def is_refusal(mention: Mention, context: Context) -> bool:
     is_bare_no = (
         mention.determiner == "no"
         and mention.start <= 2
-        and trail in (".", "", "then .", ", then .")
+        and trail in (".", "", "work .", "then .", ", then .")
     )
     is_negated_verb = mention.has_named_action and NEGATED_VERB_PATTERN.search(lead)
     is_noun = mention.origin in ("noun", "implied")
@@ -101,11 +104,32 @@ def list_verdicts(task: Task, context: Context) -> list[str]:
     """Return the categories of the cues that accept, oppose or postpone the task, in order."""
     return [
         cue.category
-        for sentence in context.list_nearby_sentences(task, 0, VERDICT_SENTENCE_COUNT)
-        for cue in sorted(sentence.cues, key=lambda cue: cue.position)
-        if cue.category in VERDICT_CUES
-        and context.get_relation(task, sentence, cue.position).is_on_topic
+        for cue, relation in context.list_cues(task)
+        if cue.category in VERDICT_CUES and relation.is_on_topic
     ]
+
+
+def find_answer(task: Task, context: Context) -> str | None:
+    """Return "approval" for a closing "let's do it", and "refusal" for a closing "no, skip it"."""
+    nouns = [mention for mention in task.mentions if mention.origin == "noun"]
+    last_index = max(mention.sentence.index for mention in [task.anchor, *nouns])
+    answer = None
+    for cue, relation in context.list_cues(task):
+        index = relation.mention.sentence.index + relation.sentence_distance
+        if not (relation.is_on_topic and 0 < index - last_index <= MAX_ANSWER_SENTENCE_DISTANCE):
+            continue
+        opens_with_no = [term.text for term in context.sentences[index].terms[:2]] == ["no", ","]
+        if cue.category == "approval" and task.anchor.speech_act in (
+            "question",
+            "proposal",
+            "advice",
+        ):
+            answer = "approval"
+        elif cue.category in ("refusal", "deferral") and opens_with_no:
+            answer = "refusal"
+        elif cue.category in VERDICT_CUES - {"acceptance"} and answer == "approval":
+            answer = None
+    return answer
 
 
 def is_in_recap(task: Task, context: Context) -> bool:
@@ -146,17 +170,35 @@ def list_later_mentions(task: Task, context: Context) -> list[Mention]:
     return sorted([*mentions, *revisits], key=lambda mention: mention.offset)
 
 
-def is_listed(mention: Mention) -> bool:
-    """Return whether the mention is a likely entry of a dictated list, though not an order."""
+def is_symptom(task: Task, context: Context) -> bool:
+    """Return whether the task is "the sink leaks", which the next task of its trade repairs."""
+    anchor = task.anchor
+    if not task.is_fault_only:
+        return False
+    later = [
+        other for other in context.list_neighbors(task, 2) if other.anchor.offset > anchor.offset
+    ]
+    return any(
+        other.stage
+        and other.work_object.trade == task.work_object.trade
+        and other.mentions[0].speech_act != "description"
+        and other.anchor.sentence.index - anchor.sentence.index <= 1
+        for other in later[:1]
+    )
+
+
+def is_listed(task: Task) -> bool:
+    """Return whether the task is a likely entry of a dictated list, though not an order."""
+    mention = task.anchor
     cues = mention.sentence.cue_categories
-    is_faulty = mention.speech_act == "description" and "defect" in cues
     is_undecided = mention.determiner in ("a", "an") and not UNDECIDED_CUES.isdisjoint(cues)
     is_entry = mention.origin == "repeated" or mention.speech_act in (
         "fragment",
         "possible",
         "order",
+        "action",
     )
-    return mention.origin != "ellipsis" and (is_entry or is_faulty or is_undecided)
+    return mention.origin != "ellipsis" and (is_entry or task.is_fault_only or is_undecided)
 
 
 def is_refused(task: Task, context: Context) -> bool:
@@ -188,13 +230,30 @@ def is_recapped(task: Task, context: Context) -> bool:
     return is_discussed and is_in_recap(task, context)
 
 
+def is_heading(task: Task, context: Context) -> bool:
+    """Return whether the task is "redo the kitchen", which the tasks after it spell out."""
+    is_remodel = task.work_object is ROOM and any(
+        a.family == "replace" for a in task.anchor.actions
+    )
+    return is_remodel and any(
+        other.area == task.area and other.anchor.offset > task.anchor.offset
+        for other in context.list_neighbors(task, 3)
+    )
+
+
 def classify_stance(task: Task, context: Context) -> Stance:
     if is_recapped(task, context):
         return "recapped"
-    if is_refused(task, context):
+    answer = find_answer(task, context)
+    if is_refused(task, context) or answer == "refusal":
         return "refused"
+    if task.work_object is ROOM and not task.anchor.actions:
+        return "refused"  # An area is a task without a verb only when it was postponed.
+    if is_heading(task, context):
+        return "recapped"
     if not OPPOSING_CUES.isdisjoint(list_verdicts(task, context)):
         return "open"
-    if is_order(task.anchor, context):
+    if is_order(task.anchor, context) or answer == "approval":
         return "ordered"
-    return "listed" if context.is_dictation and is_listed(task.anchor) else "open"
+    is_entry = context.is_dictation and is_listed(task) and not is_symptom(task, context)
+    return "listed" if is_entry else "open"

@@ -69,11 +69,10 @@ def summarize_discussion(task: Task, context: Context) -> Iterator[str]:
     yield f"opposed={min(len(opposing), 2)}"
     yield f"undecided={min(sum(verdict in UNDECIDED_CUES for verdict in verdicts), 2)}"
     yield from (f"any_verdict={verdict}" for verdict in verdicts)
-    for sentence in context.list_nearby_sentences(task, 0, 3):
-        for cue in sentence.cues:
-            is_doubting = cue.category in ("objection", "hearsay")
-            if is_doubting and context.get_relation(task, sentence, cue.position).is_on_topic:
-                yield f"{cue.category}&accepted={verdict == 'acceptance'}"
+    for cue, relation in context.list_cues(task):
+        is_doubting = cue.category in ("objection", "hearsay")
+        if is_doubting and relation.is_on_topic and relation.sentence_distance <= 3:
+            yield f"{cue.category}&accepted={verdict == 'acceptance'}"
     yield f"conditional={bool(anchor.sentence.cue_categories & {'condition', 'possibility'})}"
     yield f"range={context.find_range(task) is not None}"
     yield f"first_act={mentions[0].speech_act}"

@@ -25,6 +25,7 @@ STAGES = {
     "level": "repair",
     "haul": "remove",
 }
+UNCOUNTED_NOUNS = ("hardware", "furniture", "refrigerant", "lighting")
 ROOM_SURFACES = frozenset(["wall", "ceiling", "flooring", "shower wall", "shower floor"])
 STAGE_PRIORITY = ("finish", "skim", "caulk", "grout", "install", "repair")
 
@@ -47,6 +48,23 @@ class Task:
     @property
     def area(self) -> str:
         return self.anchor.area
+
+    @property
+    def is_single(self) -> bool:
+        """Whether the task names one countable object, and so has a quantity of one."""
+        name = self.anchor.name
+        return self.work_object.units[:1] == ("each",) and not (
+            name.is_plural or name.text.endswith(UNCOUNTED_NOUNS)
+        )
+
+    @property
+    def is_fault_only(self) -> bool:
+        """Whether the task is only "the faucet drips", with no word on what to do about it."""
+        anchor = self.anchor
+        is_faulty = (
+            anchor.speech_act == "description" and "defect" in anchor.sentence.cue_categories
+        )
+        return is_faulty and not self.stage
 
     def add(self, mention: Mention) -> None:
         self.mentions.append(mention)
@@ -117,9 +135,24 @@ def is_other_kind(mention: Mention, task: Task) -> bool:
     return is_same_object and words.isdisjoint(anchor_words)
 
 
+def is_addition(mention: Mention, task: Task) -> bool:
+    """Return whether the mention is "add two outlets" after "replace the outlet".
+
+    A count in another area is further work too.
+    """
+    lead = [term.text for term in mention.sentence.terms[: mention.start]]
+    is_counted = mention.count is not None or mention.determiner in ("a", "an")
+    is_added = is_counted and bool(mention.actions) and not {"add", "also"}.isdisjoint(lead[-2:])
+    is_replaced = any(action.family == "replace" for action in task.anchor.actions)
+    is_other_count = (
+        mention.count is not None and task.anchor.count is not None and mention.area != task.area
+    )
+    return (is_added and is_replaced) or is_other_count
+
+
 def can_join(mention: Mention, task: Task, has_area_change: bool) -> bool:
     stage = get_mention_stage(mention)
-    if stage and task.stage and stage != task.stage:
+    if (stage and task.stage and stage != task.stage) or is_addition(mention, task):
         return False
     is_later_sentence = mention.sentence is not task.anchor.sentence
     is_selection = (

@@ -54,7 +54,7 @@ def is_acting_form(terms: Sequence[Term], index: int, inflection: str, family: s
         is_introduced = previous in REQUEST_VERBS or previous in ("are", "am", "of", "for")
         return starts_clause or is_introduced or has_object or is_nominal
     if inflection == "past":
-        is_requested = any(term.text in REQUEST_VERBS for term in terms[max(index - 6, 0) : index])
+        is_requested = any(term.text in REQUEST_VERBS for term in terms[max(index - 8, 0) : index])
         is_causative = previous in ("it", "them") and get_previous_word(terms, index - 1) == "have"
         is_adjective = starts_clause and bool(following.object_name or following.modifier)
         return (starts_clause or is_requested or is_causative) and not is_adjective
@@ -96,6 +96,13 @@ def read_verb_chain(terms: Sequence[Term], start: int) -> tuple[list[Action], in
         if form := terms[index].verb_form:
             if actions and actions[-1].verb and not continues_chain(actions[-1], form.action):
                 break
+            # In "paint it, hang a door" each verb has its own object.
+            has_pronoun = any(term.text in ("it", "them") for term in terms[start:index])
+            following = get_term(terms, index + 1)
+            if has_pronoun and (
+                following.text in NOUN_MARKERS | {"about"} or following.measurement
+            ):
+                break
             actions.append(form.action)
             last_index = index
         elif terms[index].text not in CHAIN_CONNECTORS:
@@ -111,6 +118,17 @@ def is_intransitive(terms: Sequence[Term], index: int) -> bool:
         return False
     is_passive = form.inflection == "past" and get_term(terms, index - 1).text in AUXILIARIES
     return is_passive or is_motion_verb(terms[index])
+
+
+def is_listed_paint(terms: Sequence[Term], index: int) -> bool:
+    """Return whether the term ends "new flooring and fresh paint", and so is work of its own."""
+    is_listed = get_term(terms, index - 1).text == "and" and terms[index].text.endswith("paint")
+    ends_clause = get_term(terms, index + 1).text in (",", ".", "")
+    return (
+        is_listed
+        and ends_clause
+        and not any(term.verb_form and term.verb_form.action.verb for term in terms[:index])
+    )
 
 
 def can_refer_back(terms: Sequence[Term], index: int, actions: Sequence[Action]) -> bool:
@@ -143,5 +161,7 @@ def find_implicit_action(terms: Sequence[Term], index: int) -> Action | None:
         verb = "Paint"
     else:
         return None
-    has_named_verb = any(other.verb_form and other.verb_form.action.verb for other in terms)
+    has_named_verb = any(
+        other.verb_form and other.verb_form.action.verb for other in terms if other is not term
+    )
     return None if has_named_verb else ACTIONS[verb]

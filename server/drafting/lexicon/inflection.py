@@ -1,11 +1,16 @@
 """Regular English inflection of nouns and verbs."""
 
 import re
+from collections.abc import Sequence
 
 MASS_NOUN_PATTERN = re.compile(
     r"(flooring|lighting|wiring|siding|decking|framing|testing|molding|waterproofing|insulation"
     r"|drywall|carpet|foam|glass|air|paint|wrap|board)$"
 )
+
+
+def join_words(words: Sequence[str]) -> str:
+    return " and ".join(filter(None, [", ".join(words[:-1]), words[-1]]))
 
 
 def pluralize_noun(noun: str) -> str:

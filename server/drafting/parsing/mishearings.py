@@ -18,6 +18,11 @@ from drafting.parsing.words import Word
 
 MAX_PHRASE_LENGTH = 3
 MAX_MISHEARD_WORD_COUNT = 2
+# The score that a match needs, in a transcript with few unknown words and in one with many.
+CLEAN_MIN_SCORE = 12.0
+NOISY_MIN_SCORE = 10.5
+CLEAN_UNKNOWN_RATE = 0.03
+NOISY_UNKNOWN_RATE = 0.055
 SOUND_ALIKE_OPENERS = frozenset(phrase[0] for phrase in SOUND_ALIKES)
 NUMBER_WORDS = frozenset([*SMALL_NUMBERS, *TENS, "hundred", "thousand"])
 NUMBER_HOMOPHONES = {
@@ -54,7 +59,15 @@ def repair_trade_words(words: Sequence[Word]) -> list[Word]:
     return repaired
 
 
-def repair_by_sound(words: Sequence[Word]) -> list[Word]:
+def estimate_min_score(sentences: Sequence[Sequence[Word]]) -> float:
+    """Return the score that a repair needs. Many unknown words show a recognizer that errs."""
+    texts = [word.text for words in sentences for word in words if word.text.isalpha()]
+    unknown_rate = sum(text not in WORD_COUNTS for text in texts) / max(len(texts), 1)
+    noise = (unknown_rate - CLEAN_UNKNOWN_RATE) / (NOISY_UNKNOWN_RATE - CLEAN_UNKNOWN_RATE)
+    return CLEAN_MIN_SCORE + (NOISY_MIN_SCORE - CLEAN_MIN_SCORE) * min(max(noise, 0), 1)
+
+
+def repair_by_sound(words: Sequence[Word], min_score: float) -> list[Word]:
     """Replace each run of words that sounds like a term, best match first.
 
     A word that is a term already is never changed, though it may be part of a longer one.
@@ -77,7 +90,7 @@ def repair_by_sound(words: Sequence[Word]) -> list[Word]:
         for end in range(start + 1, min(start + MAX_PHRASE_LENGTH, len(texts)) + 1)
         if any(is_rare[start:end])
         and not any(is_taken[start:end])
-        and (match := find_similar_term(tuple(texts[start:end])))
+        and (match := find_similar_term(tuple(texts[start:end]), min_score))
         and all(texts[index] in match[1] for index in range(start, end) if is_known[index])
     ]
     replacements = [[word] for word in words]

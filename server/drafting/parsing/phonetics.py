@@ -41,7 +41,6 @@ SAME_SOUND_WEIGHT = 1.5
 KEY_LENGTH_WEIGHT = 0.4
 HEARD_FREQUENCY_WEIGHT = -1.4
 UNKNOWN_WORD_WEIGHT = 0.5
-MIN_SCORE = 10.5
 MAX_SIMILARITY = 0.95
 
 
@@ -88,7 +87,7 @@ def index_terms() -> Mapping[str, list[tuple[Phrase, str]]]:
 
 
 @lru_cache(maxsize=50_000)
-def find_similar_term(heard: Phrase) -> tuple[float, Phrase] | None:
+def find_similar_term(heard: Phrase, min_score: float) -> tuple[float, Phrase] | None:
     """Return the score and the words of the term that `heard` is most likely a mishearing of."""
     key = get_sound_key(heard)
     index = index_terms()
@@ -106,7 +105,7 @@ def find_similar_term(heard: Phrase) -> tuple[float, Phrase] | None:
             + KEY_LENGTH_WEIGHT * len(term_key)
             + UNKNOWN_WORD_WEIGHT * (get_frequency(heard) == 0)
         )
-        if score + SIMILARITY_WEIGHT * MAX_SIMILARITY >= MIN_SCORE:
+        if score + SIMILARITY_WEIGHT * MAX_SIMILARITY >= min_score:
             similarity = SequenceMatcher(None, "".join(heard), "".join(term)).ratio()
             matches.append((score + SIMILARITY_WEIGHT * similarity, term))
-    return max((match for match in matches if match[0] >= MIN_SCORE), default=None)
+    return max((match for match in matches if match[0] >= min_score), default=None)

@@ -9,7 +9,7 @@ from drafting.parsing.terms import Term
 
 SENTENCES_BEFORE = 6
 SENTENCES_AFTER = 1
-USUAL_SENSE_SCORE = 0.8
+USUAL_SENSE_SCORE = 0.5
 
 
 def get_senses(term: Term) -> Sequence[ObjectName]:

@@ -8,7 +8,12 @@ from functools import lru_cache
 from itertools import accumulate
 
 from drafting.lexicon.tables import CUE_PATTERNS
-from drafting.parsing.mishearings import repair_by_sound, repair_numbers, repair_trade_words
+from drafting.parsing.mishearings import (
+    estimate_min_score,
+    repair_by_sound,
+    repair_numbers,
+    repair_trade_words,
+)
 from drafting.parsing.numbers import merge_numbers
 from drafting.parsing.senses import choose_senses
 from drafting.parsing.terms import Term, find_terms
@@ -30,7 +35,7 @@ class Cue:
     position: int
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Sentence:
     """`offset` is the number of terms in the transcript before this sentence.
 
@@ -56,11 +61,12 @@ def find_cues(terms: Sequence[Term]) -> list[Cue]:
     texts = ["#" if term.measurement and term.text != "one" else term.text for term in terms]
     offsets = list(accumulate(len(text) + 1 for text in texts))
     text = " ".join(texts)
-    return [
+    cues = [
         Cue(category, bisect_right(offsets, match.start()))
         for category, pattern in CUE_PATTERNS.items()
         for match in pattern.finditer(text)
     ]
+    return sorted(cues, key=lambda cue: cue.position)
 
 
 def parse_sentences(segments: Sequence[Segment]) -> Sequence[Sentence]:
@@ -72,9 +78,11 @@ def parse_sentences(segments: Sequence[Segment]) -> Sequence[Sentence]:
 def parse_transcript(segments: tuple[Segment, ...]) -> Sequence[Sentence]:
     sentences = []
     offset = 0
+    word_lists = [repair_trade_words(words) for words in split_sentences(segments)]
+    min_score = estimate_min_score(word_lists)
     term_lists = [
-        find_terms(merge_numbers(repair_numbers(repair_by_sound(repair_trade_words(words)))))
-        for words in split_sentences(segments)
+        find_terms(merge_numbers(repair_numbers(repair_by_sound(words, min_score))))
+        for words in word_lists
     ]
     for index, terms in enumerate(choose_senses(term_lists)):
         cues = find_cues(terms)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from drafting.lexicon.entries import Action, Area, Modifier, ObjectName, VerbForm
 from drafting.lexicon.tables import (
@@ -28,6 +29,7 @@ MAX_GAP_LENGTH = 5
 MODALS = frozenset(["will", "would", "us"])
 VERB_LIKE_NOUNS = frozenset(["can", "walk", "lead", "drive", "return", "feed", "sweep", "strike"])
 IMPERATIVE_NOUNS = frozenset(["paint", "plant", "stain", "patch", "caulk", "wrap", "grout"])
+ADJECTIVE_SUFFIXES = frozenset(["proof", "resistant", "rated", "look", "style", "grade"])
 PUNCTUATION = frozenset(",.?!")
 PHRASES = frozenset([*OBJECT_NAMES, *VERB_FORMS, *AREAS, *MODIFIERS, *IDIOMS])
 # Finds "back splash" as "backsplash", and "downspout" however the lexicon spaces it.
@@ -109,6 +111,12 @@ def find_phrase(texts: Sequence[str], start: int) -> tuple[Phrase, int] | None:
     return match
 
 
+def is_compound_adjective(texts: Sequence[str], phrase: Phrase, end: int) -> bool:
+    """Return whether the phrase that ends before `end` is the noun of "mildew-proof paint"."""
+    is_suffixed = end + 1 < len(texts) and texts[end] in ADJECTIVE_SUFFIXES
+    return is_suffixed and phrase in OBJECT_NAMES and find_phrase(texts, end + 1) is not None
+
+
 def match_terms(words: Sequence[Word]) -> list[Term]:
     texts = [word.text for word in words]
     terms: list[Term] = []
@@ -120,7 +128,11 @@ def match_terms(words: Sequence[Word]) -> list[Term]:
             terms.extend(Term(text, segment_index) for text in match[0])
             index = match[1]
             continue
-        if match:
+        if match and is_compound_adjective(texts, *match):
+            end = match[1] + 1
+            text = "-".join(texts[index:end])
+            term = Term(text, segment_index, modifier=Modifier(text, "style"))
+        elif match:
             phrase, end = match
             term = Term(
                 " ".join(phrase),
@@ -143,6 +155,21 @@ def match_terms(words: Sequence[Word]) -> list[Term]:
         terms.append(term)
         index = end
     return terms
+
+
+def carry_units(terms: list[Term]) -> list[Term]:
+    """Read "twenty feet of base cabinets and fifteen of uppers" as two lengths."""
+    carried = list(terms)
+    unit = None
+    for index, (term, following) in enumerate(pairwise(terms)):
+        measurement = term.measurement
+        if not (measurement and measurement.kind == "amount" and following.text == "of"):
+            continue
+        is_noun_next = get_term(terms, index + 2).text not in DETERMINERS | PRONOUNS
+        if measurement.unit is None and is_noun_next:
+            carried[index] = replace(term, measurement=replace(measurement, unit=unit))
+        unit = measurement.unit or unit
+    return carried
 
 
 def join_separable_verbs(terms: list[Term]) -> list[Term]:
@@ -182,6 +209,9 @@ def is_used_as_verb(terms: Sequence[Term], index: int) -> bool:
         return False
     if previous.text in ("will", "we", "i", "us", "would", "can", "could"):
         return True
+    if previous.text == "," and following.text in (",", "and"):
+        # "Insulate, drywall and paint" lists verbs.
+        return all(get_term(terms, index + step).verb_form for step in (-2, 2))
     is_order = previous.text == "" and term.text in IMPERATIVE_NOUNS and not following.is_plain_word
     has_object = (
         following.text in DETERMINERS | PRONOUNS
@@ -201,7 +231,9 @@ def is_used_as_verb(terms: Sequence[Term], index: int) -> bool:
 
 def choose_part_of_speech(terms: Sequence[Term], index: int) -> Term:
     term, previous, following = terms[index], get_term(terms, index - 1), get_term(terms, index + 1)
-    is_symptom = term.text in WORD_CLASSES["symptom_verbs"] and previous.object_name is not None
+    is_symptom = term.text in WORD_CLASSES["symptom_verbs"] and (
+        previous.object_name is not None or previous.text == "it"
+    )
     if is_symptom or (term.text in VERB_LIKE_NOUNS and not is_used_as_noun(terms, index)):
         return Term(term.text, term.segment_index)
     if term.verb_form is None:
@@ -227,5 +259,5 @@ def is_used_as_noun(terms: Sequence[Term], index: int) -> bool:
 
 
 def find_terms(words: Sequence[Word]) -> list[Term]:
-    terms = join_separable_verbs(match_terms(words))
+    terms = join_separable_verbs(carry_units(match_terms(words)))
     return [choose_part_of_speech(terms, index) for index in range(len(terms))]

@@ -5,14 +5,22 @@ import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-from drafting.lexicon.tables import FILLERS
+from drafting.lexicon.tables import FILLERS, WORD_CLASSES
 from transcription.schema import Segment
 
 MAX_SENTENCE_LENGTH = 70
-MAX_CLAUSE_LENGTH = 20
+MAX_CLAUSE_LENGTH = 8
+MIN_CLAUSE_LENGTH = 4
 SENTENCE_ENDINGS = frozenset(".?!")
 # A recognizer puts a period wherever it cuts a line, but no sentence ends with these words.
 DANGLING_WORDS = frozenset(["the", "a", "an", "and", "of", "or", "your", "by", "new", "with"])
+
+# A subject and its verb, which start a sentence where a recognizer wrote a comma or nothing.
+CLAUSE_OPENER_PATTERN = re.compile(
+    r"((and|so|then|now|okay|but) )*"
+    r"((we|i|you) (will|would|are|am|have|can|do)|(it|that|there) 's|let us)\b"
+)
+SUBORDINATORS = WORD_CLASSES["subordinators"] | {"if", "while", "unless", "where", "what", "that"}
 
 WORD_PATTERN = re.compile(
     r"\$?(?:\d+(?:,\d{3})*(?:[./:]\d+)?|\.\d+)(?:st|nd|rd|th)?|'s|[a-z]+|[,.?!]"
@@ -105,19 +113,27 @@ def mend_cut(words: list[Word], next_texts: list[str], starts_with_capital: bool
         words.append(Word(".", last_word.segment_index))
 
 
-def starts_clause(sentence: Sequence[Word], word: Word) -> bool:
-    """Return whether to cut before `word`, because `sentence` runs on without punctuation."""
-    recent = sentence[-MAX_CLAUSE_LENGTH:]
-    is_run_on = len(recent) == MAX_CLAUSE_LENGTH and all(other.text != "," for other in recent)
-    return is_run_on and word.segment_index != sentence[-1].segment_index
+def ends_run_on(sentence: Sequence[Word], following: Sequence[Word]) -> bool:
+    """Return whether `following` starts a new sentence after `sentence`, which has no period."""
+    if len(sentence) < MIN_CLAUSE_LENGTH or sentence[-1].text in DANGLING_WORDS | SUBORDINATORS:
+        return False
+    if (
+        len(sentence) >= MAX_CLAUSE_LENGTH
+        and following[0].segment_index != sentence[-1].segment_index
+    ):
+        return True
+    return CLAUSE_OPENER_PATTERN.match(" ".join(word.text for word in following)) is not None
 
 
 def split_sentences(segments: Sequence[Segment]) -> Iterator[list[Word]]:
     """Yield sentences with their ending mark. A sentence may span several segments."""
+    words = join_segments(segments)
+    punctuated_indexes = {word.segment_index for word in words if word.text in ",.?!"}
     sentence: list[Word] = []
-    for word in join_segments(segments):
-        if starts_clause(sentence, word):
-            yield sentence
+    for index, word in enumerate(words):
+        is_bare = sentence and sentence[-1].segment_index not in punctuated_indexes
+        if is_bare and ends_run_on(sentence, words[index : index + 4]):
+            yield [*sentence, Word(".", sentence[-1].segment_index)]
             sentence = []
         if sentence or word.text not in ",.?!":
             sentence.append(word)

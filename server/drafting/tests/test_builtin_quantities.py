@@ -130,3 +130,87 @@ def test_one_for_each_is_flagged():
     [item] = list_included_items("Hang a mirror over each sink.")
 
     assert "Confirm how many" in item.flag_reason
+
+
+def test_one_for_each_takes_the_earlier_count():
+    quantities = list_quantities("Install two sinks.", "Hang a mirror over each sink.")
+
+    assert quantities == [(2, "each"), (2, "each")]
+
+
+def test_several_for_each_are_multiplied():
+    items = list_included_items("Replace five doors.", "Install three hinges on each door.")
+
+    assert (items[-1].quantity, items[-1].quantity_expression) == (15, "3 × 5")
+
+
+def test_size_of_each_room_is_unclear():
+    [item] = list_included_items("Replace the carpet in two bedrooms, each one's ten by twelve.")
+
+    assert "Confirm the total" in item.flag_reason
+
+
+def test_each_room_keeps_its_own_count():
+    items = list_included_items("Replace three windows in the den and two in the office.")
+
+    assert [(item.area, item.quantity) for item in items] == [("Den", 3), ("Office", 2)]
+
+
+@pytest.mark.parametrize(
+    "text", ["New double vanity with two sinks.", "Replace the P-trap and both supply lines."]
+)
+def test_single_object_does_not_take_the_count_of_the_next(text):
+    assert list_quantities(text)[0] == (1, "each")
+
+
+def test_dictated_size_stays_with_its_own_work():
+    quantities = list_quantities("Tile the floor, forty square feet.", "Paint the walls.")
+
+    assert quantities == [(40, "sq ft"), (None, None)]
+
+
+def test_unit_carries_through_a_list():
+    quantities = list_quantities("Twenty feet of base cabinets and fifteen of uppers.")
+
+    assert quantities == [(20, "lin ft"), (15, "lin ft")]
+
+
+def test_uncounted_object_has_no_quantity():
+    assert list_quantities("Move the furniture.") == [(None, None)]
+
+
+def test_same_size_as_nothing_measured_is_unclear():
+    [item] = list_included_items("Install carpet, same size as before.")
+
+    assert "same size" in item.flag_reason
+
+
+OTHER_TOPICS = ["Replace the faucet.", "Nice weather today."] * 5
+
+
+@pytest.mark.parametrize(
+    ("correction", "expected"),
+    [
+        ("Going back to the lights, make it six.", 6),
+        ("There's room for two more cans.", 6),
+        ("We could use a fifth can light.", 5),
+    ],
+)
+def test_late_correction_finds_its_item_by_name(correction, expected):
+    quantities = list_quantities("Install four cans.", *OTHER_TOPICS, correction)
+
+    assert quantities[0] == (expected, "each")
+
+
+def test_room_that_is_measured_again_corrects_its_work():
+    quantities = list_quantities(
+        "In the den, install carpet, ten by twelve.", *OTHER_TOPICS, "The den is ten by thirteen."
+    )
+
+    assert quantities[0] == (130, "sq ft")
+
+
+def test_tile_size_is_not_a_perimeter():
+    quantities = list_quantities("Install twelve by twenty-four tile.", "New baseboard.")
+
+    assert quantities == [(None, None), (None, None)]

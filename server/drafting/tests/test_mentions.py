@@ -1,8 +1,7 @@
 import pytest
 
-from drafting.builtin.area_mentions import find_area_mentions
-from drafting.builtin.references import find_mentions
-from drafting.builtin.route import find_route
+from drafting.builtin.areas import AreaMap
+from drafting.builtin.history import find_mentions
 from drafting.parsing.sentences import parse_sentences
 from test_support.drafts import build_segments
 
@@ -22,7 +21,7 @@ def list_work(*lines):
 
 def list_route(*lines):
     sentences = parse_sentences(build_segments(*lines))
-    return find_route(sentences, find_area_mentions(sentences), find_mentions(sentences))
+    return AreaMap(sentences, find_mentions(sentences)).route
 
 
 def test_verb_applies_to_each_member_of_a_list():

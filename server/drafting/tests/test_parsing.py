@@ -110,6 +110,18 @@ def test_separated_particle_joins_its_verb():
 
 
 def test_unpunctuated_speech_is_cut_between_segments():
-    text = "we will replace the faucet and the toilet " * 3
+    text = "replace the faucet and the toilet " * 3
 
     assert len(parse_sentences(build_segments(text, text))) == 2
+
+
+def test_unpunctuated_speech_is_split_before_a_subject():
+    sentences = parse_sentences(build_segments("that tub is really old so we will replace it"))
+
+    assert [sentence.terms[0].text for sentence in sentences] == ["that", "so"]
+
+
+def test_rare_word_of_a_clean_transcript_is_not_repaired():
+    everyday_talk = ["That is what we would like to do."] * 10
+
+    assert list_object_names(*everyday_talk, "Look at the blight.") == []
