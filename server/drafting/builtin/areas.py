@@ -182,7 +182,7 @@ def describe_nearby_area(mention: Mention, item: AreaMention) -> list[str]:
         features.append(
             f"{side}&role={item.role}&gap={get_bucket(abs(item.position - mention.position))}"
         )
-        features.append(f"{side}&previous={item.sentence.terms[item.position - 2].text}")
+        features.append(f"{side}&previous={get_term(item.sentence.terms, item.position - 2).text}")
     return features
 
 

@@ -54,6 +54,10 @@ def link_lists(mentions: Sequence[Mention]) -> None:
         following = get_term(mention.sentence.terms, mention.position + 1)
         has_verb = following.text in AUXILIARIES or following.verb_form
         starts_clause = "," in between and (has_verb or previous.is_location)
+        # In "pendants over the island and a dimmer", the dimmer is not a place.
+        is_added = mention.is_new or mention.count or mention.determiner in ("a", "an")
+        if previous.is_location and previous.determiner == "the" and is_added:
+            continue
         if between and LIST_CONNECTORS.issuperset(between) and not starts_clause:
             mention.conjunct_of = previous.conjunct_of or previous
             mention.preposition = previous.preposition

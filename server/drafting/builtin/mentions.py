@@ -126,6 +126,12 @@ def read_noun_phrase(sentence: Sentence, position: int, name: ObjectName, limit:
     is_inspected = get_term(terms, index - 1).text == "look"
     if get_term(terms, index).text in PREPOSITIONS and not is_inspected:
         mention.preposition = terms[index].text
+    elif (
+        terms[position].area
+        and get_term(terms, index).text == "and"
+        and get_term(terms, index - 1).area
+    ):
+        mention.preposition = "in"  # The stairs of "in the hallway and the stairs".
     return mention
 
 

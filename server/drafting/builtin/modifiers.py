@@ -153,6 +153,7 @@ def find_alternatives(task: Task, context: Context) -> list[Modifier]:
                 first
                 and second
                 and first != second
+                and any(suits_object(item, task.work_object) for item in (first, second))
                 and {first.kind, second.kind} <= SELECTION_KINDS
             ):
                 return [first, second]

@@ -56,6 +56,8 @@ def classify_speech_act(mention: Mention) -> str:
         return "negated"
     if mention.sentence.is_question:
         return "question"
+    if get_term(mention.sentence.terms, mention.start - 1).text == "where" and not mention.actions:
+        return "place"
     lead = get_lead(mention)
     for act, pattern in LEAD_PATTERNS:
         if pattern.search(lead):

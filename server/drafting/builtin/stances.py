@@ -241,6 +241,12 @@ def is_heading(task: Task, context: Context) -> bool:
     )
 
 
+def is_step_count(task: Task) -> bool:
+    """Return whether the task is a bare "twelve steps", which measures other work."""
+    is_bare = task.anchor.speech_act == "fragment" and not (task.stage or task.anchor.modifiers)
+    return is_bare and task.work_object.name == "stairs" and task.anchor.count is not None
+
+
 def classify_stance(task: Task, context: Context) -> Stance:
     if is_recapped(task, context):
         return "recapped"
@@ -249,7 +255,7 @@ def classify_stance(task: Task, context: Context) -> Stance:
         return "refused"
     if task.work_object is ROOM and not task.anchor.actions:
         return "refused"  # An area is a task without a verb only when it was postponed.
-    if is_heading(task, context):
+    if is_heading(task, context) or is_step_count(task):
         return "recapped"
     if not OPPOSING_CUES.isdisjoint(list_verdicts(task, context)):
         return "open"

@@ -306,3 +306,31 @@ def test_ceiling_height_is_not_a_product_size():
     descriptions = list_descriptions("New carpet.", "It's ten by twelve, eight foot ceilings.")
 
     assert ["8-foot" in description for description in descriptions] == [False]
+
+
+def test_object_after_a_place_is_its_own_item():
+    descriptions = list_descriptions("Install two pendants over the island and a dimmer.")
+
+    assert descriptions[1:] == ["Install dimmer"]
+
+
+def test_stairs_that_locate_and_measure_work_are_not_rebuilt():
+    descriptions = list_descriptions(
+        "Rip out the carpet in the hallway and the stairs.", "Twelve steps."
+    )
+
+    assert descriptions == ["Tear out carpet"]
+
+
+def test_object_that_says_where_is_not_an_item():
+    assert list_descriptions("We'll patch the holes where the television hung.") == ["Patch holes"]
+
+
+def test_choice_of_materials_for_another_object_is_left_out():
+    descriptions = list_descriptions("Install new cabinets.", "They like quartz or granite.")
+
+    assert descriptions[0] == "Install new cabinets"
+
+
+def test_single_unpunctuated_word_is_drafted():
+    assert {item.area for item in draft_lines("Deck").items} == {"Deck"}

@@ -125,3 +125,9 @@ def test_rare_word_of_a_clean_transcript_is_not_repaired():
     everyday_talk = ["That is what we would like to do."] * 10
 
     assert list_object_names(*everyday_talk, "Look at the blight.") == []
+
+
+def test_keeping_on_is_not_keeping_an_object():
+    [sentence] = parse_sentences(build_segments("We keep going back and forth."))
+
+    assert "retention" not in sentence.cue_categories
