@@ -25,3 +25,7 @@ def list_included_items(*lines: str) -> list[DraftItem]:
 
 def list_excluded_items(*lines: str) -> list[DraftItem]:
     return [item for item in draft_lines(*lines).items if item.is_excluded]
+
+
+def list_descriptions(*lines: str) -> list[str]:
+    return [item.description for item in list_included_items(*lines)]

@@ -1,10 +1,6 @@
 import pytest
 
-from test_support.drafts import list_included_items
-
-
-def list_descriptions(*lines):
-    return [item.description for item in list_included_items(*lines)]
+from test_support.drafts import list_descriptions, list_included_items
 
 
 def test_both_names_two_objects():
