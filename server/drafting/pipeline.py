@@ -14,6 +14,7 @@ from drafting.schema import (
 from drafting.validators.checklist import list_checklist_items
 from drafting.validators.grounding import check_grounding, list_spoken_numbers
 from drafting.validators.missed_lines import find_possibly_missed_segments
+from drafting.validators.missed_sentences import flag_missed_sentences
 from drafting.validators.quantities import check_plausibility, round_quantity
 from transcription.schema import Segment
 
@@ -38,6 +39,7 @@ def build_draft(
         check_plausibility(check_grounding(round_quantity(item), len(segments), spoken_numbers))
         for item in drafted_items[:MAX_ITEM_COUNT]
     ]
+    items = flag_missed_sentences(sentences, items)
     missed_indexes = find_possibly_missed_segments(sentences, items)
     checklist_items = list_checklist_items(checklist, items, sentences)
     return Draft(

@@ -14,7 +14,8 @@ from drafting.builtin.tasks import Task
 from drafting.lexicon.tables import WORD_COUNTS
 from drafting.parsing.numbers import format_number
 
-MIN_FLAGGED_PROBABILITY = 0.4
+# In cross-validation, this leaves under a tenth of the items wrong and unflagged.
+MIN_FLAGGED_PROBABILITY = 0.38
 # A dictation holds little idle talk, so its items are work more often than the model expects.
 DICTATION_DOUBT_WEIGHT = 0.8
 # An object that was inferred from a verb or a material is wrong more often than a named one.

@@ -91,3 +91,16 @@ def test_object_with_a_number_and_no_item_is_possibly_missed(line):
     draft = build_draft(segments, [], Mock(return_value=[item]))
 
     assert draft.possibly_missed_segment_indexes == [21]
+
+
+@pytest.mark.parametrize("sentence", ["We'll replace the window.", "I'll run a new one, 8 feet."])
+def test_missed_sentence_flags_an_item_of_its_line(sentence):
+    item = validate_item(build_segments(f"Install carpet. {sentence}"))
+
+    assert "gave no item" in item.flag_reason
+
+
+def test_sentence_that_only_refers_to_an_item_flags_nothing():
+    item = validate_item(build_segments("The carpet is worn. We'll replace it."))
+
+    assert item.flag == "none"
